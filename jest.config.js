@@ -1,0 +1,80 @@
+const { DIRECTORY_BY_ALIAS } = require('./scripts/pathAliases');
+
+/** Packages that ship only ES modules, which Jest must transform. */
+const ESM_PACKAGES = [
+  '@exodus',
+  '@petamoriken',
+  'd3-',
+  'flatbush',
+  'flatqueue',
+  'internmap',
+  'is-network-error',
+  'p-',
+  'quick-lru',
+  'robust-predicates',
+  'yocto-queue',
+];
+const REACT_NATIVE_PACKAGES = [
+  '@?firebase/',
+  '@?react-native',
+  '@gorhom',
+  '@hookform',
+  '@react-navigation',
+  '@sayem314',
+  '@shopify',
+  'lucide-react-native',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+const buildIgnorePatterns = packages => [`node_modules/(?!(${packages.join('|')}))`];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: buildIgnorePatterns(ESM_PACKAGES),
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(DIRECTORY_BY_ALIAS).map(([alias, directory]) => [
+      `^${alias}/(.*)$`,
+      `<rootDir>/${directory}/$1`,
+    ]),
+  ),
+};
+
+const appProject = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: buildIgnorePatterns([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+  moduleNameMapper: {
+    '\\.svg$': '<rootDir>/test/support/SvgAsset.tsx',
+    '/(createDevDependencies|invokeCallable)$': '<rootDir>/test/support/serverBridge.js',
+  },
+  testEnvironment: '<rootDir>/test/support/appEnvironment.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+  testMatch: ['<rootDir>/src/**/*.test.ts?(x)', '<rootDir>/test/**/*.test.tsx'],
+};
+
+const serverProject = {
+  ...nodeProject,
+  displayName: 'server',
+  testMatch: [
+    '<rootDir>/{dev,domain,functions/src,scripts}/**/*.test.ts',
+    '<rootDir>/test/{functions,rules}/**/*.test.ts',
+  ],
+};
+
+const conformanceProject = {
+  ...nodeProject,
+  displayName: 'conformance',
+  testMatch: ['<rootDir>/test/conformance/**/*.test.ts'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: process.env.REFERENCE_DIRECTORY ? [conformanceProject] : [serverProject, appProject],
+};
