@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the UTC calendar day of `timeMs` as YYYY-MM-DD. Daily limits count by this value. */
+export function getUtcDay(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(0, 10);
+}
