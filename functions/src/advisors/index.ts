@@ -1,0 +1,3 @@
+import type { FunctionDefinition } from '../core/callable';
+
+export const ADVISOR_FUNCTIONS: FunctionDefinition[] = [];

@@ -1,0 +1,23 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import type { FunctionDependencies } from './core/context';
+import type { Environment } from './core/settings';
+import { createSmtpMailer } from './providers/mail/smtpMailer';
+
+/** Builds the production adapters. Each reads its settings when it is called, not at load time. */
+export function createDependencies(
+  app: App,
+  getEnvironment: () => Environment,
+): FunctionDependencies {
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    // Most functions never use Cloud Storage, and its client is slow to load.
+    loadBucket: async () => (await import('firebase-admin/storage')).getStorage(app).bucket(),
+    mailer: createSmtpMailer(getEnvironment),
+    getEnvironment,
+    getNowMs: Date.now,
+  };
+}

@@ -1,0 +1,3 @@
+import type { FunctionDefinition } from '../core/callable';
+
+export const IDENTIFICATION_FUNCTIONS: FunctionDefinition[] = [];
