@@ -1,0 +1,64 @@
+import {
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import type { z } from 'zod';
+
+import type { Unsubscribe } from '@/platform/system';
+
+/**
+ * Parsed server data. Offline, Firestore answers from its empty memory cache, so `fetch` reads from
+ * the server and `subscribe` ignores cached snapshots.
+ */
+export interface DataSource<Data> {
+  fetch: () => Promise<Data>;
+  subscribe: (onData: (data: Data) => void, onError: (error: Error) => void) => Unsubscribe;
+}
+
+// Without metadata changes, no event follows a cached snapshot that the server confirms.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+export function createDocumentSource<Schema extends z.ZodType>(
+  reference: DocumentReference,
+  schema: Schema,
+): DataSource<z.output<Schema> | null> {
+  const parseSnapshot = (snapshot: DocumentSnapshot) =>
+    snapshot.exists() ? schema.parse(snapshot.data()) : null;
+  return {
+    fetch: async () => parseSnapshot(await getDocFromServer(reference)),
+    subscribe: (onData, onError) =>
+      onSnapshot(
+        reference,
+        LISTEN_OPTIONS,
+        snapshot => {
+          if (!snapshot.metadata.fromCache) onData(parseSnapshot(snapshot));
+        },
+        onError,
+      ),
+  };
+}
+
+export function createQuerySource<Schema extends z.ZodType>(
+  query: Query,
+  schema: Schema,
+): DataSource<z.output<Schema>[]> {
+  const parseSnapshot = (snapshot: QuerySnapshot) =>
+    snapshot.docs.map(document => schema.parse(document.data()));
+  return {
+    fetch: async () => parseSnapshot(await getDocsFromServer(query)),
+    subscribe: (onData, onError) =>
+      onSnapshot(
+        query,
+        LISTEN_OPTIONS,
+        snapshot => {
+          if (!snapshot.metadata.fromCache) onData(parseSnapshot(snapshot));
+        },
+        onError,
+      ),
+  };
+}

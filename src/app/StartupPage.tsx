@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SkeletonGroup } from '@/components/ui';
+import { colors } from '@/theme';
+import Logo from '@assets/images/logo.svg';
+
+/** A page outside any navigator. Without `children` it continues the splash screen. */
+export function StartupPage({ children }: { children?: ReactNode }) {
+  return (
+    <SafeAreaView style={styles.page}>
+      <StatusBar barStyle="dark-content" />
+      {children ?? (
+        <SkeletonGroup style={styles.logo}>
+          <Logo width={96} height={96} />
+        </SkeletonGroup>
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+  logo: { alignSelf: 'center' },
+});

@@ -1,0 +1,117 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, SCREEN_MARGIN, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+
+interface ScreenLayoutProps {
+  title: string;
+  subtitle?: string;
+  /** The first screen of a stack has a large title and no back button. */
+  isRoot?: boolean;
+  /** Shown between the back button and the title. */
+  titleAccessory?: ReactNode;
+  /** `IconButton`s, in the `onDark` or `light` variant. */
+  actions?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The green header, the page, the safe areas and keyboard avoidance of a screen. */
+export function ScreenLayout({
+  title,
+  subtitle,
+  isRoot = false,
+  titleAccessory,
+  actions,
+  footer,
+  children,
+}: ScreenLayoutProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoider>
+      <FocusedStatusBar background="dark" />
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <Row style={[styles.headerRow, isRoot && styles.rootHeaderRow]}>
+          {!isRoot && (
+            <IconButton
+              icon={ChevronLeft}
+              label="Back"
+              variant="onDark"
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <Row flex={1} gap="md">
+            {titleAccessory}
+            <Column flex={1}>
+              <AppText
+                role="heading"
+                variant={isRoot ? 'title' : 'heading'}
+                color="textOnDark"
+                numberOfLines={1}
+              >
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="caption" color="primaryTint" numberOfLines={1}>
+                  {subtitle}
+                </AppText>
+              )}
+            </Column>
+          </Row>
+          {actions}
+        </Row>
+      </View>
+      <Column flex={1} style={{ paddingBottom: footer ? 0 : bottomInset }}>
+        {children}
+      </Column>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoider>
+  );
+}
+
+/** Both platforms need padding: an edge-to-edge Android window is not resized for the keyboard. */
+export function KeyboardAvoider({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Sets the status bar's contrast while the calling screen is focused. */
+export function FocusedStatusBar({ background }: { background: 'dark' | 'light' }) {
+  if (!useIsFocused()) return null;
+  return <StatusBar barStyle={background === 'dark' ? 'light-content' : 'dark-content'} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { backgroundColor: colors.primary },
+  headerRow: { minHeight: 60, paddingLeft: spacing.xs, paddingRight: spacing.md },
+  rootHeaderRow: { paddingLeft: SCREEN_MARGIN },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,20 @@
+import { View, type FlexStyle, type ViewProps } from 'react-native';
+
+import { spacing } from '@/theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  flex?: number;
+}
+
+export function Column({ gap, align, justify, flex, style, ...props }: StackProps) {
+  const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex };
+  return <View style={[layout, style]} {...props} />;
+}
+
+export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+  const layout: FlexStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
+  return <Column align={align} style={[layout, style]} {...props} />;
+}

@@ -1,0 +1,11 @@
+import Mail from 'lucide-react-native/icons/mail';
+
+export const EMAIL_INPUT_PROPS = {
+  label: 'E-mail',
+  placeholder: 'Your e-mail',
+  icon: Mail,
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;

@@ -1,0 +1,22 @@
+import { ScreenLayout, ScreenScroll } from '@/components/ui';
+import type { SignInScreenProps } from '@/navigation/types';
+
+import { CodeForm } from '../components/CodeForm';
+import { usePasswordReset } from '../hooks/usePasswordReset';
+
+export function CodeScreen({ route }: SignInScreenProps<'Code'>) {
+  const { email, password, isPasswordReset } = route.params;
+  const { setIsResetPending } = usePasswordReset();
+
+  return (
+    <ScreenLayout title="Enter your code">
+      <ScreenScroll>
+        <CodeForm
+          email={email}
+          password={password}
+          onSubmit={() => setIsResetPending(isPasswordReset)}
+        />
+      </ScreenScroll>
+    </ScreenLayout>
+  );
+}

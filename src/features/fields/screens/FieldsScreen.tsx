@@ -1,0 +1,9 @@
+import { ScreenLayout } from '@/components/ui';
+
+export function FieldsScreen() {
+  return (
+    <ScreenLayout title="Fields" isRoot>
+      {null}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { AudioFile, RecordingProfile, RecordingProgress } from '@/platform/audio';
+import { resampleLevels, WAVEFORM_LEVEL_COUNT } from '@domain/media/waveform';
+
+import { useDevice } from './useDependencies';
+import { useIsForeground } from './useIsForeground';
+
+export interface Recording extends AudioFile {
+  durationMs: number;
+  waveform: number[];
+}
+
+interface RecordingOptions {
+  profile: RecordingProfile;
+  maxDurationMs: number;
+  /** Called when the user stops, at `maxDurationMs`, and when the app leaves the foreground. */
+  onComplete: (recording: Recording) => void;
+}
+
+interface Measurements {
+  durationMs: number;
+  levels: number[];
+}
+
+const NO_MEASUREMENTS: Measurements = { durationMs: 0, levels: [] };
+
+export function useAudioRecording({ profile, maxDurationMs, onComplete }: RecordingOptions) {
+  const { audioRecorder, wakeLock } = useDevice();
+  const isForeground = useIsForeground();
+  const [status, setStatus] = useState<'idle' | 'recording' | 'failed'>('idle');
+  const [{ durationMs, levels }, setMeasurements] = useState(NO_MEASUREMENTS);
+  const isStartedRef = useRef(false);
+
+  function handleProgress(progress: RecordingProgress) {
+    setMeasurements(current => ({
+      durationMs: Math.min(progress.durationMs, maxDurationMs),
+      levels: [...current.levels, progress.level],
+    }));
+  }
+
+  function startRecording() {
+    if (isStartedRef.current) return;
+    isStartedRef.current = true;
+    setMeasurements(NO_MEASUREMENTS);
+    setStatus('recording');
+    audioRecorder.start(profile, handleProgress).catch(() => {
+      isStartedRef.current = false;
+      setStatus('failed');
+    });
+  }
+
+  /** Resolves to null when the recorder wrote no usable file. */
+  function stopRecorder(): Promise<AudioFile | null> {
+    isStartedRef.current = false;
+    return audioRecorder.stop().catch(() => null);
+  }
+
+  function stopRecording() {
+    if (!isStartedRef.current) return;
+    void stopRecorder().then(file => {
+      setStatus(file ? 'idle' : 'failed');
+      if (!file) return;
+      onComplete({ ...file, durationMs, waveform: resampleLevels(levels, WAVEFORM_LEVEL_COUNT) });
+    });
+  }
+
+  function discardRecording() {
+    if (isStartedRef.current) void stopRecorder();
+    setMeasurements(NO_MEASUREMENTS);
+    setStatus('idle');
+  }
+
+  const isRecording = status === 'recording';
+  const mustStop = isRecording && (durationMs >= maxDurationMs || !isForeground);
+  const handleForcedStop = useEffectEvent(stopRecording);
+  useEffect(() => {
+    if (mustStop) handleForcedStop();
+  }, [mustStop]);
+
+  // The screen locking would send the app to the background and end the recording.
+  useEffect(() => (isRecording ? wakeLock.acquire() : undefined), [wakeLock, isRecording]);
+
+  const handleUnmount = useEffectEvent(discardRecording);
+  useEffect(() => () => handleUnmount(), []);
+
+  return { status, durationMs, levels, startRecording, stopRecording, discardRecording };
+}

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = (listener: () => void) => focusManager.subscribe(listener);
+
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribe, () => focusManager.isFocused());
+}
+
+/** True while the calling screen is focused and the app is in the foreground. */
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground;
+}

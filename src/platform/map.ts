@@ -1,0 +1,3 @@
+export interface MapViewProps {
+  accessibilityLabel: string;
+}

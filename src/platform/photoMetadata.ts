@@ -1,0 +1,38 @@
+import { formatISO } from 'date-fns/formatISO';
+import { load as loadExif } from 'exifreader';
+import { z } from 'zod';
+
+import { positionSchema } from '@domain/geo/position';
+
+import type { LibraryPhoto } from './photos';
+
+type PhotoMetadata = Pick<LibraryPhoto, 'takenAt' | 'position'>;
+
+const zonedTimeSchema = z.iso.datetime({ offset: true });
+
+/** Without `utcOffset`, the wall-clock time is kept and given this phone's offset on that date. */
+export function parseExifTime(exifTime: string, utcOffset: string | undefined): string | null {
+  const localTime = exifTime.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T');
+  if (!zonedTimeSchema.safeParse(`${localTime}Z`).success) return null;
+  return (
+    zonedTimeSchema.safeParse(`${localTime}${utcOffset}`).data ?? formatISO(new Date(localTime))
+  );
+}
+
+/** Reads the capture time and position from the EXIF data of an image file. */
+export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata {
+  try {
+    const { exif, gps } = loadExif(bytes.slice().buffer, { expanded: true });
+    const exifTime = exif?.DateTimeOriginal?.description ?? '';
+    const position = positionSchema.safeParse([gps?.Longitude, gps?.Latitude]).data;
+    // Android redacts a position by setting it to zero.
+    const hasPosition = position?.some(degrees => degrees !== 0);
+    return {
+      takenAt: parseExifTime(exifTime, exif?.OffsetTimeOriginal?.description),
+      position: position && hasPosition ? position : null,
+    };
+  } catch {
+    // The reader throws for a format without metadata support.
+    return { takenAt: null, position: null };
+  }
+}
