@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { seedDatabase } from '../seed/seedDatabase';
+import { SEED_PASSWORD, SEED_USERS } from '../seed/seedUsers';
+import { getLiveSettings } from '../services/liveSettings';
+import { startBackend } from '../stack/backend';
+import { startPreview } from '../stack/preview';
+import { runCommand } from '../stack/processes';
+
+runCommand(async () => {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  const isLive = process.argv.includes('--live');
+
+  console.log('Starting the Firebase emulators…');
+  const { addresses, stateDirectory } = await (isLive
+    ? startBackend('live', getLiveSettings)
+    : startBackend('dev'));
+
+  console.log('Seeding sample data and bundling the app. The first run takes a few minutes…');
+  await seedDatabase({ isAccountsOnly: isLive });
+  const mapboxAccessToken = (isLive && process.env.MAPBOX_ACCESS_TOKEN) || null;
+  await startPreview(stateDirectory, { addresses, isLive, mapboxAccessToken });
+
+  console.log(`
+Wildacre is ready at http://localhost:${addresses.ports.preview}
+
+  Sign up with any address; the code appears as a notification.
+  Sample login: ${SEED_USERS.maya.email}, password ${SEED_PASSWORD}
+  Logs and data: ${path.relative('.', stateDirectory)}
+  Ctrl-C saves the data and stops everything.`);
+  return new Promise<never>(() => undefined);
+});

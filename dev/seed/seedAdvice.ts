@@ -1,0 +1,3 @@
+export function seedAdvice(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+export function seedCommunity(): Promise<void> {
+  return Promise.resolve();
+}

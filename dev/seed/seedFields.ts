@@ -1,0 +1,3 @@
+export function seedFields(): Promise<void> {
+  return Promise.resolve();
+}

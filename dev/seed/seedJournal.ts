@@ -1,0 +1,3 @@
+export function seedJournal(): Promise<void> {
+  return Promise.resolve();
+}

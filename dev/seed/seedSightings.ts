@@ -1,0 +1,3 @@
+export function seedSightings(): Promise<void> {
+  return Promise.resolve();
+}

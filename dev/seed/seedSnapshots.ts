@@ -1,0 +1,3 @@
+export function seedSnapshots(): Promise<void> {
+  return Promise.resolve();
+}

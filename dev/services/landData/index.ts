@@ -1,0 +1,6 @@
+import type { FakeService } from '../fakeService';
+
+export const landDataService: FakeService = {
+  getSettings: () => ({}),
+  addRoutes: () => undefined,
+};

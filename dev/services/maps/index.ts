@@ -1,0 +1,6 @@
+import type { FakeService } from '../fakeService';
+
+export const mapService: FakeService = {
+  getSettings: () => ({}),
+  addRoutes: () => undefined,
+};

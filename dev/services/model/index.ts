@@ -1,0 +1,6 @@
+import type { FakeService } from '../fakeService';
+
+export const modelService: FakeService = {
+  getSettings: () => ({}),
+  addRoutes: () => undefined,
+};

@@ -1,0 +1,74 @@
+import { readSignInCode } from '../support/fakeServices';
+import { createTestUser, createUniqueName } from '../support/testUsers';
+import { expect, test } from './fixtures';
+
+test('signs up with a mailed code', async ({ app }) => {
+  const handle = createUniqueName();
+  const email = `${handle}@wildacre.example`;
+  await app.open();
+  await app.expectText('Know your land.');
+  await app.saveScreenshot('accounts/welcome', { includeSmall: true });
+
+  await app.typeText('E-mail', email);
+  await app.pressButton('Send me a code');
+  await app.typeText('Six-digit code', '204');
+  await app.saveScreenshot('accounts/code', { includeSmall: true });
+
+  const code = await readSignInCode(email);
+  await app.typeText('Six-digit code', code === '000000' ? '111111' : '000000');
+  await app.expectText('That code isn’t right.');
+  await app.saveScreenshot('accounts/code-wrong');
+
+  await app.typeText('Six-digit code', code);
+  await app.typeText('Name', 'Robin Fields');
+  await app.typeText('Handle', 'mayah');
+  await app.typeText('Region', 'Story County, Iowa');
+  await app.pressButton('Get started');
+  await app.expectText('That handle is taken.');
+  await app.saveScreenshot('accounts/profile-setup', { includeSmall: true });
+
+  await app.typeText('Handle', handle);
+  await app.pressButton('Get started');
+  await expect(app.getTab('Fields')).toBeVisible();
+});
+
+test('replaces a forgotten password', async ({ app }) => {
+  const { email } = await createTestUser();
+  await app.open();
+  await app.pressButton('Use a password instead');
+  await app.typeText('E-mail', email);
+  await app.typeText('Password', 'wrong-password');
+  await app.pressButton('Sign in');
+  await app.expectText('don’t match');
+  await app.saveScreenshot('accounts/password-wrong', { includeSmall: true });
+
+  await app.pressButton('Forgot password?');
+  await app.expectText('Check your e-mail');
+  await app.typeText('Six-digit code', await readSignInCode(email));
+  await app.typeText('New password', 'replacement-password');
+  await app.saveScreenshot('accounts/new-password');
+
+  await app.pressButton('Save password');
+  await expect(app.getTab('Fields')).toBeVisible();
+});
+
+test('explains that the service is unreachable', async ({ app }) => {
+  await app.open();
+  await app.setSwitches({ online: false });
+  await app.typeText('E-mail', 'robin@wildacre.example');
+  await app.pressButton('Send me a code');
+
+  await app.expectText('We couldn’t reach Wildacre.');
+  await app.saveScreenshot('accounts/welcome-offline');
+});
+
+test('asks before signing out', async ({ app }) => {
+  await app.signIn(await createTestUser());
+  await app.pressTab('Profile');
+  await app.pressButton('Sign out');
+  await app.expectText('Sign out?');
+  await app.saveScreenshot('accounts/sign-out');
+
+  await app.pressButton('Sign out');
+  await app.expectText('Know your land.');
+});

@@ -1,0 +1,94 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+import type { Switches } from '@dev/preview/switches';
+import { SEED_PASSWORD } from '@dev/seed/seedUsers';
+
+const SCREENSHOT_DIRECTORY = 'build/screenshots';
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const ANIMATION_DURATION_MS = 600;
+
+// The browser logs every HTTP error status, and each refusal is one.
+const HTTP_STATUS_LOG_PATTERN = /^Failed to load resource/;
+
+/** Drives the preview as a user would. Locators match only visible elements, topmost last. */
+export class AppDriver {
+  private readonly root: Locator;
+
+  constructor(readonly page: Page) {
+    this.root = page.locator('#app');
+  }
+
+  async open(): Promise<void> {
+    await this.page.goto('/');
+  }
+
+  async signIn({ email, password = SEED_PASSWORD }: { email: string; password?: string }) {
+    await this.open();
+    await this.page.evaluate(
+      credentials => window.previewApi.signIn(credentials.email, credentials.password),
+      { email, password },
+    );
+    await expect(this.getTab('Fields')).toBeVisible();
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.root.getByText(text).filter({ visible: true }).last();
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.root.getByRole('button', { name, exact: true }).last();
+  }
+
+  getTab(name: string): Locator {
+    return this.root.getByRole('tab', { name: new RegExp(`^${name}`) }).last();
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async pressTab(name: string): Promise<void> {
+    await this.getTab(name).click();
+  }
+
+  async typeText(label: string, text: string): Promise<void> {
+    await this.root.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+  }
+
+  async expectText(text: string | RegExp): Promise<void> {
+    await expect(this.getText(text)).toBeVisible();
+  }
+
+  async setSwitches(changes: Partial<Switches>): Promise<void> {
+    await this.page.evaluate(values => window.previewApi.setSwitches(values), changes);
+  }
+
+  /** Writes `name`.png and, with `includeSmall`, `name`.small.png at 320 x 568. */
+  async saveScreenshot(name: string, { includeSmall = false } = {}): Promise<void> {
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    const path = `${SCREENSHOT_DIRECTORY}/${name}.png`;
+    await this.page.screenshot({ path, style: '#controls { visibility: hidden }' });
+
+    const viewport = this.page.viewportSize();
+    if (!includeSmall || !viewport) return;
+    await this.page.setViewportSize(SMALL_VIEWPORT);
+    await this.saveScreenshot(`${name}.small`);
+    await this.page.setViewportSize(viewport);
+  }
+}
+
+/** Adds the `app` fixture, which fails its test on a console error. */
+export const test = base.extend<{ app: AppDriver }>({
+  app: async ({ page }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on('console', message => {
+      const isError = message.type() === 'error' && !HTTP_STATUS_LOG_PATTERN.test(message.text());
+      if (isError) errors.push(message.text());
+    });
+    await runTest(new AppDriver(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
