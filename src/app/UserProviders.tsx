@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { JournalProvider } from '@/features/journal/JournalProvider';
+import { TaskOutboxProvider } from '@/features/plan/TaskOutboxProvider';
+
 import { FieldsProvider } from './FieldsProvider';
 import { UnitSystemProvider } from './UnitSystemProvider';
 
@@ -7,7 +10,11 @@ import { UnitSystemProvider } from './UnitSystemProvider';
 export function UserProviders({ children }: { children: ReactNode }) {
   return (
     <UnitSystemProvider>
-      <FieldsProvider>{children}</FieldsProvider>
+      <FieldsProvider>
+        <JournalProvider>
+          <TaskOutboxProvider>{children}</TaskOutboxProvider>
+        </JournalProvider>
+      </FieldsProvider>
     </UnitSystemProvider>
   );
 }

@@ -6,7 +6,6 @@ export type AdviceRouteParams = {
   Advisors: { fieldId: string };
   AdvisorChat: { fieldId: string; agent: Agent };
   Plan: { fieldId: string };
-  FieldReport: { fieldId: string };
 };
 
 export const ADVICE_ROUTES: RouteDefinition[] = [];
