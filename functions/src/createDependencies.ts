@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { FunctionDependencies } from './core/context';
 import type { Environment } from './core/settings';
 import { createSmtpMailer } from './providers/mail/smtpMailer';
+import { createOpenAiChatModel } from './providers/model/openAiChatModel';
 
 /** Builds the production adapters. Each reads its settings when it is called, not at load time. */
 export function createDependencies(
@@ -17,6 +18,7 @@ export function createDependencies(
     // Most functions never use Cloud Storage, and its client is slow to load.
     loadBucket: async () => (await import('firebase-admin/storage')).getStorage(app).bucket(),
     mailer: createSmtpMailer(getEnvironment),
+    chatModel: createOpenAiChatModel(getEnvironment),
     getEnvironment,
     getNowMs: Date.now,
   };

@@ -1,6 +1,30 @@
-import type { FakeService } from '../fakeService';
+import { z } from 'zod';
 
+import { PURPOSE_HEADER } from '@functions/providers/model/chatModel';
+import { buildAdvisorAnswer } from '@test/fakes/model/advisorAnswer';
+import { buildSpeciesDescription } from '@test/fakes/model/speciesDescription';
+
+import type { FakeService } from '../fakeService';
+import { buildCompletion, parsePrompt } from './wireFormat';
+
+const RESPONDERS = {
+  advisor_answer: buildAdvisorAnswer,
+  species_description: buildSpeciesDescription,
+};
+
+/** An OpenAI-compatible chat completions endpoint with canned answers. */
 export const modelService: FakeService = {
-  getSettings: () => ({}),
-  addRoutes: () => undefined,
+  getSettings: ({ servicesUrl }) => ({
+    MODEL_BASE_URL: `${servicesUrl}/model/v1`,
+    MODEL_NAME: 'sample-model',
+  }),
+
+  addRoutes(router) {
+    router.post('/model/v1/chat/completions', (request, response) => {
+      const purpose = z
+        .enum(['advisor_answer', 'species_description'])
+        .parse(request.get(PURPOSE_HEADER));
+      response.json(buildCompletion(RESPONDERS[purpose](parsePrompt(request.body))));
+    });
+  },
 };

@@ -5,6 +5,7 @@ import type { Storage } from 'firebase-admin/storage';
 import type { User } from '@domain/accounts/user';
 
 import type { Mailer } from '../providers/mail/smtpMailer';
+import type { ChatModel } from '../providers/model/chatModel';
 import type { Environment } from './settings';
 
 /** Everything that differs between production, development and tests. */
@@ -13,6 +14,7 @@ export interface FunctionDependencies {
   auth: Auth;
   loadBucket: () => Promise<ReturnType<Storage['bucket']>>;
   mailer: Mailer;
+  chatModel: ChatModel;
   getEnvironment: () => Environment;
   getNowMs: () => number;
 }

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { regionalStatusSchema, speciesSummarySchema } from '../species/species';
+
+const MIN_CERTAIN_CONFIDENCE = 0.5;
+
+export const identificationKindSchema = z.enum(['photo', 'audio']);
+export type IdentificationKind = z.infer<typeof identificationKindSchema>;
+
+export const plantHealthSchema = z.enum(['healthy', 'stressed', 'unknown']);
+export type PlantHealth = z.infer<typeof plantHealthSchema>;
+
+export const candidateSchema = z.object({
+  species: speciesSummarySchema,
+  /** The model's own, uncalibrated score from 0 to 1. */
+  confidence: z.number().min(0).max(1),
+  regionalStatus: regionalStatusSchema,
+});
+export type Candidate = z.infer<typeof candidateSchema>;
+
+/** `users/{userId}/identifications/{identificationId}`. A sighting confirms one of its candidates. */
+export const identificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  kind: identificationKindSchema,
+  mediaId: z.string(),
+  /** SHA-256 of the media's bytes, so that the same photo or recording earns points once. */
+  mediaHash: z.string(),
+  /**
+   * `no_organism`: the media holds none. `no_match`: it holds one, but no name resolved.
+   * `hint_mismatch`: `nameHint` does not fit the photo; `candidates` are the model's own.
+   */
+  outcome: z.enum(['identified', 'no_organism', 'no_match', 'hint_mismatch']),
+  /** Most confident first. */
+  candidates: z.array(candidateSchema),
+  /** Null unless the media is a photo of a plant. */
+  health: plantHealthSchema.nullable(),
+  /** The visible evidence for `health`. */
+  healthNote: z.string().nullable(),
+  /** The name that the user typed for a re-identification. */
+  nameHint: z.string().nullable(),
+  /** The scientific name of the first result, when this is a re-identification. */
+  correctedFrom: z.string().nullable(),
+  createdAtMs: z.number(),
+});
+export type Identification = z.infer<typeof identificationSchema>;
+
+export function isUncertain(confidence: number): boolean {
+  return confidence < MIN_CERTAIN_CONFIDENCE;
+}
