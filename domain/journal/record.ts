@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import { idSchema } from '../callable';
+import { positionSchema } from '../geo/position';
+import { mediaFileSchema } from '../media/media';
+import { waveformSchema } from '../media/waveform';
+import { regionalStatusSchema, speciesSummarySchema } from '../species/species';
+import { singleLineTextSchema } from '../text';
+import { zonedTimeSchema } from './zonedTime';
+
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_SPECIES_NAME_LENGTH = 120;
+export const MAX_QUANTITY = 10_000_000;
+
+export const entryTypeSchema = z.enum(['note', 'photo', 'audio', 'planting', 'cover_crop']);
+export type EntryType = z.infer<typeof entryTypeSchema>;
+
+export const recordLocationSchema = z.object({
+  position: positionSchema,
+  /** Null for a position from EXIF data or from the map. */
+  accuracyMeters: z.number().nonnegative().nullable(),
+});
+export type RecordLocation = z.infer<typeof recordLocationSchema>;
+
+/** The `waveform` of a photo is empty. */
+export const recordMediaSchema = mediaFileSchema.extend({ waveform: waveformSchema });
+export type RecordMedia = z.infer<typeof recordMediaSchema>;
+
+export const quantityUnitSchema = z.enum(['plants', 'kg', 'lb', 'kg_per_ha', 'lb_per_acre']);
+export type QuantityUnit = z.infer<typeof quantityUnitSchema>;
+
+const quantitySchema = z.object({
+  amount: z.number().positive().max(MAX_QUANTITY),
+  unit: quantityUnitSchema,
+});
+export type Quantity = z.infer<typeof quantitySchema>;
+
+const commonContentSchema = z.object({
+  fieldId: idSchema.nullable(),
+  text: z.string().max(MAX_NOTE_LENGTH),
+  takenAt: zonedTimeSchema,
+  location: recordLocationSchema.nullable(),
+});
+
+const noteSchema = commonContentSchema.extend({ type: z.literal('note'), media: z.null() });
+
+const photoSchema = commonContentSchema.extend({
+  type: z.literal('photo'),
+  media: recordMediaSchema,
+  /** Photos of one photo point share the record id of the first; a lone photo has its own id. */
+  seriesId: idSchema,
+});
+
+const audioSchema = commonContentSchema.extend({
+  type: z.literal('audio'),
+  media: recordMediaSchema,
+});
+
+const plantingSchema = commonContentSchema.extend({
+  type: z.enum(['planting', 'cover_crop']),
+  media: recordMediaSchema.nullable(),
+  speciesName: singleLineTextSchema.min(1).max(MAX_SPECIES_NAME_LENGTH),
+  quantity: quantitySchema.nullable(),
+});
+
+/** The part of a sighting that the server copies from its identification. */
+export const sightingDetailsSchema = z.object({
+  species: speciesSummarySchema,
+  regionalStatus: regionalStatusSchema,
+  confidence: z.number(),
+  health: z.enum(['healthy', 'stressed', 'unknown']).nullable(),
+  correctedFrom: z.string().nullable(),
+});
+export type SightingDetails = z.infer<typeof sightingDetailsSchema>;
+
+/** A sighting as a client submits it: `species` only selects a candidate of the identification. */
+export const submittedSightingSchema = commonContentSchema.extend({
+  type: z.literal('sighting'),
+  media: recordMediaSchema,
+  identificationId: idSchema,
+  species: z.object({ scientificName: z.string().max(MAX_SPECIES_NAME_LENGTH) }),
+});
+
+const sightingSchema = submittedSightingSchema.extend(sightingDetailsSchema.shape);
+
+export const entryContentSchema = z.discriminatedUnion('type', [
+  noteSchema,
+  photoSchema,
+  audioSchema,
+  plantingSchema,
+]);
+export type EntryContent = z.infer<typeof entryContentSchema>;
+
+export const recordContentSchema = z.discriminatedUnion('type', [
+  ...entryContentSchema.options,
+  sightingSchema,
+]);
+export type RecordContent = z.infer<typeof recordContentSchema>;
+export type RecordType = RecordContent['type'];
+
+/** `journalRecords/{recordId}`: a journal entry or a sighting. */
+export const journalRecordSchema = recordContentSchema.and(
+  z.object({
+    id: z.string(),
+    userId: z.string(),
+    takenAtMs: z.number(),
+    revision: z.number(),
+    /** The latest applied mutations, oldest first. They make a retry recognizable. */
+    mutationIds: z.array(z.string()),
+  }),
+);
+export type JournalRecord = z.infer<typeof journalRecordSchema>;
+export type Sighting = Extract<JournalRecord, { type: 'sighting' }>;
+
+export function isPhoto(media: RecordMedia): boolean {
+  return media.mimeType === 'image/jpeg';
+}

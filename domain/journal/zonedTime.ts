@@ -1,0 +1,30 @@
+import { formatISO } from 'date-fns/formatISO';
+import { z } from 'zod';
+
+import { formatUtcDate } from '../format/dates';
+
+/**
+ * ISO 8601 wall-clock time with the UTC offset of the place of capture: 2026-07-14T08:00:00+02:00.
+ * Compared as strings, such values order by their local date and time.
+ */
+export const zonedTimeSchema = z.iso.datetime({ offset: true }).max(35);
+
+/** Returns `time` with the UTC offset that this device has on that date. */
+export function toZonedTime(time: Date | number): string {
+  return formatISO(time);
+}
+
+/** Returns the date at the place of capture, as YYYY-MM-DD. */
+export function getLocalDate(zonedTime: string): string {
+  return zonedTime.slice(0, 10);
+}
+
+/** Returns the time at the place of capture, as HH:mm. */
+export function getLocalTime(zonedTime: string): string {
+  return zonedTime.slice(11, 16);
+}
+
+/** Formats the date at the place of capture, whatever the zone of this device. */
+export function formatLocalDate(zonedTime: string, pattern?: string): string {
+  return formatUtcDate(Date.parse(getLocalDate(zonedTime)), pattern);
+}
