@@ -14,6 +14,7 @@ import { landDataService } from './landData';
 import { mailService } from './mail';
 import { mapService } from './maps';
 import { modelService } from './model';
+import { pictureService } from './pictures';
 import { speciesService } from './species';
 
 const FAKE_SERVICES = [
@@ -23,6 +24,7 @@ const FAKE_SERVICES = [
   mailService,
   mapService,
   modelService,
+  pictureService,
   speciesService,
 ];
 const BODY_LIMIT = '20mb';

@@ -1,4 +1,4 @@
-import { cpSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -26,7 +26,11 @@ export async function buildDevFunctions(
   isWatching: boolean,
 ): Promise<void> {
   const outputDirectory = path.join(stateDirectory, 'functions');
+  rmSync(outputDirectory, { recursive: true, force: true });
   writeJson(path.join(outputDirectory, 'package.json'), functionsManifest);
+  // npm keeps a package that it cannot hoist to the root in the workspace's own directory.
+  const packagesDirectory = path.join(PROJECT_ROOT, 'functions/node_modules');
+  symlinkSync(packagesDirectory, path.join(outputDirectory, 'node_modules'), 'junction');
   const entryPath = path.join(PROJECT_ROOT, 'dev/functions/index.ts');
   const build = await createBuildContext({
     ...getFunctionsBuildOptions(entryPath, outputDirectory),
