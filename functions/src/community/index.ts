@@ -1,3 +1,12 @@
-import type { FunctionDefinition } from '../core/callable';
+import { reportContentContract } from '@domain/community/contentReport';
+import { updateFriendshipContract } from '@domain/community/friendship';
 
-export const COMMUNITY_FUNCTIONS: FunctionDefinition[] = [];
+import { defineCallable, type FunctionDefinition } from '../core/callable';
+import { SMTP_URL_SECRET } from '../providers/mail/smtpMailer';
+import { reportContent } from './reportContent';
+import { updateFriendship } from './updateFriendship';
+
+export const COMMUNITY_FUNCTIONS: FunctionDefinition[] = [
+  defineCallable(updateFriendshipContract, updateFriendship),
+  defineCallable(reportContentContract, reportContent, { secrets: [SMTP_URL_SECRET] }),
+];

@@ -1,3 +1,8 @@
-import type { FunctionDefinition } from '../core/callable';
+import { updateMembershipContract } from '@domain/members/member';
 
-export const MEMBER_FUNCTIONS: FunctionDefinition[] = [];
+import { defineCallable, type FunctionDefinition } from '../core/callable';
+import { updateMembership } from './updateMembership';
+
+export const MEMBER_FUNCTIONS: FunctionDefinition[] = [
+  defineCallable(updateMembershipContract, updateMembership),
+];
