@@ -12,10 +12,12 @@ export const failureCauseSchema = z.enum([
 ]);
 export type FailureCause = z.infer<typeof failureCauseSchema>;
 
+export const snapshotStatusSchema = z.enum(['ok', 'failed', 'unavailable']);
+
 const snapshotMetadataSchema = z.object({
   /** Unique per fetch, so a citation identifies the value that it quoted. */
   id: z.string(),
-  status: z.enum(['ok', 'failed', 'unavailable']),
+  status: snapshotStatusSchema,
   failureCause: failureCauseSchema.nullable(),
   boundaryVersion: z.number(),
   /** The provider's name as displayed. */

@@ -1,6 +1,10 @@
 import type { FakeService } from '../fakeService';
+import { addGeocoderRoutes } from './geocoder';
 
 export const landDataService: FakeService = {
-  getSettings: () => ({}),
-  addRoutes: () => undefined,
+  getSettings: ({ servicesUrl }) => ({
+    GBIF_GEOCODER_URL: `${servicesUrl}/geocoder`,
+    OVERPASS_URL: `${servicesUrl}/overpass`,
+  }),
+  addRoutes: addGeocoderRoutes,
 };

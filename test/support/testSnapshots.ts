@@ -1,0 +1,15 @@
+import { invokeCallable, type Caller } from '@dev/functions/invokeCallable';
+import { REFRESH_SNAPSHOT_CONTRACTS } from '@domain/snapshots/contracts';
+import { snapshotKindSchema, type SnapshotKind } from '@domain/snapshots/payloads';
+
+/** Stores the snapshots of `kinds` from the fake providers, and the scores that follow from them. */
+export async function ingestTestField(
+  user: Caller,
+  fieldId: string,
+  kinds: readonly SnapshotKind[] = snapshotKindSchema.options,
+): Promise<void> {
+  // In sequence, because the emulator takes seconds to resolve contending transactions.
+  for (const kind of kinds) {
+    await invokeCallable(user, REFRESH_SNAPSHOT_CONTRACTS[kind], { fieldId });
+  }
+}
