@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../callable';
 import { positionSchema } from '../geo/position';
+import { plantHealthSchema } from '../identification/identification';
 import { mediaFileSchema } from '../media/media';
 import { waveformSchema } from '../media/waveform';
 import { regionalStatusSchema, speciesSummarySchema } from '../species/species';
@@ -64,11 +65,11 @@ const plantingSchema = commonContentSchema.extend({
 });
 
 /** The part of a sighting that the server copies from its identification. */
-export const sightingDetailsSchema = z.object({
+const sightingDetailsSchema = z.object({
   species: speciesSummarySchema,
   regionalStatus: regionalStatusSchema,
   confidence: z.number(),
-  health: z.enum(['healthy', 'stressed', 'unknown']).nullable(),
+  health: plantHealthSchema.nullable(),
   correctedFrom: z.string().nullable(),
 });
 export type SightingDetails = z.infer<typeof sightingDetailsSchema>;
@@ -80,6 +81,7 @@ export const submittedSightingSchema = commonContentSchema.extend({
   identificationId: idSchema,
   species: z.object({ scientificName: z.string().max(MAX_SPECIES_NAME_LENGTH) }),
 });
+export type SubmittedSighting = z.infer<typeof submittedSightingSchema>;
 
 const sightingSchema = submittedSightingSchema.extend(sightingDetailsSchema.shape);
 
@@ -98,20 +100,25 @@ export const recordContentSchema = z.discriminatedUnion('type', [
 export type RecordContent = z.infer<typeof recordContentSchema>;
 export type RecordType = RecordContent['type'];
 
+/** What the server remembers of a record, also after its deletion. */
+export const recordVersionSchema = z.object({
+  revision: z.number(),
+  /** The latest applied mutations, oldest first. They make a retry recognizable. */
+  mutationIds: z.array(z.string()),
+});
+export type RecordVersion = z.infer<typeof recordVersionSchema>;
+
 /** `journalRecords/{recordId}`: a journal entry or a sighting. */
 export const journalRecordSchema = recordContentSchema.and(
-  z.object({
-    id: z.string(),
-    userId: z.string(),
-    takenAtMs: z.number(),
-    revision: z.number(),
-    /** The latest applied mutations, oldest first. They make a retry recognizable. */
-    mutationIds: z.array(z.string()),
-  }),
+  recordVersionSchema.extend({ id: z.string(), userId: z.string(), takenAtMs: z.number() }),
 );
 export type JournalRecord = z.infer<typeof journalRecordSchema>;
 export type Sighting = Extract<JournalRecord, { type: 'sighting' }>;
 
 export function isPhoto(media: RecordMedia): boolean {
   return media.mimeType === 'image/jpeg';
+}
+
+export function isSighting(record: JournalRecord | null): record is Sighting {
+  return record?.type === 'sighting';
 }

@@ -1,8 +1,5 @@
-import type { JournalRecord, RecordContent } from './record';
+import type { JournalRecord, RecordContent, RecordVersion } from './record';
 import { MAX_TRACKED_MUTATION_COUNT, type EditBase, type RecordMutation } from './sync';
-
-/** What the server remembers of a record, also after its deletion. */
-export type RecordVersion = Pick<JournalRecord, 'revision' | 'mutationIds'>;
 
 export const INITIAL_VERSION: RecordVersion = { revision: 0, mutationIds: [] };
 

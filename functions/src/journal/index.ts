@@ -1,3 +1,8 @@
-import type { FunctionDefinition } from '../core/callable';
+import { syncJournalContract } from '@domain/journal/sync';
 
-export const JOURNAL_FUNCTIONS: FunctionDefinition[] = [];
+import { defineCallable, type FunctionDefinition } from '../core/callable';
+import { syncJournal } from './syncJournal';
+
+export const JOURNAL_FUNCTIONS: FunctionDefinition[] = [
+  defineCallable(syncJournalContract, syncJournal),
+];

@@ -1,0 +1,16 @@
+import type { Candidate, Identification } from '../identification/identification';
+import type { SightingDetails } from './record';
+
+export function getSightingDetails(
+  { health, correctedFrom }: Identification,
+  { species, regionalStatus, confidence }: Candidate,
+): SightingDetails {
+  return {
+    species,
+    regionalStatus,
+    confidence,
+    health,
+    // A user who confirms the first result after all has corrected nothing.
+    correctedFrom: correctedFrom === species.scientificName ? null : correctedFrom,
+  };
+}
