@@ -23,6 +23,16 @@ export const fieldSchema = z.object({
 });
 export type Field = z.infer<typeof fieldSchema>;
 
+export const MAX_OUTLINE_VERTEX_COUNT = 200;
+
+/** The boundary with every vertex, in the format of `encodePolygon`. */
+export const fieldBoundarySchema = z.object({ encodedPolygon: z.string() });
+export type FieldBoundary = z.infer<typeof fieldBoundarySchema>;
+
+export function getFieldBoundaryPath(fieldId: string): string {
+  return `fields/${fieldId}/boundary/full`;
+}
+
 export const FIELD_ACCESS_REFUSALS = {
   notMember: defineRefusal(
     'permission-denied',

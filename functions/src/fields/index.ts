@@ -1,3 +1,19 @@
-import type { FunctionDefinition } from '../core/callable';
+import {
+  createFieldContract,
+  deleteFieldContract,
+  updateFieldContract,
+} from '@domain/fields/fieldContracts';
 
-export const FIELD_FUNCTIONS: FunctionDefinition[] = [];
+import { createField } from './createField';
+import { deleteField } from './deleteField';
+import { updateField } from './updateField';
+import { defineCallable, type FunctionDefinition } from '../core/callable';
+
+/** Validating 100,000 vertices needs more than the default 256 MiB. */
+const GEOMETRY_OPTIONS = { memory: '512MiB' } as const;
+
+export const FIELD_FUNCTIONS: FunctionDefinition[] = [
+  defineCallable(createFieldContract, createField, GEOMETRY_OPTIONS),
+  defineCallable(updateFieldContract, updateField, GEOMETRY_OPTIONS),
+  defineCallable(deleteFieldContract, deleteField),
+];

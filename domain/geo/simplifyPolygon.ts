@@ -1,0 +1,61 @@
+import simplify from 'simplify-js';
+
+import { createLocalProjection, type PlanePoint } from './localProjection';
+import {
+  computeBounds,
+  countVertices,
+  createRectangle,
+  getBoundsCenter,
+  getOuterRing,
+  type Polygon,
+} from './polygon';
+import { buildEdgeIndex, findHoleIndexes, hasSelfIntersection } from './polygonTopology';
+import type { Position } from './position';
+
+type ProjectedVertex = PlanePoint & { position: Position };
+
+const INITIAL_TOLERANCE_METERS = 0.1;
+const TOLERANCE_GROWTH_FACTOR = 1.5;
+const MIN_RING_LENGTH = 4;
+/** Douglas-Peucker is recursive, and quadratic on a zigzag, so it runs on sections of this size. */
+const SECTION_EDGE_COUNT = 500;
+
+function simplifyRing(ring: ProjectedVertex[], toleranceMeters: number): ProjectedVertex[] {
+  const keptVertices = new Set<PlanePoint>();
+  for (let start = 0; start < ring.length - 1; start += SECTION_EDGE_COUNT) {
+    const section = ring.slice(start, start + SECTION_EDGE_COUNT + 1);
+    for (const vertex of simplify(section, toleranceMeters, true)) keptVertices.add(vertex);
+  }
+  return ring.filter(vertex => keptVertices.has(vertex));
+}
+
+function isValidPolygon(polygon: Polygon): boolean {
+  const index = buildEdgeIndex(polygon);
+  const holeCount = polygon.coordinates.length - 1;
+  return !hasSelfIntersection(index) && findHoleIndexes(index).size === holeCount;
+}
+
+/**
+ * Returns a valid polygon of at most `maxVertexCount` vertices that follows `polygon`. A sliver that
+ * collapses before it is that simple becomes its bounding rectangle.
+ */
+export function simplifyPolygon(polygon: Polygon, maxVertexCount: number): Polygon {
+  if (countVertices(polygon) <= maxVertexCount) return polygon;
+
+  const bounds = computeBounds(getOuterRing(polygon));
+  const { toPoint } = createLocalProjection(getBoundsCenter(bounds));
+  let [outerRing = [], ...holes] = polygon.coordinates.map(ring =>
+    ring.map(position => ({ ...toPoint(position), position })),
+  );
+  for (let tolerance = INITIAL_TOLERANCE_METERS; ; tolerance *= TOLERANCE_GROWTH_FACTOR) {
+    outerRing = simplifyRing(outerRing, tolerance);
+    if (outerRing.length < MIN_RING_LENGTH) return createRectangle(bounds);
+
+    holes = holes
+      .map(hole => simplifyRing(hole, tolerance))
+      .filter(hole => hole.length >= MIN_RING_LENGTH);
+    const coordinates = [outerRing, ...holes].map(ring => ring.map(vertex => vertex.position));
+    const candidate: Polygon = { type: 'Polygon', coordinates };
+    if (countVertices(candidate) <= maxVertexCount && isValidPolygon(candidate)) return candidate;
+  }
+}
