@@ -4,6 +4,7 @@ const { DIRECTORY_BY_ALIAS } = require('./scripts/pathAliases');
 const ESM_PACKAGES = [
   '@exodus',
   '@petamoriken',
+  '@rapideditor',
   'd3-',
   'flatbush',
   'flatqueue',

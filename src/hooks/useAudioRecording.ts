@@ -14,7 +14,7 @@ export interface Recording extends AudioFile {
 interface RecordingOptions {
   profile: RecordingProfile;
   maxDurationMs: number;
-  /** Called when the user stops, at `maxDurationMs`, and when the app leaves the foreground. */
+  /** Called when the user stops, at `maxDurationMs`, on a phone call and in the background. */
   onComplete: (recording: Recording) => void;
 }
 
@@ -30,6 +30,7 @@ export function useAudioRecording({ profile, maxDurationMs, onComplete }: Record
   const isForeground = useIsForeground();
   const [status, setStatus] = useState<'idle' | 'recording' | 'failed'>('idle');
   const [{ durationMs, levels }, setMeasurements] = useState(NO_MEASUREMENTS);
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const isStartedRef = useRef(false);
 
   function handleProgress(progress: RecordingProgress) {
@@ -43,11 +44,14 @@ export function useAudioRecording({ profile, maxDurationMs, onComplete }: Record
     if (isStartedRef.current) return;
     isStartedRef.current = true;
     setMeasurements(NO_MEASUREMENTS);
+    setIsInterrupted(false);
     setStatus('recording');
-    audioRecorder.start(profile, handleProgress).catch(() => {
-      isStartedRef.current = false;
-      setStatus('failed');
-    });
+    audioRecorder
+      .start(profile, handleProgress, () => setIsInterrupted(true))
+      .catch(() => {
+        isStartedRef.current = false;
+        setStatus('failed');
+      });
   }
 
   /** Resolves to null when the recorder wrote no usable file. */
@@ -72,7 +76,7 @@ export function useAudioRecording({ profile, maxDurationMs, onComplete }: Record
   }
 
   const isRecording = status === 'recording';
-  const mustStop = isRecording && (durationMs >= maxDurationMs || !isForeground);
+  const mustStop = isRecording && (durationMs >= maxDurationMs || isInterrupted || !isForeground);
   const handleForcedStop = useEffectEvent(stopRecording);
   useEffect(() => {
     if (mustStop) handleForcedStop();

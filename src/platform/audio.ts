@@ -20,6 +20,7 @@ export interface AudioRecorder {
   start: (
     profile: RecordingProfile,
     onProgress: (progress: RecordingProgress) => void,
+    onInterruption: () => void,
   ) => Promise<void>;
   /** Resolves to a temporary file. Rejects when the file is missing or empty. */
   stop: () => Promise<AudioFile>;

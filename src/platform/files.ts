@@ -2,6 +2,8 @@
 export interface FileStore {
   /** Copies `sourceUri` to `relativePath` in the documents directory, creating its parents. */
   copyToDocuments: (sourceUri: string, relativePath: string) => Promise<void>;
+  /** Saves `url` at `relativePath`, creating its parents. Rejects unless the status is 200. */
+  downloadToDocuments: (url: string, relativePath: string) => Promise<void>;
   getDocumentUri: (relativePath: string) => string;
   /** Deletes a file or directory under the documents directory, if it exists. */
   deleteDocument: (relativePath: string) => Promise<void>;

@@ -6,7 +6,19 @@ import { positionSchema } from '@domain/geo/position';
 
 import type { LibraryPhoto } from './photos';
 
-type PhotoMetadata = Pick<LibraryPhoto, 'takenAt' | 'position'>;
+interface PhotoMetadata extends Pick<LibraryPhoto, 'takenAt' | 'position'> {
+  /** Clockwise rotation that makes the stored pixels upright. */
+  rotationDegrees: number;
+}
+
+const ROTATION_DEGREES_BY_ORIENTATION: Record<number, number> = {
+  3: 180,
+  4: 180,
+  5: 90,
+  6: 90,
+  7: 270,
+  8: 270,
+};
 
 const zonedTimeSchema = z.iso.datetime({ offset: true });
 
@@ -19,7 +31,7 @@ export function parseExifTime(exifTime: string, utcOffset: string | undefined): 
   );
 }
 
-/** Reads the capture time and position from the EXIF data of an image file. */
+/** Reads the capture time, position and rotation from the EXIF data of an image file. */
 export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata {
   try {
     const { exif, gps } = loadExif(bytes.slice().buffer, { expanded: true });
@@ -30,9 +42,10 @@ export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata {
     return {
       takenAt: parseExifTime(exifTime, exif?.OffsetTimeOriginal?.description),
       position: position && hasPosition ? position : null,
+      rotationDegrees: ROTATION_DEGREES_BY_ORIENTATION[exif?.Orientation?.value ?? 1] ?? 0,
     };
   } catch {
     // The reader throws for a format without metadata support.
-    return { takenAt: null, position: null };
+    return { takenAt: null, position: null, rotationDegrees: 0 };
   }
 }

@@ -37,6 +37,12 @@ export function createFakeFileStore(): FakeFileStore {
       if (files.isFull) throw new Error('ENOSPC: no space left on device');
       bytesByUri.set(files.getDocumentUri(relativePath), await files.readBytes(sourceUri));
     },
+    async downloadToDocuments(url, relativePath) {
+      const response = await fetch(url);
+      if (!response.ok) throw new Error(`Download failed with HTTP ${response.status}`);
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      await files.copyToDocuments(files.writeTemporaryFile(bytes), relativePath);
+    },
     getDocumentUri: relativePath => documentsUri + relativePath,
     deleteDocument(relativePath) {
       const targetUri = files.getDocumentUri(relativePath).replace(/\/$/, '');

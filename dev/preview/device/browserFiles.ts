@@ -6,7 +6,9 @@ const CACHE_NAME = 'documents';
 const uriByPath = new Map<string, string>();
 
 export async function readBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`Download failed with HTTP ${response.status}`);
+  return response.blob();
 }
 
 export async function restoreDocuments(): Promise<void> {
@@ -32,6 +34,7 @@ export const browserFileStore: FileStore = {
     await (await caches.open(CACHE_NAME)).put(`/${relativePath}`, new Response(blob));
     uriByPath.set(relativePath, URL.createObjectURL(blob));
   },
+  downloadToDocuments: (url, relativePath) => browserFileStore.copyToDocuments(url, relativePath),
   getDocumentUri: relativePath => uriByPath.get(relativePath) ?? 'data:,',
   async deleteDocument(relativePath) {
     const cache = await caches.open(CACHE_NAME);

@@ -24,8 +24,8 @@ export const browserPhotoLibrary: PhotoLibrary = {
   async pickPhoto() {
     const file = await chooseFile('image/*');
     if (!file) return null;
-    const metadata = readPhotoMetadata(new Uint8Array(await file.arrayBuffer()));
-    return { ...(await encodePhoto(file)), ...metadata };
+    const { takenAt, position } = readPhotoMetadata(new Uint8Array(await file.arrayBuffer()));
+    return { ...(await encodePhoto(file)), takenAt, position };
   },
 };
 

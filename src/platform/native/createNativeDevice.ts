@@ -1,0 +1,37 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Device } from '../device';
+import type { CrashReporter } from '../system';
+import { createNativeAudioPlayer } from './nativeAudioPlayer';
+import { createNativeAudioRecorder } from './nativeAudioRecorder';
+import { NativeCameraView } from './NativeCameraView';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
+import { nativeFileStore } from './nativeFileStore';
+import { nativeLocation } from './nativeLocation';
+import { NativeMapView } from './NativeMapView';
+import { nativePermissions } from './nativePermissions';
+import { nativePhotoLibrary } from './nativePhotoLibrary';
+import { nativeShareSheet } from './nativeShareSheet';
+import { createNativeWakeLock, nativeNetworkMonitor, nativeSplashScreen } from './nativeSystem';
+
+export function createNativeDevice(crashReporter: CrashReporter): Device {
+  return {
+    audioRecorder: createNativeAudioRecorder(),
+    createAudioPlayer: createNativeAudioPlayer,
+    crashReporter,
+    documentPicker: nativeDocumentPicker,
+    files: nativeFileStore,
+    location: nativeLocation,
+    network: nativeNetworkMonitor,
+    permissions: nativePermissions,
+    photoLibrary: nativePhotoLibrary,
+    shareSheet: nativeShareSheet,
+    splashScreen: nativeSplashScreen,
+    storage: createAsyncStorage('wildacre'),
+    wakeLock: createNativeWakeLock(),
+    CameraView: NativeCameraView,
+    DatePicker: NativeDatePicker,
+    MapView: NativeMapView,
+  };
+}
