@@ -1,6 +1,11 @@
 import type { FakeService } from '../fakeService';
+import { createFakeGbif } from './fakeGbif';
+import { SAMPLE_GBIF_DATA } from './sampleGbifData';
 
 export const speciesService: FakeService = {
-  getSettings: () => ({}),
-  addRoutes: () => undefined,
+  getSettings: ({ servicesUrl }) => ({ GBIF_BASE_URL: `${servicesUrl}/gbif` }),
+
+  addRoutes(router) {
+    router.use('/gbif', createFakeGbif(SAMPLE_GBIF_DATA));
+  },
 };

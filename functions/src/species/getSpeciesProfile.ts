@@ -1,0 +1,26 @@
+import type { CallableInput, CallableOutput } from '@domain/callable';
+import type { getSpeciesProfileContract } from '@domain/species/speciesProfile';
+
+import type { ProviderContext } from '../providers/providerContext';
+import { runWithGbifDeadline } from './gbifDeadline';
+import { loadSpeciesSummary } from './resolveSpecies';
+import { resolveTypedName } from './resolveTypedName';
+import { createPreviewBuilder } from './speciesPreviews';
+
+export function getSpeciesProfile(
+  context: ProviderContext,
+  { name, position }: CallableInput<typeof getSpeciesProfileContract>,
+): Promise<CallableOutput<typeof getSpeciesProfileContract>> {
+  return runWithGbifDeadline(async signal => {
+    const result = await resolveTypedName(context, name, signal);
+    if ('suggestions' in result) {
+      const summaries = result.suggestions.map(taxon => loadSpeciesSummary(context, taxon, signal));
+      return { profile: null, suggestions: await Promise.all(summaries) };
+    }
+    const preview = await createPreviewBuilder(context, position, signal)(result.taxon);
+    return {
+      profile: { ...preview, classification: result.taxon.classification },
+      suggestions: [],
+    };
+  });
+}

@@ -1,0 +1,14 @@
+import * as logger from 'firebase-functions/logger';
+
+import { ProviderError } from '../providers/http';
+
+/** Returns null when the provider of `lookup` fails. For data that a result can do without. */
+export async function ignoreProviderError<Value>(lookup: Promise<Value>): Promise<Value | null> {
+  try {
+    return await lookup;
+  } catch (error) {
+    if (!(error instanceof ProviderError)) throw error;
+    logger.warn(error.message);
+    return null;
+  }
+}
