@@ -56,9 +56,10 @@ export function createOutbox<Payload>(options: OutboxOptions<Payload>): Outbox<P
 
   const listPendingItems = () => store.getItems().filter(item => item.rejection === null);
 
-  function createDelivery(item: OutboxItem<Payload>): Delivery<Payload> {
+  function createDelivery(item: OutboxItem<Payload>, signal: AbortSignal): Delivery<Payload> {
+    // Once stopped, the storage key may belong to the outbox of a later session.
     const replaceItem = (next: OutboxItem<Payload> | null) =>
-      store.updateItem(item.id, current => (current === item ? next : current));
+      store.updateItem(item.id, current => (current === item && !signal.aborted ? next : current));
     return {
       payload: item.payload,
       acknowledge: () => replaceItem(null),
@@ -70,7 +71,7 @@ export function createOutbox<Payload>(options: OutboxOptions<Payload>): Outbox<P
   async function sendPendingItems(signal: AbortSignal): Promise<boolean> {
     try {
       await store.load();
-      const deliveries = listPendingItems().map(createDelivery);
+      const deliveries = listPendingItems().map(item => createDelivery(item, signal));
       if (deliveries.length > 0) await options.send(deliveries, signal);
       return listPendingItems().length === 0;
     } catch (error) {

@@ -27,6 +27,7 @@ export interface OutboxStoreOptions<Payload> {
 export interface OutboxStore<Payload> {
   /** Reads the stored items, once. */
   load: () => Promise<void>;
+  getItem: (id: string) => OutboxItem<Payload> | null;
   /** The array keeps its identity until an item changes. */
   getItems: () => readonly OutboxItem<Payload>[];
   subscribe: (listener: () => void) => Unsubscribe;
@@ -108,6 +109,7 @@ export function createOutboxStore<Payload>({
 
   return {
     load,
+    getItem: id => itemById.get(id) ?? null,
     getItems: () => (items ??= [...itemById.values()]),
     subscribe(listener) {
       listeners.add(listener);

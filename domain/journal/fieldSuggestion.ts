@@ -1,0 +1,17 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+import type { Field } from '../fields/field';
+import { decodePolygon } from '../geo/polygonEncoding';
+import type { Position } from '../geo/position';
+
+function containsPosition(field: Field, [longitude, latitude]: Position): boolean {
+  // The longitudes of a field run past 180 across the antimeridian.
+  const unwrappedLongitude = longitude < field.bounds[0] ? longitude + 360 : longitude;
+  return booleanPointInPolygon([unwrappedLongitude, latitude], decodePolygon(field.encodedOutline));
+}
+
+/** Returns the smallest of `fields` that contains `position`. */
+export function findContainingField(fields: readonly Field[], position: Position): Field | null {
+  const matches = fields.filter(field => containsPosition(field, position));
+  return matches.sort((first, second) => first.areaHa - second.areaHa)[0] ?? null;
+}
