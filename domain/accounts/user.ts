@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineContract } from '../callable';
+import { defineContract, idSchema } from '../callable';
 import { unitSystemSchema } from '../format/units';
 import { badgeCodeSchema } from '../points/badges';
 import { defineRefusal } from '../refusal';
@@ -50,6 +50,21 @@ export const saveProfileContract = defineContract({
   name: 'saveProfile',
   input: profileSchema,
   output: userSchema,
+});
+
+export const setAvatarContract = defineContract({
+  name: 'setAvatar',
+  input: z.object({ mediaId: idSchema.nullable() }),
+  output: z.null(),
+});
+
+export const DELETION_CONFIRMATION = 'DELETE';
+
+export const deleteAccountContract = defineContract({
+  name: 'deleteAccount',
+  input: z.object({ confirmation: z.literal(DELETION_CONFIRMATION) }),
+  output: z.null(),
+  timeoutSeconds: 540,
 });
 
 export const PROFILE_REFUSALS = {

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import { createAccount, type AccountDefinition } from '@dev/functions/createAccount';
-import type { Profile } from '@domain/accounts/user';
+import { createDevDependencies } from '@dev/functions/createDevDependencies';
+import { userSchema, type Profile, type User } from '@domain/accounts/user';
 
 export interface TestUser extends AccountDefinition {
   password: string;
@@ -25,4 +26,16 @@ export async function createTestUser(profile: Partial<Profile> = {}): Promise<Te
   };
   await createAccount(user, user.password);
   return user;
+}
+
+export async function readUser({ userId }: TestUser): Promise<User> {
+  return userSchema.parse(
+    (await createDevDependencies().firestore.doc(`users/${userId}`).get()).data(),
+  );
+}
+
+export async function setPoints({ userId }: TestUser, points: number): Promise<void> {
+  await createDevDependencies()
+    .firestore.doc(`users/${userId}`)
+    .update({ points, lifetimePoints: points });
 }

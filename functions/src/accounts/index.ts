@@ -1,12 +1,21 @@
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
 import { requestSignInCodeContract, verifySignInCodeContract } from '@domain/accounts/signIn';
-import { saveProfileContract } from '@domain/accounts/user';
+import {
+  deleteAccountContract,
+  saveProfileContract,
+  setAvatarContract,
+} from '@domain/accounts/user';
 
 import {
   defineAccountCallable,
+  defineCallable,
   definePublicCallable,
   type FunctionDefinition,
 } from '../core/callable';
 import { SMTP_URL_SECRET } from '../providers/mail/smtpMailer';
+import { deleteAccount, resumeAccountDeletions } from './deleteAccount';
+import { setAvatar } from './setAvatar';
 import { requestSignInCode } from './requestSignInCode';
 import { saveProfile } from './saveProfile';
 import { SIGN_IN_CODE_KEY_SECRET } from './signInCodeStore';
@@ -20,4 +29,20 @@ export const ACCOUNT_FUNCTIONS: FunctionDefinition[] = [
     secrets: [SIGN_IN_CODE_KEY_SECRET],
   }),
   defineAccountCallable(saveProfileContract, saveProfile),
+  defineCallable(setAvatarContract, setAvatar),
+  defineAccountCallable(deleteAccountContract, deleteAccount, {
+    secrets: [SIGN_IN_CODE_KEY_SECRET],
+  }),
+  {
+    name: 'resumeAccountDeletions',
+    create: dependencies =>
+      onSchedule(
+        {
+          schedule: 'every 1 hours',
+          timeoutSeconds: deleteAccountContract.timeoutSeconds,
+          secrets: [SIGN_IN_CODE_KEY_SECRET],
+        },
+        () => resumeAccountDeletions(dependencies),
+      ),
+  },
 ];

@@ -1,5 +1,3 @@
-import { timingSafeEqual } from 'node:crypto';
-
 import type { Auth } from 'firebase-admin/auth';
 
 import {
@@ -11,6 +9,7 @@ import type { CallableInput } from '@domain/callable';
 import type { Refusal } from '@domain/refusal';
 
 import type { FunctionDependencies } from '../core/context';
+import { areHashesEqual } from '../core/hash';
 import { RefusalError } from '../core/RefusalError';
 import {
   hashSignInCode,
@@ -34,8 +33,7 @@ function consumeCode(
     if (state.codeHash === null || isExpired) return SIGN_IN_REFUSALS.expiredCode;
     if (state.attemptCount >= MAX_ATTEMPTS_PER_CODE) return SIGN_IN_REFUSALS.attemptLimit;
 
-    const codeHash = hashSignInCode(context, email, code);
-    if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(state.codeHash))) {
+    if (areHashesEqual(hashSignInCode(context, email, code), state.codeHash)) {
       writeSignInState(transaction, context, email, { ...state, codeHash: null, sentAtMs: 0 });
       return null;
     }

@@ -1,10 +1,4 @@
-import {
-  FieldValue,
-  GrpcStatus,
-  Timestamp,
-  type DocumentReference,
-} from 'firebase-admin/firestore';
-import pRetry from 'p-retry';
+import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { Refusal } from '@domain/refusal';
@@ -13,6 +7,7 @@ import { DAY_MS, getUtcDay } from '@domain/time';
 import type { AccountContext } from './context';
 import { parseDocument } from './documents';
 import { RefusalError } from './RefusalError';
+import { retryOnWriteConflict } from './writeConflicts';
 
 export interface DailyQuota {
   name: string;
@@ -21,9 +16,6 @@ export interface DailyQuota {
 }
 
 const counterSchema = z.object({ count: z.number() });
-const writeConflictSchema = z.object({
-  code: z.literal([GrpcStatus.ABORTED, GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION]),
-});
 
 function getCounterReference(context: AccountContext, quota: DailyQuota): DocumentReference {
   const utcDay = getUtcDay(context.getNowMs());
@@ -57,14 +49,7 @@ export async function runWithinDailyQuota<Result>(
   operation: (remainingCount: number) => Promise<Result>,
 ): Promise<Result> {
   const reference = getCounterReference(context, quota);
-  const count = await pRetry(() => incrementCounter(context, quota, reference), {
-    retries: 40,
-    minTimeout: 10,
-    maxTimeout: 1000,
-    factor: 1.3,
-    randomize: true,
-    shouldRetry: error => writeConflictSchema.safeParse(error).success,
-  });
+  const count = await retryOnWriteConflict(() => incrementCounter(context, quota, reference));
   try {
     return await operation(quota.limit - count);
   } catch (error) {

@@ -1,4 +1,4 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
 
 export function computeSha256(data: string | Uint8Array): string {
   return createHash('sha256').update(data).digest('hex');
@@ -6,4 +6,9 @@ export function computeSha256(data: string | Uint8Array): string {
 
 export function computeHmac(key: string, message: string): string {
   return createHmac('sha256', key).update(message).digest('hex');
+}
+
+/** Compares two digests of equal length in constant time. */
+export function areHashesEqual(first: string, second: string): boolean {
+  return timingSafeEqual(Buffer.from(first), Buffer.from(second));
 }

@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, caption, action }: SectionHeaderProps) {
   return (
     <Row justify="space-between" gap="sm">
-      <AppText variant="heading" role="heading" style={styles.text}>
+      <AppText variant="heading" role="heading" style={caption === undefined && styles.text}>
         {title}
       </AppText>
       {caption !== undefined && (

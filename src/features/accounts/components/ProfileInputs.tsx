@@ -9,9 +9,12 @@ import type { useProfileForm } from '../hooks/useProfileForm';
 interface ProfileInputsProps {
   form: ReturnType<typeof useProfileForm>;
   submitLabel: string;
+  onSaved?: () => void;
 }
 
-export function ProfileInputs({ form, submitLabel }: ProfileInputsProps) {
+export function ProfileInputs({ form, submitLabel, onSaved }: ProfileInputsProps) {
+  const handleSubmit = () => form.submitForm(onSaved);
+
   return (
     <Card gap="lg">
       <FormInput
@@ -39,10 +42,10 @@ export function ProfileInputs({ form, submitLabel }: ProfileInputsProps) {
         hint="Shown with your stories. Your fields stay private."
         icon={MapPin}
         autoCapitalize="words"
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={handleSubmit}
       />
       <ErrorNotice error={form.error} />
-      <ActionButton label={submitLabel} isLoading={form.isSaving} onPress={form.submitForm} />
+      <ActionButton label={submitLabel} isLoading={form.isSaving} onPress={handleSubmit} />
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import {
   type Profile,
 } from '@domain/accounts/user';
 
-export function useProfileForm(defaultValues: Profile, onSaved?: () => void) {
+export function useProfileForm(defaultValues: Profile) {
   const queryClient = useQueryClient();
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues });
   const { handleTaken } = PROFILE_REFUSALS;
@@ -20,7 +20,6 @@ export function useProfileForm(defaultValues: Profile, onSaved?: () => void) {
   const save = useCallable(saveProfileContract, {
     onSuccess(user) {
       queryClient.setQueryData(getUserQueryKey(user.id), user);
-      onSaved?.();
     },
     onError(error) {
       if (isRefusal(error, handleTaken))
@@ -33,6 +32,7 @@ export function useProfileForm(defaultValues: Profile, onSaved?: () => void) {
     isDirty: form.formState.isDirty,
     isSaving: save.isPending,
     error: isRefusal(save.error, handleTaken) ? null : save.error,
-    submitForm: () => void form.handleSubmit(profile => save.mutate(profile))(),
+    submitForm: (onSuccess?: () => void) =>
+      void form.handleSubmit(profile => save.mutate(profile, { onSuccess }))(),
   };
 }

@@ -2,7 +2,10 @@ import { signOut } from 'firebase/auth';
 import { useEffect } from 'react';
 
 import { showErrorToast } from '@/components/ui';
-import { useBackend } from '@/hooks/useDependencies';
+import { useAccount } from '@/hooks/useAccount';
+import { useBackend, useDependencies } from '@/hooks/useDependencies';
+
+import { signOutIfDeleted } from '../services/deleteAccount';
 
 export function useSignOut(): () => void {
   const { auth } = useBackend();
@@ -11,13 +14,10 @@ export function useSignOut(): () => void {
 
 /** A missing profile means a new account, or one that another device deleted. */
 export function useSignOutIfDeleted(isProfileMissing: boolean) {
-  const { auth } = useBackend();
+  const dependencies = useDependencies();
+  const { userId } = useAccount();
   useEffect(() => {
     if (!isProfileMissing) return;
-    // The SDK signs out when the account is gone; any other failure must keep the session.
-    auth
-      .authStateReady()
-      .then(() => auth.currentUser?.reload())
-      .catch(() => undefined);
-  }, [auth, isProfileMissing]);
+    signOutIfDeleted(dependencies, userId).catch(dependencies.device.crashReporter.captureError);
+  }, [dependencies, userId, isProfileMissing]);
 }

@@ -17,7 +17,7 @@ export function ProfileSetupScreen() {
         <StepIntroduction
           icon={Sprout}
           title="Introduce yourself"
-          message="This is what other growers and naturalists see."
+          message="This is how the community sees you."
         />
         <ProfileInputs form={form} submitLabel="Get started" />
         <ActionButton label="Use another account" variant="text" size="compact" onPress={signOut} />

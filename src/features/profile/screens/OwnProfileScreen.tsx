@@ -1,24 +1,22 @@
-import { ActionButton, ScreenLayout, ScreenScroll } from '@/components/ui';
-import { useSignOut } from '@/features/accounts/hooks/useSignOut';
-import { useConfirm } from '@/hooks/useConfirm';
+import { ScreenLayout, ScreenScroll } from '@/components/ui';
+
+import { AccountSettings } from '../components/AccountSettings';
+import { BadgesCard } from '../components/BadgesCard';
+import { FieldDexCard } from '../components/FieldDexCard';
+import { GeneralSettings } from '../components/GeneralSettings';
+import { PointsCard } from '../components/PointsCard';
+import { UserCard } from '../components/UserCard';
 
 export function OwnProfileScreen() {
-  const confirm = useConfirm();
-  const signOut = useSignOut();
-
-  function handleSignOut() {
-    confirm({
-      title: 'Sign out?',
-      message: 'Your fields and journal stay in your account.',
-      confirmLabel: 'Sign out',
-      onConfirm: signOut,
-    });
-  }
-
   return (
     <ScreenLayout title="Profile" isRoot>
       <ScreenScroll>
-        <ActionButton label="Sign out" variant="outline" onPress={handleSignOut} />
+        <UserCard />
+        <PointsCard />
+        <BadgesCard />
+        <FieldDexCard />
+        <GeneralSettings />
+        <AccountSettings />
       </ScreenScroll>
     </ScreenLayout>
   );

@@ -1,0 +1,62 @@
+import type { AccountContext, FunctionDependencies } from '../core/context';
+import { deleteUserRelations } from '../community/deleteUserRelations';
+import { deleteQueryResults } from '../core/deleteQueryResults';
+import { deleteFieldData } from '../fields/deleteField';
+import { deleteUserMemberships } from '../members/deleteUserMemberships';
+import { deleteUserStories } from '../stories/deleteUserStories';
+import { getSignInStateReference } from './signInCodeStore';
+
+async function deleteUserContent(context: AccountContext): Promise<void> {
+  const { firestore, userId } = context;
+  const ownedQueries = [
+    firestore.collection('journalRecords').where('userId', '==', userId),
+    firestore.collection('consultationRequests').where('userId', '==', userId),
+    firestore.collection('rateLimits').where('userId', '==', userId),
+    firestore.collectionGroup('chatMessages').where('userId', '==', userId),
+  ];
+  await Promise.all([
+    ...ownedQueries.map(query => deleteQueryResults(query)),
+    deleteUserMemberships(context, userId),
+    deleteUserRelations(context, userId),
+    deleteUserStories(context, userId),
+  ]);
+
+  const fields = await firestore.collection('fields').where('ownerId', '==', userId).select().get();
+  for (const field of fields.docs) await deleteFieldData(context, field);
+
+  await (await context.loadBucket()).deleteFiles({ prefix: `media/${userId}/` });
+  await deleteQueryResults(firestore.collection('media').where('ownerId', '==', userId));
+}
+
+async function deleteCredentials(context: AccountContext): Promise<void> {
+  const [account] = (await context.auth.getUsers([{ uid: context.userId }])).users;
+  if (!account) return;
+  if (account.email) await getSignInStateReference(context, account.email).delete();
+  await context.auth.deleteUser(account.uid);
+}
+
+/** Every step can be repeated. A marker lets the scheduler finish a deletion that was cut short. */
+export async function deleteAccount(context: AccountContext): Promise<null> {
+  const { firestore, userId } = context;
+  const marker = firestore.doc(`accountDeletions/${userId}`);
+  await marker.set({ requestedAtMs: context.getNowMs() });
+
+  // The account outlives the first pass, so that its owner can retry after a failure.
+  await deleteUserContent(context);
+  await deleteCredentials(context);
+  await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
+  await deleteQueryResults(firestore.collection('handles').where('userId', '==', userId));
+  // Without a profile no callable accepts the user, so the second pass is final.
+  await deleteUserContent(context);
+
+  await marker.delete();
+  return null;
+}
+
+export async function resumeAccountDeletions(dependencies: FunctionDependencies): Promise<void> {
+  for (const marker of await dependencies.firestore
+    .collection('accountDeletions')
+    .listDocuments()) {
+    await deleteAccount({ ...dependencies, userId: marker.id });
+  }
+}
