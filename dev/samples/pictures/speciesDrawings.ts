@@ -1,3 +1,6 @@
+import { PLANT_CATALOG } from '@domain/plants/catalog';
+import type { FlowerColor, Plant } from '@domain/plants/plant';
+
 import {
   drawBird,
   drawBumbleBee,
@@ -22,7 +25,7 @@ import {
   drawToadstool,
   drawUmbel,
 } from './plants';
-import { fillPath, INK, strokePath } from './shapes';
+import { drawBlade, fillPath, INK, strokePath } from './shapes';
 
 const CREST = 'M-54-74L-10-104L-8-56Z';
 const FACE_MASK = fillPath('M-63-66Q-40-72-32-54Q-46-46-52-32L-65-36Z', INK);
@@ -83,6 +86,56 @@ const DRAWINGS: Record<string, string> = {
   'Vulpes vulpes': drawFox(),
 };
 
+const PETAL_COLORS: Record<FlowerColor, string> = {
+  white: '#fffdf6',
+  yellow: '#f7c52e',
+  orange: '#f5862a',
+  red: '#e02a2a',
+  pink: '#e587b8',
+  purple: '#9a62d8',
+  blue: '#6f96ee',
+  green: '#c3d66a',
+};
+
+const DAISY_NAME_PATTERN =
+  /aster|coneflower|sunflower|daisy|coreopsis|blanket|compass|oxeye|cup plant|marigold|balsamroot|sneezeweed/i;
+const UMBEL_NAME_PATTERN =
+  /milkweed|yarrow|alexander|pye|boneset|buckwheat|ironweed|mint|bergamot|balm|onion/i;
+const SPIKE_NAME_PATTERN =
+  /blazing|goldenrod|lupine|indigo|vervain|penstemon|beardtongue|clover|sage|hyssop|lobelia|root|fireweed/i;
+
+function drawFlowerHead(commonName: string, color: string): string {
+  if (DAISY_NAME_PATTERN.test(commonName)) return drawDaisy(color, '#8a5a1c');
+  if (UMBEL_NAME_PATTERN.test(commonName)) return drawUmbel(color);
+  return SPIKE_NAME_PATTERN.test(commonName) ? drawSpike(color) : drawBlossom(color, 5);
+}
+
+function drawCatalogPlant({
+  scientificName,
+  commonName,
+  habit,
+  flowerColor,
+  bloomMonths,
+}: Plant): string {
+  const color = PETAL_COLORS[flowerColor];
+  if (habit === 'wildflower') return drawClump(drawFlowerHead(commonName, color));
+  if (habit === 'grass') return drawClump(drawSeedHead('#e2c27a'), 5);
+  if (bloomMonths.length === 0) return drawBranch(drawSeedHead('#1f6b45'));
+  if (scientificName.startsWith('Quercus')) return drawBranch(drawLobedLeaf('oak', '#9cc653'));
+  if (scientificName.startsWith('Acer')) return drawBranch(drawLobedLeaf('maple', '#d9552e'));
+  return drawBranch(
+    flowerColor === 'green' ? drawBlade(84, 24, '#a6cf5e') : drawFloweringTwig(color),
+  );
+}
+
+export function hasOwnDrawing(scientificName: string): boolean {
+  return scientificName in DRAWINGS;
+}
+
 export function drawSpecies(scientificName: string): string {
-  return DRAWINGS[scientificName] ?? drawClump(drawBlossom('#e587b8', 5));
+  const plant = PLANT_CATALOG.find(entry => entry.scientificName === scientificName);
+  return (
+    DRAWINGS[scientificName] ??
+    (plant ? drawCatalogPlant(plant) : drawClump(drawUmbel(PETAL_COLORS.white)))
+  );
 }

@@ -27,11 +27,15 @@ interface RewardRequest {
   counts?: Partial<Record<BadgeCounter, number>>;
 }
 
-function buildPointEvent({ reason, idempotencyKey }: Award, nowMs: number): PointEvent {
+export function getPointEventId({ reason, idempotencyKey }: Award): string {
+  return `${reason}_${computeSha256(idempotencyKey)}`;
+}
+
+function buildPointEvent(award: Award, nowMs: number): PointEvent {
   return {
-    id: `${reason}_${computeSha256(idempotencyKey)}`,
-    reason,
-    amount: POINTS_BY_REASON[reason],
+    id: getPointEventId(award),
+    reason: award.reason,
+    amount: POINTS_BY_REASON[award.reason],
     utcDay: getUtcDay(nowMs),
     createdAtMs: nowMs,
   };
