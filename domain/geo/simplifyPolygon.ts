@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 
 import { createLocalProjection, type PlanePoint } from './localProjection';
+import { measurePolygon } from './measurePolygon';
 import {
   computeBounds,
   countVertices,
@@ -8,6 +9,7 @@ import {
   getBoundsCenter,
   getOuterRing,
   type Polygon,
+  type Ring,
 } from './polygon';
 import { buildEdgeIndex, findHoleIndexes, hasSelfIntersection } from './polygonTopology';
 import type { Position } from './position';
@@ -17,6 +19,8 @@ type ProjectedVertex = PlanePoint & { position: Position };
 const INITIAL_TOLERANCE_METERS = 0.1;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 const MIN_RING_LENGTH = 4;
+/** Limits the number of holes, so that they cannot crowd out the detail of the outer ring. */
+const VERTEX_BUDGET_PER_HOLE = 20;
 /** Douglas-Peucker is recursive, and quadratic on a zigzag, so it runs on sections of this size. */
 const SECTION_EDGE_COUNT = 500;
 
@@ -27,6 +31,15 @@ function simplifyRing(ring: ProjectedVertex[], toleranceMeters: number): Project
     for (const vertex of simplify(section, toleranceMeters, true)) keptVertices.add(vertex);
   }
   return ring.filter(vertex => keptVertices.has(vertex));
+}
+
+function selectLargestHoles(polygon: Polygon, holeCount: number): Ring[] {
+  return polygon.coordinates
+    .slice(1)
+    .map(ring => ({ ring, ...measurePolygon({ type: 'Polygon', coordinates: [ring] }) }))
+    .sort((first, second) => second.areaHa - first.areaHa)
+    .slice(0, holeCount)
+    .map(({ ring }) => ring);
 }
 
 function isValidPolygon(polygon: Polygon): boolean {
@@ -44,7 +57,8 @@ export function simplifyPolygon(polygon: Polygon, maxVertexCount: number): Polyg
 
   const bounds = computeBounds(getOuterRing(polygon));
   const { toPoint } = createLocalProjection(getBoundsCenter(bounds));
-  let [outerRing = [], ...holes] = polygon.coordinates.map(ring =>
+  const keptHoles = selectLargestHoles(polygon, maxVertexCount / VERTEX_BUDGET_PER_HOLE);
+  let [outerRing = [], ...holes] = [getOuterRing(polygon), ...keptHoles].map(ring =>
     ring.map(position => ({ ...toPoint(position), position })),
   );
   for (let tolerance = INITIAL_TOLERANCE_METERS; ; tolerance *= TOLERANCE_GROWTH_FACTOR) {
