@@ -79,6 +79,12 @@ const REFRESH_INTERVAL_MS: Record<SnapshotKind, number> = {
   ecoregion: Infinity,
 };
 
+function getRefreshIntervalMs({ kind, payload }: Snapshot): number {
+  // The state name is missing after a failure of the geocoder, which must not be permanent.
+  const isIncomplete = kind === 'ecoregion' && payload?.stateName === null;
+  return isIncomplete ? 6 * HOUR_MS : REFRESH_INTERVAL_MS[kind];
+}
+
 /** Returns true when `snapshot` is missing, failed, stale or of another boundary version. */
 export function isRefreshDue(
   snapshot: Snapshot | null | undefined,
@@ -88,6 +94,6 @@ export function isRefreshDue(
   return (
     snapshot?.boundaryVersion !== boundaryVersion ||
     snapshot.status === 'failed' ||
-    nowMs - snapshot.fetchedAtMs >= REFRESH_INTERVAL_MS[snapshot.kind]
+    nowMs - snapshot.fetchedAtMs >= getRefreshIntervalMs(snapshot)
   );
 }

@@ -1,0 +1,74 @@
+import * as logger from 'firebase-functions/logger';
+
+import type { CallableOutput } from '@domain/callable';
+import type { Field } from '@domain/fields/field';
+import type { RefreshSnapshotContract } from '@domain/snapshots/contracts';
+import type { SnapshotKind } from '@domain/snapshots/payloads';
+import { isRefreshDue, snapshotSchema, type Snapshot } from '@domain/snapshots/snapshot';
+
+import type { AccountContext } from '../core/context';
+import { parseDocument } from '../core/documents';
+import { requireFieldMember } from '../fields/fieldAccess';
+import { createSourceSignal } from '../providers/timeouts';
+import { recomputeScores } from '../scores/recomputeScores';
+import { buildSnapshot } from './buildSnapshot';
+import { fetchLandData, type SourceResult } from './fetchLandData';
+import { readParcel } from './readParcel';
+
+function getSnapshotReference({ firestore }: AccountContext, field: Field, kind: SnapshotKind) {
+  return firestore.doc(`fields/${field.id}/snapshots/${kind}`);
+}
+
+/** Stores `result`, unless the field was deleted or its boundary was edited during the fetch. */
+function commitResult(
+  context: AccountContext,
+  field: Field,
+  kind: SnapshotKind,
+  result: SourceResult,
+): Promise<void> {
+  const reference = getSnapshotReference(context, field, kind);
+  return context.firestore.runTransaction(async transaction => {
+    const { boundaryVersion } = await requireFieldMember(context, field.id, transaction);
+    if (boundaryVersion !== field.boundaryVersion) return;
+
+    const fetchedAtMs = context.getNowMs();
+    const previous = parseDocument(snapshotSchema, await transaction.get(reference));
+    // A concurrent request may have succeeded meanwhile, and a late failure must not replace that.
+    if (!isRefreshDue(previous, boundaryVersion, fetchedAtMs)) return;
+
+    const attempt = { kind, boundaryVersion, fetchedAtMs };
+    transaction.set(reference, buildSnapshot(attempt, result, previous));
+  });
+}
+
+/** Fetches and stores the snapshot of `kind`. The caller recomputes the scores. */
+export async function ingestSnapshot(
+  context: AccountContext,
+  field: Field,
+  kind: SnapshotKind,
+): Promise<Snapshot['status']> {
+  const parcel = await readParcel(context, field, kind);
+  const result = await fetchLandData(context, kind, parcel, createSourceSignal());
+  if (result.status === 'failed') logger.warn(result.error.message, { fieldId: field.id, kind });
+
+  await commitResult(context, field, kind, result);
+  return result.status;
+}
+
+export async function refreshSnapshot(
+  context: AccountContext,
+  fieldId: string,
+  kind: SnapshotKind,
+): Promise<CallableOutput<RefreshSnapshotContract>> {
+  const field = await requireFieldMember(context, fieldId);
+  const document = await getSnapshotReference(context, field, kind).get();
+  const stored = parseDocument(snapshotSchema, document);
+  if (stored && !isRefreshDue(stored, field.boundaryVersion, context.getNowMs())) {
+    return { isAlreadyCurrent: true, status: stored.status };
+  }
+
+  const status = await ingestSnapshot(context, field, kind);
+  // A second transaction, so that contention on the scores never delays or loses a card.
+  await recomputeScores(context, fieldId);
+  return { isAlreadyCurrent: false, status };
+}
