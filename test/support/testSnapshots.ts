@@ -8,7 +8,7 @@ export async function ingestTestField(
   fieldId: string,
   kinds: readonly SnapshotKind[] = snapshotKindSchema.options,
 ): Promise<void> {
-  // In sequence, because the emulator takes seconds to resolve contending transactions.
+  // In sequence, which is faster here than retrying contending score writes.
   for (const kind of kinds) {
     await invokeCallable(user, REFRESH_SNAPSHOT_CONTRACTS[kind], { fieldId });
   }
