@@ -1,6 +1,17 @@
-import { formatCount, formatNumber } from '../format/numbers';
+import { formatCount, formatNumber, formatShare } from '../format/numbers';
+import { formatLength, type UnitSystem } from '../format/units';
 import type { Position } from '../geo/position';
-import type { Quantity, QuantityUnit, RecordContent, RecordType } from './record';
+import { isUncertain } from '../identification/identification';
+import { getDisplayName } from '../species/speciesNames';
+import type {
+  Quantity,
+  QuantityUnit,
+  RecordContent,
+  RecordLocation,
+  RecordType,
+  SightingDetails,
+} from './record';
+import { formatLocalDate, getLocalTime } from './zonedTime';
 
 export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
   note: 'Note',
@@ -29,11 +40,17 @@ export function formatCoordinates([longitude, latitude]: Position): string {
   return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
 }
 
+export function describeAccuracy(
+  { accuracyMeters }: RecordLocation,
+  unitSystem: UnitSystem,
+): string {
+  if (accuracyMeters === null) return 'From a photo or chosen on the map';
+  return `GPS, within ${formatLength(Math.ceil(accuracyMeters), unitSystem)}`;
+}
+
 /** Returns the species of a sighting, planting or cover crop; null for other types. */
 export function getSpeciesName(content: RecordContent): string | null {
-  if (content.type === 'sighting') {
-    return content.species.commonName ?? content.species.scientificName;
-  }
+  if (content.type === 'sighting') return getDisplayName(content.species);
   return 'speciesName' in content ? content.speciesName : null;
 }
 
@@ -42,4 +59,33 @@ export function summarizeRecord(content: RecordContent): { title: string; excerp
   const lines = content.text.split('\n').filter(line => line.trim() !== '');
   const title = getSpeciesName(content) ?? lines.shift() ?? RECORD_TYPE_LABELS[content.type];
   return { title, excerpt: lines.join(' ') };
+}
+
+const HEALTH_PHRASES = { healthy: 'Looked healthy', stressed: 'Looked stressed', unknown: null };
+
+export function describeIdentification({
+  confidence,
+  health,
+  correctedFrom,
+}: SightingDetails): string {
+  const phrases = [
+    `${formatShare(confidence)} confidence`,
+    isUncertain(confidence) && 'Uncertain',
+    health && HEALTH_PHRASES[health],
+    correctedFrom && `Corrected from ${correctedFrom}`,
+  ];
+  return phrases.filter(Boolean).join(' · ');
+}
+
+/** Lists what can differ between two versions of a record, one item a line. */
+export function describeVersion(content: RecordContent): string {
+  const { text, takenAt, location } = content;
+  const lines = [
+    getSpeciesName(content),
+    'quantity' in content && content.quantity && formatQuantity(content.quantity),
+    text,
+    `${formatLocalDate(takenAt)}, ${getLocalTime(takenAt)}`,
+    location && formatCoordinates(location.position),
+  ];
+  return lines.filter(Boolean).join('\n');
 }

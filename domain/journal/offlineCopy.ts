@@ -1,3 +1,4 @@
+import { isPhotoPoint } from './photoPoint';
 import { isPhoto, type JournalRecord, type RecordMedia } from './record';
 import {
   compareNewestFirst,
@@ -18,11 +19,6 @@ function takeWithinSize<Item>(
 ): Item[] {
   let totalSize = 0;
   return items.filter(item => (totalSize += getSize(item)) <= maxSize);
-}
-
-/** A located photo entry, which can be repeated from the same spot. */
-export function isPhotoPoint(record: JournalRecord): boolean {
-  return record.type === 'photo' && record.location !== null;
 }
 
 function groupPhotoPointsFirst(records: readonly JournalRecord[]): JournalRecord[][] {

@@ -6,15 +6,17 @@ import { plantHealthSchema } from '../identification/identification';
 import { mediaFileSchema } from '../media/media';
 import { waveformSchema } from '../media/waveform';
 import { regionalStatusSchema, speciesSummarySchema } from '../species/species';
-import { singleLineTextSchema } from '../text';
+import { speciesNameSchema } from '../species/speciesNames';
 import { zonedTimeSchema } from './zonedTime';
 
 export const MAX_NOTE_LENGTH = 10_000;
-export const MAX_SPECIES_NAME_LENGTH = 120;
 export const MAX_QUANTITY = 10_000_000;
 
 export const entryTypeSchema = z.enum(['note', 'photo', 'audio', 'planting', 'cover_crop']);
 export type EntryType = z.infer<typeof entryTypeSchema>;
+
+export const recordTypeSchema = z.enum([...entryTypeSchema.options, 'sighting']);
+export type RecordType = z.infer<typeof recordTypeSchema>;
 
 export const recordLocationSchema = z.object({
   position: positionSchema,
@@ -60,7 +62,7 @@ const audioSchema = commonContentSchema.extend({
 const plantingSchema = commonContentSchema.extend({
   type: z.enum(['planting', 'cover_crop']),
   media: recordMediaSchema.nullable(),
-  speciesName: singleLineTextSchema.min(1).max(MAX_SPECIES_NAME_LENGTH),
+  speciesName: speciesNameSchema,
   quantity: quantitySchema.nullable(),
 });
 
@@ -79,7 +81,9 @@ export const submittedSightingSchema = commonContentSchema.extend({
   type: z.literal('sighting'),
   media: recordMediaSchema,
   identificationId: idSchema,
-  species: z.object({ scientificName: z.string().max(MAX_SPECIES_NAME_LENGTH) }),
+  /** Set for a photo entry that was identified later, which stays in its photo point. */
+  seriesId: idSchema.nullish(),
+  species: z.object({ scientificName: speciesNameSchema }),
 });
 export type SubmittedSighting = z.infer<typeof submittedSightingSchema>;
 
@@ -98,7 +102,6 @@ export const recordContentSchema = z.discriminatedUnion('type', [
   sightingSchema,
 ]);
 export type RecordContent = z.infer<typeof recordContentSchema>;
-export type RecordType = RecordContent['type'];
 
 /** What the server remembers of a record, also after its deletion. */
 export const recordVersionSchema = z.object({
@@ -114,6 +117,10 @@ export const journalRecordSchema = recordContentSchema.and(
 );
 export type JournalRecord = z.infer<typeof journalRecordSchema>;
 export type Sighting = Extract<JournalRecord, { type: 'sighting' }>;
+
+export function isPlantingType(type: RecordType): boolean {
+  return type === 'planting' || type === 'cover_crop';
+}
 
 export function isPhoto(media: RecordMedia): boolean {
   return media.mimeType === 'image/jpeg';

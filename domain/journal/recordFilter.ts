@@ -1,3 +1,4 @@
+import { getSeriesId } from './photoPoint';
 import type { JournalRecord, RecordType } from './record';
 import { getLocalDate } from './zonedTime';
 
@@ -29,7 +30,7 @@ export function matchesFilter(record: JournalRecord, filter: RecordFilter): bool
     [filter.fieldId, record.fieldId],
     [filter.type, record.type],
     [filter.scientificName, record.type === 'sighting' ? record.species.scientificName : null],
-    [filter.seriesId, record.type === 'photo' ? record.seriesId : null],
+    [filter.seriesId, getSeriesId(record)],
   ];
   return (
     comparisons.every(([expected, actual]) => expected === undefined || expected === actual) &&

@@ -9,6 +9,8 @@ import { formatUtcDate } from '../format/dates';
  */
 export const zonedTimeSchema = z.iso.datetime({ offset: true }).max(35);
 
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
 /** Returns `time` with the UTC offset that this device has on that date. */
 export function toZonedTime(time: Date | number): string {
   return formatISO(time);
@@ -24,7 +26,25 @@ export function getLocalTime(zonedTime: string): string {
   return zonedTime.slice(11, 16);
 }
 
+/** Returns the offset as ±HH:mm. */
+export function getUtcOffset(zonedTime: string): string {
+  return zonedTime.endsWith('Z') ? '+00:00' : zonedTime.slice(-6);
+}
+
 /** Formats the date at the place of capture, whatever the zone of this device. */
 export function formatLocalDate(zonedTime: string, pattern?: string): string {
   return formatUtcDate(Date.parse(getLocalDate(zonedTime)), pattern);
+}
+
+/** Returns the date that shows the wall-clock time of `zonedTime` in the zone of this device. */
+export function toWallClockDate(zonedTime: string): Date {
+  return new Date(zonedTime.slice(0, WALL_CLOCK_LENGTH));
+}
+
+/** Sets the wall-clock time. A time from another zone keeps its offset; a local one follows DST. */
+export function changeWallClock(zonedTime: string, wallClockDate: Date): string {
+  const localTime = toZonedTime(wallClockDate);
+  const offset = getUtcOffset(zonedTime);
+  const isLocalZone = getUtcOffset(toZonedTime(toWallClockDate(zonedTime))) === offset;
+  return isLocalZone ? localTime : localTime.slice(0, WALL_CLOCK_LENGTH) + offset;
 }

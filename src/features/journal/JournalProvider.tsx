@@ -10,6 +10,7 @@ import { syncJournalContract } from '@domain/journal/sync';
 
 import { JournalOutboxContext, UnsyncedItemsContext } from './hooks/useJournalOutbox';
 import { useOfflineJournal } from './hooks/useOfflineJournal';
+import { useOfflinePhotos } from './hooks/useOfflinePhotos';
 import { buildUnsyncedItems } from './services/journalItems';
 import { createJournalOutbox } from './services/journalOutbox';
 import { cachePhoto } from './services/photoCache';
@@ -54,6 +55,7 @@ export function JournalProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => outbox.start(), [outbox]);
   useOfflineJournal();
+  useOfflinePhotos();
 
   return (
     <JournalOutboxContext value={outbox}>

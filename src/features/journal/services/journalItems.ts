@@ -11,7 +11,7 @@ import {
 } from '@domain/journal/revisions';
 import type { EditBase } from '@domain/journal/sync';
 
-import { getPendingMediaPath, type PendingMutation } from './pendingMutation';
+import type { PendingMutation } from './pendingMutation';
 
 /** A record as the user sees it: the unsynced version if there is one, or else the server's. */
 export interface JournalItem {
@@ -42,15 +42,15 @@ export function buildUnsyncedItems(
   files: FileStore,
 ): UnsyncedItems {
   function buildItem({ id, payload, rejection }: OutboxItem<PendingMutation>): JournalItem | null {
-    const { content, localMediaId } = payload;
+    const { content, mediaPath } = payload;
     if (!content) return null;
     return {
       record: buildRecord({ id, userId }, content, INITIAL_VERSION),
       status: rejection ? 'rejected' : 'pending',
       rejection,
       editBase: getPendingEditBase(payload),
-      mediaLocator: localMediaId
-        ? { uri: files.getDocumentUri(getPendingMediaPath(userId, localMediaId)) }
+      mediaLocator: mediaPath
+        ? { uri: files.getDocumentUri(mediaPath) }
         : content.media && { mediaId: content.media.id },
     };
   }

@@ -4,16 +4,14 @@ import { UserFacingError } from '@/api/errors';
 import { createOutbox, type Delivery } from '@/offline/outbox';
 import type { KeyValueStorage } from '@/platform/storage';
 import type { CrashReporter } from '@/platform/system';
+import { OVERSIZED_MEDIA_MESSAGE } from '@domain/journal/draftContent';
 import { recordContentSchema, type RecordContent, type RecordMedia } from '@domain/journal/record';
 import { getPendingEditBase, NEW_RECORD_BASE } from '@domain/journal/revisions';
 import type { EditBase } from '@domain/journal/sync';
 import { MAX_MEDIA_BYTES } from '@domain/media/media';
 
-import {
-  getPendingMediaPath,
-  pendingMutationSchema,
-  type PendingMutation,
-} from './pendingMutation';
+import { getPendingMediaPath } from './localPaths';
+import { pendingMutationSchema, type PendingMutation } from './pendingMutation';
 import { sendMutations, type SyncDependencies } from './sendMutations';
 import { throwStorageError } from './storageError';
 
@@ -36,7 +34,7 @@ interface RecordSave {
 function requireMediaWithinLimit({ media }: RecordContent): void {
   if (!media || media.sizeBytes <= MAX_MEDIA_BYTES) return;
   throw new UserFacingError(
-    'This file is larger than 10 MB. Use a shorter recording or another photo.',
+    OVERSIZED_MEDIA_MESSAGE,
     `sizeBytes must be at most ${MAX_MEDIA_BYTES}, got ${media.sizeBytes}`,
   );
 }
@@ -52,26 +50,21 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
       sendMutations(dependencies, deliveries.map(addMediaCleanup), signal),
   });
 
-  async function deleteUnusedMedia(
-    recordId: string,
-    mediaId: string | null | undefined,
-  ): Promise<void> {
-    if (!mediaId || outbox.getItem(recordId)?.payload.localMediaId === mediaId) return;
-    await files
-      .deleteDocument(getPendingMediaPath(userId, mediaId))
-      .catch(crashReporter.captureError);
+  async function deleteUnusedFile(recordId: string, mediaPath: string | null | undefined) {
+    if (!mediaPath || outbox.getItem(recordId)?.payload.mediaPath === mediaPath) return;
+    await files.deleteDocument(mediaPath).catch(crashReporter.captureError);
   }
 
   function addMediaCleanup(delivery: Delivery<PendingMutation>): Delivery<PendingMutation> {
-    const { recordId, content, localMediaId } = delivery.payload;
+    const { recordId, content, mediaPath } = delivery.payload;
     const media = content?.media;
-    if (!media || localMediaId === null) return delivery;
+    if (!media || mediaPath === null) return delivery;
     return {
       ...delivery,
       async acknowledge() {
-        await onMediaSynced?.(media, files.getDocumentUri(getPendingMediaPath(userId, media.id)));
+        await onMediaSynced?.(media, files.getDocumentUri(mediaPath));
         await delivery.acknowledge();
-        await deleteUnusedMedia(recordId, media.id);
+        await deleteUnusedFile(recordId, mediaPath);
       },
     };
   }
@@ -82,18 +75,18 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
     base: EditBase,
     hasNewFile = false,
   ): Promise<void> {
-    const mediaId = content?.media?.id ?? null;
-    const previousMediaId = outbox.getItem(recordId)?.payload.localMediaId;
+    const mediaPath = content?.media ? getPendingMediaPath(userId, recordId, content.media) : null;
+    const previousMediaPath = outbox.getItem(recordId)?.payload.mediaPath;
     await outbox
       .enqueue(recordId, previous => ({
         ...(previous ? getPendingEditBase(previous) : base),
         mutationId: createUuid(),
         recordId,
         content,
-        localMediaId: hasNewFile || previous?.localMediaId === mediaId ? mediaId : null,
+        mediaPath: hasNewFile || previous?.mediaPath === mediaPath ? mediaPath : null,
       }))
       .catch(throwStorageError);
-    await deleteUnusedMedia(recordId, previousMediaId);
+    await deleteUnusedFile(recordId, previousMediaPath);
   }
 
   /** Resolves once the record and its media are durable on this device. */
@@ -101,7 +94,7 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
     requireMediaWithinLimit(content);
     const validContent = recordContentSchema.parse(content);
     if (content.media && mediaUri) {
-      const path = getPendingMediaPath(userId, content.media.id);
+      const path = getPendingMediaPath(userId, recordId, content.media);
       await files.copyToDocuments(mediaUri, path).catch(throwStorageError);
     }
     await enqueueMutation(recordId, validContent, base, mediaUri !== undefined);
@@ -121,9 +114,9 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
   }
 
   async function discardChange(recordId: string): Promise<void> {
-    const mediaId = outbox.getItem(recordId)?.payload.localMediaId;
+    const mediaPath = outbox.getItem(recordId)?.payload.mediaPath;
     await outbox.updateItem(recordId, () => null);
-    await deleteUnusedMedia(recordId, mediaId);
+    await deleteUnusedFile(recordId, mediaPath);
   }
 
   const { start, load, flush, subscribe, getItems } = outbox;

@@ -55,6 +55,9 @@ export function cacheMutationResults(queryClient: QueryClient, results: Mutation
   );
   for (const { recordId, record } of results) {
     const queryKey = getRecordQueryKey(recordId);
-    if (queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, record);
+    if (!queryClient.getQueryState(queryKey)) continue;
+    // A read that started before the record existed would end in a denial.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, record);
   }
 }

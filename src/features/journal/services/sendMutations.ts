@@ -6,7 +6,7 @@ import type { CallableInput, CallableOutput } from '@domain/callable';
 import { MAX_SYNC_BATCH_SIZE, type syncJournalContract } from '@domain/journal/sync';
 import { COMMON_REFUSALS } from '@domain/refusal';
 
-import { getPendingMediaPath, type PendingMutation } from './pendingMutation';
+import type { PendingMutation } from './pendingMutation';
 
 const UPLOAD_BATCH_SIZE = 3;
 
@@ -28,12 +28,11 @@ function splitIntoBatches(deliveries: MutationDelivery[], batchSize: number): Mu
 }
 
 async function uploadMedia(
-  { userId, files, mediaStore }: SyncDependencies,
-  { content }: PendingMutation,
+  { files, mediaStore }: SyncDependencies,
+  { content, mediaPath }: PendingMutation,
 ) {
-  if (!content?.media) return;
-  const uri = files.getDocumentUri(getPendingMediaPath(userId, content.media.id));
-  await mediaStore.put(content.media, uri);
+  if (content?.media && mediaPath)
+    await mediaStore.put(content.media, files.getDocumentUri(mediaPath));
 }
 
 async function syncBatch(dependencies: SyncDependencies, batch: MutationDelivery[]): Promise<void> {
@@ -59,8 +58,8 @@ export async function sendMutations(
   deliveries: MutationDelivery[],
   signal: AbortSignal,
 ): Promise<void> {
-  const textDeliveries = deliveries.filter(({ payload }) => payload.localMediaId === null);
-  const mediaDeliveries = deliveries.filter(({ payload }) => payload.localMediaId !== null);
+  const textDeliveries = deliveries.filter(({ payload }) => payload.mediaPath === null);
+  const mediaDeliveries = deliveries.filter(({ payload }) => payload.mediaPath !== null);
 
   for (const batch of splitIntoBatches(textDeliveries, MAX_SYNC_BATCH_SIZE)) {
     if (signal.aborted) return;

@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconTile, ListRow, Notice } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNowMs } from '@/hooks/useNowMs';
+import { spacing } from '@/theme';
+import { formatAge } from '@domain/format/dates';
+import { formatCount } from '@domain/format/numbers';
+import { RECORD_TYPE_LABELS } from '@domain/journal/labels';
+
+import { useDrafts } from '../../hooks/useDrafts';
+import { useUnsyncedItems } from '../../hooks/useJournalOutbox';
+
+function PromptCard(props: ComponentProps<typeof ListRow>) {
+  return (
+    <Card padding="rows" style={styles.notice}>
+      <ListRow {...props} />
+    </Card>
+  );
+}
+
+/** What needs saying above the history: no connection, rejected changes and unsaved drafts. */
+export function HistoryNotices({ updatedAtMs }: { updatedAtMs: number }) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const nowMs = useNowMs();
+  const drafts = useDrafts().data ?? [];
+  const rejectedItems = [...useUnsyncedItems().values()].filter(
+    item => item?.status === 'rejected',
+  );
+  const [firstRejectedItem] = rejectedItems;
+
+  return (
+    <View>
+      {!isOnline && (
+        <View style={styles.notice}>
+          <Notice
+            tone="amber"
+            icon={CloudOff}
+            title={
+              updatedAtMs > 0 ? `Offline · updated ${formatAge(updatedAtMs, nowMs)}` : 'Offline'
+            }
+            message="New entries sync when you reconnect."
+          />
+        </View>
+      )}
+      {firstRejectedItem && (
+        <PromptCard
+          title={`${formatCount(rejectedItems.length, 'entry', 'entries')} couldn’t sync`}
+          subtitle="Nothing is lost. Choose what to keep."
+          leading={<IconTile icon={CircleAlert} tone="red" />}
+          onPress={() =>
+            navigation.push('JournalRecord', { recordId: firstRejectedItem.record.id })
+          }
+        />
+      )}
+      {drafts.map(({ recordId, type }) => (
+        <PromptCard
+          key={recordId}
+          title="Continue your draft"
+          subtitle={`${RECORD_TYPE_LABELS[type]} · not saved yet`}
+          leading={<IconTile icon={PencilLine} tone="blue" />}
+          onPress={() => navigation.navigate('JournalRecordEditor', { recordId })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.sm },
+});
