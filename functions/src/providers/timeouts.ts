@@ -6,18 +6,26 @@ import { SECOND_MS } from '@domain/time';
 const SOURCE_TIMEOUT_MS = 15 * SECOND_MS;
 const PRIMARY_TIMEOUT_MS = 9 * SECOND_MS;
 
-/** Returns the signal that limits all requests of one data card, fallbacks included. */
-export function createSourceSignal(): AbortSignal {
-  const signal = AbortSignal.timeout(SOURCE_TIMEOUT_MS);
-  // Each concurrent request adds a listener, and Node warns above 10.
+/** Each concurrent request adds a listener to its signal, and Node warns above 10. */
+function allowManyListeners(signal: AbortSignal): AbortSignal {
   setMaxListeners(Infinity, signal);
   return signal;
 }
 
-/** Returns a signal that aborts early enough to leave time for a fallback request under `signal`. */
-export function createPrimarySignal(signal: AbortSignal): AbortSignal {
+/** Returns the signal that limits all requests of one data card, fallbacks included. */
+export function createSourceSignal(): AbortSignal {
+  return allowManyListeners(AbortSignal.timeout(SOURCE_TIMEOUT_MS));
+}
+
+/** Returns a signal that aborts with `signal`, or after `timeoutMs` at the latest. */
+export function limitSignal(signal: AbortSignal, timeoutMs: number): AbortSignal {
   // `AbortSignal.any` lets an `AbortSignal.timeout` source be garbage collected before it fires.
   const controller = new AbortController();
-  void sleep(PRIMARY_TIMEOUT_MS, null, { ref: false }).then(() => controller.abort());
-  return AbortSignal.any([signal, controller.signal]);
+  void sleep(timeoutMs, null, { ref: false }).then(() => controller.abort());
+  return allowManyListeners(AbortSignal.any([signal, controller.signal]));
+}
+
+/** Returns a signal that aborts early enough to leave time for a fallback request under `signal`. */
+export function createPrimarySignal(signal: AbortSignal): AbortSignal {
+  return limitSignal(signal, PRIMARY_TIMEOUT_MS);
 }
