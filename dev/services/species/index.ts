@@ -1,5 +1,6 @@
 import type { FakeService } from '../fakeService';
 import { createFakeGbif } from './fakeGbif';
+import { addPlaceRoutes } from './fakePlaces';
 import { SAMPLE_GBIF_DATA } from './sampleGbifData';
 
 export const speciesService: FakeService = {
@@ -7,5 +8,6 @@ export const speciesService: FakeService = {
 
   addRoutes(router) {
     router.use('/gbif', createFakeGbif(SAMPLE_GBIF_DATA));
+    addPlaceRoutes(router);
   },
 };

@@ -3,7 +3,7 @@ import { US_REGISTER_KEYS } from '@functions/providers/gbif/invasiveRegisters';
 
 import { hashToUnit } from '../../random';
 import { getSpeciesPicturePath } from '../../samples/cameraSamples';
-import { drawSpecies } from '../../samples/pictures/speciesDrawings';
+import { hasOwnDrawing } from '../../samples/pictures/speciesDrawings';
 import { SAMPLE_SPECIES, type SampleSpecies } from '../../samples/sampleSpecies';
 import type { Continent } from '../../samples/speciesTable';
 import type { FakeGbifData, FakeRegisterRow, FakeTaxon } from './fakeGbifData';
@@ -31,7 +31,7 @@ function getContinent([longitude, latitude]: Position): Continent {
 
 // A name without a drawing of its own gets a flowering plant, which suits no animal.
 function hasSuitablePicture({ group, scientificName }: SampleSpecies): boolean {
-  return group === 'plants' || drawSpecies(scientificName) !== drawSpecies('');
+  return group === 'plants' || hasOwnDrawing(scientificName);
 }
 
 function buildTaxon(species: SampleSpecies): FakeTaxon {

@@ -1,3 +1,8 @@
-import type { FunctionDefinition } from '../core/callable';
+import { listNearbyPlacesContract } from '@domain/explore/places';
 
-export const EXPLORE_FUNCTIONS: FunctionDefinition[] = [];
+import { defineCallable, type FunctionDefinition } from '../core/callable';
+import { listNearbyPlaces } from './listNearbyPlaces';
+
+export const EXPLORE_FUNCTIONS: FunctionDefinition[] = [
+  defineCallable(listNearbyPlacesContract, listNearbyPlaces),
+];

@@ -13,6 +13,7 @@ import { createBufferArea, type SearchArea } from '../providers/gbif/searchArea'
 import { ProviderError } from '../providers/http';
 import { readThroughCache } from '../providers/providerCache';
 import type { ProviderContext } from '../providers/providerContext';
+import { limitSignal } from '../providers/timeouts';
 import { loadSpeciesSummary } from './resolveSpecies';
 
 const SPECIES_LIST_MAX_AGE_MS = 6 * HOUR_MS;
@@ -68,7 +69,7 @@ export async function fetchOccurrences(
   const area = createBufferArea(polygon, NEARBY_SPECIES_RADIUS_METERS);
   const payload = summarizeOccurrences(await listSpeciesInArea(context, area, signal));
 
-  const namesSignal = AbortSignal.any([signal, AbortSignal.timeout(COMMON_NAMES_TIMEOUT_MS)]);
+  const namesSignal = limitSignal(signal, COMMON_NAMES_TIMEOUT_MS);
   const addCommonName = async (species: NearbySpecies) => ({
     ...species,
     ...(await loadSpeciesSummary(context, species, namesSignal)),

@@ -4,7 +4,7 @@ import { findCommonName } from '../providers/gbif/commonNames';
 import { readThroughTaxonCache } from '../providers/gbif/gbifClient';
 import { matchTaxa, taxonSchema, type Taxon } from '../providers/gbif/nameMatch';
 import type { ProviderContext } from '../providers/providerContext';
-import { ignoreProviderError } from './optionalLookup';
+import { ignoreProviderError } from '../providers/optionalLookup';
 
 /** Returns the accepted species of `scientificName`, or null when the name is not a species. */
 export function findTaxon(

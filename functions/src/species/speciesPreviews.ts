@@ -6,7 +6,7 @@ import type { Taxon } from '../providers/gbif/nameMatch';
 import { findSpeciesPhoto } from '../providers/gbif/photos';
 import type { ProviderContext } from '../providers/providerContext';
 import { runWithGbifDeadline } from './gbifDeadline';
-import { ignoreProviderError } from './optionalLookup';
+import { ignoreProviderError } from '../providers/optionalLookup';
 import { createStatusResolver } from './regionalStatus';
 import { findTaxon, loadSpeciesSummary } from './resolveSpecies';
 

@@ -13,15 +13,15 @@ export function ConservationTag({ status }: { status: ConservationStatus | null 
   return <Tag label={formatConservationStatus(status)} {...getConservationAppearance(status)} />;
 }
 
+export function RegionalStatusTag({ status }: { status: RegionalStatus }) {
+  const appearance = NATIVE_STATUS_APPEARANCES[status.nativeStatus];
+  return <Tag label={formatRegionalStatus(status)} {...appearance} />;
+}
+
 export function SpeciesStatusTags({ conservationStatus, regionalStatus }: SpeciesStatusTagsProps) {
   return (
     <Row wrap gap="sm">
-      {regionalStatus && (
-        <Tag
-          label={formatRegionalStatus(regionalStatus)}
-          {...NATIVE_STATUS_APPEARANCES[regionalStatus.nativeStatus]}
-        />
-      )}
+      {regionalStatus && <RegionalStatusTag status={regionalStatus} />}
       <ConservationTag status={conservationStatus} />
     </Row>
   );

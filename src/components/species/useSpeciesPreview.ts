@@ -14,6 +14,10 @@ import { HOUR_MS } from '@domain/time';
 
 export const SPECIES_PREVIEW_QUERY_KEY = ['speciesPreview'] as const;
 
+export function getSpeciesPreviewQueryKey(scientificName: string, position: Position | null) {
+  return [...SPECIES_PREVIEW_QUERY_KEY, scientificName, position];
+}
+
 const BATCH_DELAY_MS = 40;
 
 type PreviewLoader = DataLoader<string, SpeciesPreview | null>;
@@ -46,7 +50,7 @@ function getPreviewLoader(backend: Backend, position: Position | null): PreviewL
 export function useSpeciesPreview(scientificName: string, position: Position | null = null) {
   const backend = useBackend();
   return useQuery({
-    queryKey: [...SPECIES_PREVIEW_QUERY_KEY, scientificName, position],
+    queryKey: getSpeciesPreviewQueryKey(scientificName, position),
     queryFn: () => getPreviewLoader(backend, position).load(scientificName),
     staleTime: HOUR_MS,
     gcTime: HOUR_MS,

@@ -6,7 +6,7 @@ import { roundToDecimals } from '@domain/math';
 
 import { parseSettings } from '../../core/settings';
 import { fetchJson, ProviderError } from '../http';
-import { ignoreProviderError } from '../../species/optionalLookup';
+import { ignoreProviderError } from '../optionalLookup';
 import { getMidyearMs, isBelowResolution, type Observation, type Parcel } from '../parcel';
 import { createPrimarySignal } from '../timeouts';
 import type { ProviderContext } from '../providerContext';

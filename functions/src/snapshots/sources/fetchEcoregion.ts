@@ -1,5 +1,5 @@
 import { ProviderError } from '../../providers/http';
-import { ignoreProviderError } from '../../species/optionalLookup';
+import { ignoreProviderError } from '../../providers/optionalLookup';
 import type { Observation, Parcel } from '../../providers/parcel';
 import { fetchClimate } from '../../providers/power/climatology';
 import type { ProviderContext } from '../../providers/providerContext';

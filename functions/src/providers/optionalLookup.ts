@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import { ProviderError } from '../providers/http';
+import { ProviderError } from './http';
 
 /** Returns null when the provider of `lookup` fails. For data that a result can do without. */
 export async function ignoreProviderError<Value>(lookup: Promise<Value>): Promise<Value | null> {

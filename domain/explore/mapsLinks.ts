@@ -1,0 +1,14 @@
+import type { Place } from './places';
+
+type Destination = Pick<Place, 'name' | 'position'>;
+
+export function buildAppleMapsUrl({ name, position: [longitude, latitude] }: Destination): string {
+  return `https://maps.apple.com/?ll=${latitude},${longitude}&q=${encodeURIComponent(name)}`;
+}
+
+/** Returns the URI that Android hands to the user's maps app. */
+export function buildGeoUri({ name, position: [longitude, latitude] }: Destination): string {
+  // Parentheses delimit the label, and `encodeURIComponent` keeps them.
+  const label = encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');
+  return `geo:${latitude},${longitude}?q=${latitude},${longitude}(${label})`;
+}

@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Column, usePullToRefresh } from '@/components/ui';
+import { spacing } from '@/theme';
+import type { PlaceWithDistance } from '@domain/explore/places';
+import { PROVIDER_CREDITS } from '@domain/snapshots/credits';
+
+import { PlaceRow } from './PlaceRow';
+
+interface PlaceListProps {
+  ref: Ref<FlashListRef<PlaceWithDistance>>;
+  places: PlaceWithDistance[];
+  selectedPlaceId: string | null;
+  onSelect: (place: PlaceWithDistance) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+function EmptyListMessage() {
+  return (
+    <Column style={styles.note}>
+      <AppText variant="heading" align="center">
+        Nothing mapped nearby
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        Try another kind of place, or explore around one of your fields.
+      </AppText>
+    </Column>
+  );
+}
+
+function PlacesCredit() {
+  return (
+    <AppText variant="caption" color="textMuted" align="center" style={styles.note}>
+      Distances are in a straight line. Ask before you visit a farm.{'\n'}
+      {PROVIDER_CREDITS.openStreetMap.attribution}
+    </AppText>
+  );
+}
+
+export function PlaceList({ ref, places, selectedPlaceId, onSelect, onRefresh }: PlaceListProps) {
+  return (
+    <FlashList
+      ref={ref}
+      data={places}
+      keyExtractor={place => place.id}
+      renderItem={({ item: place }) => (
+        <PlaceRow
+          place={place}
+          isSelected={place.id === selectedPlaceId}
+          onSelect={() => onSelect(place)}
+        />
+      )}
+      refreshControl={usePullToRefresh(onRefresh)}
+      ListEmptyComponent={EmptyListMessage}
+      ListFooterComponent={PlacesCredit}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { padding: spacing.xl },
+});

@@ -1,0 +1,13 @@
+import { Linking, Platform } from 'react-native';
+
+import { UserFacingError } from '@/api/errors';
+import { buildAppleMapsUrl, buildGeoUri } from '@domain/explore/mapsLinks';
+import type { Place } from '@domain/explore/places';
+
+export async function openInMapsApp(place: Place): Promise<void> {
+  try {
+    await Linking.openURL(Platform.OS === 'ios' ? buildAppleMapsUrl(place) : buildGeoUri(place));
+  } catch {
+    throw new UserFacingError('Install a maps app to get directions.', 'No app opens a map link');
+  }
+}
