@@ -7,7 +7,7 @@ export type UnitSystem = z.infer<typeof unitSystemSchema>;
 
 export const ACRES_PER_HECTARE = 2.4710538;
 export const KG_PER_HA_PER_LB_PER_ACRE = 1.12085;
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 const MILLIMETERS_PER_INCH = 25.4;
 
