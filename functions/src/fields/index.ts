@@ -3,9 +3,11 @@ import {
   deleteFieldContract,
   updateFieldContract,
 } from '@domain/fields/fieldContracts';
+import { searchPlacesContract } from '@domain/fields/placeSearch';
 
 import { createField } from './createField';
 import { deleteField } from './deleteField';
+import { searchPlaces } from './searchPlaces';
 import { updateField } from './updateField';
 import { defineCallable, type FunctionDefinition } from '../core/callable';
 
@@ -16,4 +18,5 @@ export const FIELD_FUNCTIONS: FunctionDefinition[] = [
   defineCallable(createFieldContract, createField, GEOMETRY_OPTIONS),
   defineCallable(updateFieldContract, updateField, GEOMETRY_OPTIONS),
   defineCallable(deleteFieldContract, deleteField),
+  defineCallable(searchPlacesContract, searchPlaces),
 ];
