@@ -12,7 +12,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Field } from '@domain/fields/field';
 
-import { useShareBoundary } from '../hooks/useFieldBoundary';
+import { useShareBoundary } from '../hooks/useShareBoundary';
 import { DeleteFieldSheet } from './DeleteFieldSheet';
 import { RenameFieldSheet } from './RenameFieldSheet';
 
