@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { FunctionDependencies } from '@functions/core/context';
 import { createDependencies } from '@functions/createDependencies';
+import { fakeBirdClassifier } from '@test/fakes/fakeBirdClassifier';
 
 import { DEV_BUCKET_NAME, DEV_PROJECT_ID } from '../addresses';
 
@@ -27,5 +28,6 @@ export function createDevDependencies(): FunctionDependencies {
       },
       APP_NAME,
     );
-  return createDependencies(app, () => settings);
+  // BirdNET's weights are the operator's to supply, so development has none.
+  return { ...createDependencies(app, () => settings), birdClassifier: fakeBirdClassifier };
 }

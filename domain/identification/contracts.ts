@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineContract, idSchema } from '../callable';
 import { positionSchema } from '../geo/position';
+import { zonedTimeSchema } from '../journal/zonedTime';
 import { MODEL_CALLABLE_TIMEOUT_SECONDS } from '../model/model';
 import { defineRefusal } from '../refusal';
 import { singleLineTextSchema } from '../text';
@@ -9,7 +10,7 @@ import { SECOND_MS } from '../time';
 import { identificationSchema } from './identification';
 
 export const DAILY_IDENTIFICATION_LIMIT = 100;
-export const MAX_NAME_HINT_LENGTH = 80;
+const MAX_NAME_HINT_LENGTH = 80;
 export const MIN_BIRD_CALL_DURATION_MS = 5 * SECOND_MS;
 export const MAX_BIRD_CALL_DURATION_MS = 30 * SECOND_MS;
 
@@ -17,27 +18,33 @@ export const nameHintSchema = singleLineTextSchema
   .min(2, 'Type a common or scientific name.')
   .max(MAX_NAME_HINT_LENGTH, `Use at most ${MAX_NAME_HINT_LENGTH} characters.`);
 
-const captureSchema = z.object({
+const requestSchema = z.object({
   mediaId: idSchema,
   position: positionSchema.nullable(),
-  /** ISO 8601 time with the UTC offset of the place of capture. */
-  takenAt: z.iso.datetime({ offset: true }).max(40),
+  takenAt: zonedTimeSchema,
 });
+export type IdentificationRequest = z.infer<typeof requestSchema>;
+
+const resultSchema = identificationSchema.extend({
+  /** What confirming each candidate earns: a photo or a species that has earned before earns less. */
+  pointsByScientificName: z.record(z.string(), z.number()),
+});
+export type IdentificationResult = z.infer<typeof resultSchema>;
 
 export const identifyPhotoContract = defineContract({
   name: 'identifyPhoto',
-  input: captureSchema.extend({
+  input: requestSchema.extend({
     /** Set to identify the photo of an earlier identification again. */
     correction: z.object({ identificationId: idSchema, nameHint: nameHintSchema }).nullable(),
   }),
-  output: identificationSchema,
+  output: resultSchema,
   timeoutSeconds: MODEL_CALLABLE_TIMEOUT_SECONDS,
 });
 
 export const identifyBirdCallContract = defineContract({
   name: 'identifyBirdCall',
-  input: captureSchema,
-  output: identificationSchema,
+  input: requestSchema,
+  output: resultSchema,
   // A cold instance first downloads the model.
   timeoutSeconds: 300,
 });

@@ -10,10 +10,19 @@ export type IdentificationKind = z.infer<typeof identificationKindSchema>;
 export const plantHealthSchema = z.enum(['healthy', 'stressed', 'unknown']);
 export type PlantHealth = z.infer<typeof plantHealthSchema>;
 
+/** A model's own, uncalibrated score. */
+const confidenceSchema = z.number().min(0).max(1);
+
+/** A name as a model returns it, before it is resolved to a species. */
+export const scoredNameSchema = z.object({
+  scientificName: z.string(),
+  confidence: confidenceSchema,
+});
+export type ScoredName = z.infer<typeof scoredNameSchema>;
+
 export const candidateSchema = z.object({
   species: speciesSummarySchema,
-  /** The model's own, uncalibrated score from 0 to 1. */
-  confidence: z.number().min(0).max(1),
+  confidence: confidenceSchema,
   regionalStatus: regionalStatusSchema,
 });
 export type Candidate = z.infer<typeof candidateSchema>;

@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { FunctionDependencies } from './core/context';
 import type { Environment } from './core/settings';
+import { createBirdNetClassifier } from './providers/birdnet/birdNetClassifier';
 import { createSmtpMailer } from './providers/mail/smtpMailer';
 import { createOpenAiChatModel } from './providers/model/openAiChatModel';
 
@@ -12,13 +13,21 @@ export function createDependencies(
   app: App,
   getEnvironment: () => Environment,
 ): FunctionDependencies {
+  // Most functions never use Cloud Storage, and its client is slow to load.
+  const loadBucket = async () => (await import('firebase-admin/storage')).getStorage(app).bucket();
+
+  async function readObject(objectKey: string): Promise<Buffer> {
+    const [bytes] = await (await loadBucket()).file(objectKey).download();
+    return bytes;
+  }
+
   return {
     firestore: getFirestore(app),
     auth: getAuth(app),
-    // Most functions never use Cloud Storage, and its client is slow to load.
-    loadBucket: async () => (await import('firebase-admin/storage')).getStorage(app).bucket(),
+    loadBucket,
     mailer: createSmtpMailer(getEnvironment),
     chatModel: createOpenAiChatModel(getEnvironment),
+    birdClassifier: createBirdNetClassifier(getEnvironment, readObject),
     getEnvironment,
     getNowMs: Date.now,
   };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { PURPOSE_HEADER } from '@functions/providers/model/chatModel';
+import { CHAT_PURPOSES, PURPOSE_HEADER } from '@functions/providers/model/chatModel';
 import { buildAdvisorAnswer } from '@test/fakes/model/advisorAnswer';
+import { buildPhotoAnalysis } from '@test/fakes/model/photoAnalysis';
 import { buildSpeciesDescription } from '@test/fakes/model/speciesDescription';
 
 import type { FakeService } from '../fakeService';
@@ -9,6 +10,7 @@ import { buildCompletion, parsePrompt } from './wireFormat';
 
 const RESPONDERS = {
   advisor_answer: buildAdvisorAnswer,
+  photo_identification: buildPhotoAnalysis,
   species_description: buildSpeciesDescription,
 };
 
@@ -20,11 +22,9 @@ export const modelService: FakeService = {
   }),
 
   addRoutes(router) {
-    router.post('/model/v1/chat/completions', (request, response) => {
-      const purpose = z
-        .enum(['advisor_answer', 'species_description'])
-        .parse(request.get(PURPOSE_HEADER));
-      response.json(buildCompletion(RESPONDERS[purpose](parsePrompt(request.body))));
+    router.post('/model/v1/chat/completions', async (request, response) => {
+      const purpose = z.enum(CHAT_PURPOSES).parse(request.get(PURPOSE_HEADER));
+      response.json(buildCompletion(await RESPONDERS[purpose](parsePrompt(request.body))));
     });
   },
 };

@@ -4,6 +4,7 @@ import type { Storage } from 'firebase-admin/storage';
 
 import type { User } from '@domain/accounts/user';
 
+import type { BirdClassifier } from '../providers/birdnet/birdClassifier';
 import type { Mailer } from '../providers/mail/smtpMailer';
 import type { ChatModel } from '../providers/model/chatModel';
 import type { Environment } from './settings';
@@ -15,6 +16,7 @@ export interface FunctionDependencies {
   loadBucket: () => Promise<ReturnType<Storage['bucket']>>;
   mailer: Mailer;
   chatModel: ChatModel;
+  birdClassifier: BirdClassifier;
   getEnvironment: () => Environment;
   getNowMs: () => number;
 }
