@@ -1,0 +1,92 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { StyleSheet } from 'react-native';
+
+import { SpeciesStatusTags } from '@/components/species/SpeciesStatusTags';
+import { AppText, Column, Row, Tag, Touchable } from '@/components/ui';
+import { colors, radii, spacing } from '@/theme';
+
+import { CandidateRow } from './CandidateRow';
+import { ConfirmButton } from './ConfirmButton';
+import { FooterButton } from './FooterButton';
+import { ResultLayout } from './ResultLayout';
+import type { ResultProps } from './resultProps';
+import { SpeciesProfileSection } from './SpeciesProfileSection';
+
+export function BirdCallResult({
+  subject,
+  result,
+  selectedCandidate,
+  points,
+  isNewSpecies,
+  isSaving,
+  onSelect,
+  onConfirm,
+  onReject,
+}: ResultProps) {
+  const selectionTags = (
+    <Row wrap gap="sm">
+      <SpeciesStatusTags
+        conservationStatus={selectedCandidate.species.conservationStatus}
+        regionalStatus={selectedCandidate.regionalStatus}
+      />
+      {isNewSpecies && <Tag label="New to your Field Dex" tone="gold" icon={Sparkles} />}
+    </Row>
+  );
+
+  return (
+    <ResultLayout
+      subject={subject}
+      footer={
+        <>
+          <FooterButton label="None of these" variant="outline" onPress={onReject} />
+          <ConfirmButton label="Confirm" points={points} isSaving={isSaving} onPress={onConfirm} />
+        </>
+      }
+    >
+      <Column>
+        <AppText variant="title" role="heading">
+          Which bird did you hear?
+        </AppText>
+        <AppText color="textSecondary">The closest matches, powered by BirdNET.</AppText>
+      </Column>
+      <Column role="radiogroup" gap="sm">
+        {result.candidates.map(candidate => {
+          const isSelected = candidate === selectedCandidate;
+          const Mark = isSelected ? CircleCheck : Circle;
+          return (
+            <Touchable
+              key={candidate.species.id}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(candidate)}
+              style={[styles.option, isSelected && styles.selectedOption]}
+            >
+              <CandidateRow
+                candidate={candidate}
+                trailing={
+                  <Mark size={24} color={isSelected ? colors.primary : colors.inputBorder} />
+                }
+              />
+              {isSelected && selectionTags}
+            </Touchable>
+          );
+        })}
+      </Column>
+      <SpeciesProfileSection scientificName={selectedCandidate.species.scientificName} />
+    </ResultLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  selectedOption: { borderColor: colors.primary },
+});

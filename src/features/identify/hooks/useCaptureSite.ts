@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useDeviceLocation } from '@/hooks/useDeviceLocation';
+import { useField, useFields } from '@/hooks/useFields';
+import { findContainingField } from '@domain/journal/fieldSuggestion';
+
+/** Where a capture made now belongs: the device's position, and the field there or the chosen one. */
+export function useCaptureSite() {
+  const fields = useFields();
+  const { status, fix } = useDeviceLocation(useIsFocused());
+  /** Undefined follows the position; null is the choice of no field. */
+  const [chosenFieldId, chooseField] = useState<string | null>();
+  const chosenField = useField(chosenFieldId);
+  const containingField = fix && findContainingField(fields, fix.position);
+
+  return {
+    isLocating: status === 'locating',
+    location: fix && { position: fix.position, accuracyMeters: fix.accuracyMeters },
+    field: chosenFieldId === undefined ? containingField : chosenField,
+    chooseField,
+  };
+}
+export type CaptureSite = ReturnType<typeof useCaptureSite>;
