@@ -9,8 +9,9 @@ export const DAILY_REPORT_LIMIT = 20;
 export const reportReasonSchema = z.enum(['abuse', 'explicit', 'spam', 'harmful_advice', 'other'], {
   error: 'Choose a reason.',
 });
+export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-export const REPORT_REASON_LABELS: Record<z.infer<typeof reportReasonSchema>, string> = {
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   abuse: 'Harassment or hate',
   explicit: 'Sexual or violent content',
   spam: 'Spam or advertising',

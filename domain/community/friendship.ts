@@ -18,8 +18,11 @@ export const friendshipSchema = z.object({
 });
 export type Friendship = z.infer<typeof friendshipSchema>;
 
+const RELATIONS = ['friend', 'incoming', 'outgoing'] as const;
+
 /** How another user relates to the viewer. */
-export type Relation = 'friend' | 'incoming' | 'outgoing';
+export type Relation = (typeof RELATIONS)[number];
+export type UserIdsByRelation = Record<Relation, string[]>;
 
 /** The id is symmetric in its arguments, so two crossing requests address one document. */
 export function getFriendshipId(firstUserId: string, secondUserId: string): string {
@@ -35,14 +38,18 @@ function getRelation({ status, requesterId }: Friendship, viewerId: string): Rel
 export function groupUserIdsByRelation(
   friendships: readonly Friendship[],
   viewerId: string,
-): Record<Relation, string[]> {
-  const userIds: Record<Relation, string[]> = { friend: [], incoming: [], outgoing: [] };
+): UserIdsByRelation {
+  const userIds: UserIdsByRelation = { friend: [], incoming: [], outgoing: [] };
   for (const friendship of friendships) {
     const { requesterId, addresseeId } = friendship;
     const otherUserId = requesterId === viewerId ? addresseeId : requesterId;
     userIds[getRelation(friendship, viewerId)].push(otherUserId);
   }
   return userIds;
+}
+
+export function findRelation(relations: UserIdsByRelation, userId: string): Relation | null {
+  return RELATIONS.find(relation => relations[relation].includes(userId)) ?? null;
 }
 
 /** `remove` also declines an incoming request and cancels an outgoing one. */

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Column, ListRow, Row } from '@/components/ui';
+import { UserAvatar } from '@/components/UserAvatar';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { User } from '@domain/accounts/user';
+
+interface UserRowProps {
+  user: User;
+  subtitle?: string;
+  /** Outside the pressable area, so it may contain controls. */
+  trailing?: ReactNode;
+}
+
+/** A row that opens the public profile of `user`. */
+export function UserRow({ user, subtitle = `@${user.handle}`, trailing }: UserRowProps) {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="sm">
+      <Column flex={1}>
+        <ListRow
+          title={user.displayName}
+          subtitle={subtitle}
+          leading={<UserAvatar user={user} />}
+          trailing={null}
+          onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}
+        />
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

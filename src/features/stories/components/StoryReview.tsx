@@ -1,0 +1,103 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { PlaybackBar } from '@/components/audio/PlaybackBar';
+import {
+  ActionButton,
+  AppText,
+  Card,
+  ErrorNotice,
+  FormInput,
+  Notice,
+  ScreenLayout,
+  ScreenScroll,
+  SectionHeader,
+  Tag,
+} from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useCurrentUser } from '@/hooks/useUser';
+import { POINTS_BY_REASON } from '@domain/points/points';
+import { MAX_STORY_TITLE_LENGTH } from '@domain/stories/story';
+
+import { useStoryDraftStore } from '../hooks/useStoryDraft';
+import { useStoryForm } from '../hooks/useStoryForm';
+import type { StoryDraft } from '../services/storyDraftStore';
+
+interface StoryReviewProps {
+  draft: StoryDraft;
+  onDiscard: () => void;
+}
+
+/** The step after recording: listen back, add a title and publish. */
+export function StoryReview({ draft, onDiscard }: StoryReviewProps) {
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const { region } = useCurrentUser();
+  const uri = useStoryDraftStore().getRecordingUri(draft);
+  const form = useStoryForm(draft, () => navigation.goBack());
+
+  function handleRecordAgain() {
+    confirm({
+      title: 'Discard this recording?',
+      message: 'It hasn’t been published, and it can’t be brought back.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+      onConfirm: onDiscard,
+    });
+  }
+
+  return (
+    <ScreenLayout
+      title="Your story"
+      subtitle="Kept on this phone until you publish it"
+      footer={
+        <>
+          <ErrorNotice title="Not published. Your recording is safe." error={form.error} />
+          {!isOnline && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              You’re offline. Come back to publish when you reconnect.
+            </AppText>
+          )}
+          <ActionButton
+            label="Publish"
+            accessory={<Tag label={`+${POINTS_BY_REASON.story} points`} tone="gold" />}
+            isDisabled={!isOnline}
+            isLoading={form.isPublishing}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <ScreenScroll>
+        <Card gap="sm">
+          <SectionHeader title="Listen back" />
+          <PlaybackBar locator={{ uri }} durationMs={draft.durationMs} waveform={draft.waveform} />
+          <ActionButton
+            label="Record again"
+            icon={RotateCcw}
+            variant="tint"
+            size="compact"
+            isDisabled={form.isPublishing}
+            onPress={handleRecordAgain}
+          />
+        </Card>
+        <FormInput
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="What is your story about?"
+          hint={`${form.titleLength} of ${MAX_STORY_TITLE_LENGTH} characters`}
+          enterKeyHint="done"
+          readOnly={form.isPublishing}
+        />
+        <Notice
+          icon={MapPin}
+          message={`Everyone on Wildacre can listen. They see your name and “${region}”, never your exact location.`}
+        />
+      </ScreenScroll>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,67 @@
+/** The light of a drawn landscape: sunrise, midday, harvest, dusk and night. */
+export const LANDSCAPE_PALETTES = [
+  {
+    skyTop: '#F9E8C4',
+    skyBottom: '#F1BF7C',
+    sun: '#FFF5DE',
+    sunY: 244,
+    farHill: '#B5C48F',
+    field: '#6FA374',
+    fieldDetail: '#C6D699',
+    water: '#F8E2B6',
+    isNight: false,
+  },
+  {
+    skyTop: '#8EC3E6',
+    skyBottom: '#E2F1F4',
+    sun: '#FFF3C2',
+    sunY: 176,
+    farHill: '#A9CDB4',
+    field: '#8DBB68',
+    fieldDetail: '#F0DC94',
+    water: '#C4E4F2',
+    isNight: false,
+  },
+  {
+    skyTop: '#7E74B0',
+    skyBottom: '#F6B79B',
+    sun: '#FFE2B8',
+    sunY: 256,
+    farHill: '#A08FAE',
+    field: '#5B8C73',
+    fieldDetail: '#E9C99A',
+    water: '#EDB9AE',
+    isNight: false,
+  },
+  {
+    skyTop: '#BFE0DB',
+    skyBottom: '#FAEFCB',
+    sun: '#F0BE58',
+    sunY: 218,
+    farHill: '#BCCB9C',
+    field: '#DDB962',
+    fieldDetail: '#F8E9B4',
+    water: '#9CCFDD',
+    isNight: false,
+  },
+  {
+    skyTop: '#14284B',
+    skyBottom: '#47788A',
+    sun: '#F6F0D8',
+    sunY: 196,
+    farHill: '#3A6F6E',
+    field: '#4A8870',
+    fieldDetail: '#B4D3A0',
+    water: '#8FB9C4',
+    isNight: true,
+  },
+] as const;
+export type LandscapePalette = (typeof LANDSCAPE_PALETTES)[number];
+
+export const landscapeObjectColors = {
+  foliage: '#3A8A58',
+  barn: '#B3472F',
+  barnRoof: '#7D2E1F',
+  trim: '#F5F2EB',
+  petal: '#EBA3BC',
+} as const;
