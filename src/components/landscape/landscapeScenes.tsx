@@ -125,8 +125,8 @@ const PINES = [
 function PondScene({ palette }: SceneProps) {
   return (
     <>
-      {PINES.map(pine => (
-        <G key={pine.transform} {...pine}>
+      {PINES.map(({ transform, fill }) => (
+        <G key={transform} transform={transform} fill={fill}>
           <Rect x={-2} y={-9} width={4} height={9} fill={colors.primaryStrong} />
           <Path d="M0-60L11-40H6L16-23H10L20-7H-20L-10-23H-16L-6-40H-11Z" />
         </G>
