@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import type { User } from '../accounts/user';
+import { defineContract } from '../callable';
 import { formatNumber } from '../format/numbers';
 
 /** Firestore bills one read per 1,000 entries that it counts, so counting stops there. */
@@ -12,11 +15,19 @@ export interface RankedUser<Entrant extends Competitor = User> {
 }
 
 /** The viewer's own position. */
-export interface Standing {
-  rank: number;
-  /** Null in first place. */
-  pointsToNextRank: number | null;
-}
+const standingSchema = z.object({
+  rank: z.number(),
+  /** Null at rank 1. */
+  pointsToNextRank: z.number().nullable(),
+});
+export type Standing = z.infer<typeof standingSchema>;
+
+/** The caller's standing among everyone. The rules let a client count at most 100 users. */
+export const getStandingContract = defineContract({
+  name: 'getStanding',
+  input: z.null(),
+  output: standingSchema,
+});
 
 export interface Leaderboard {
   entries: RankedUser[];

@@ -9,15 +9,15 @@ import { useBlockedUserIds } from './useBlockedUserIds';
 
 /** Ranks the user among `friendIds`, or among everyone when it is null. */
 export function useLeaderboard(friendIds: readonly string[] | null) {
-  const { firestore } = useBackend();
+  const backend = useBackend();
   const viewer = useCurrentUser();
   const blockedUserIds = useBlockedUserIds();
   return useQuery({
     queryKey: ['leaderboard', friendIds, viewer],
     queryFn: () =>
       friendIds
-        ? fetchFriendLeaderboard(firestore, viewer, friendIds)
-        : fetchGlobalLeaderboard(firestore, viewer),
+        ? fetchFriendLeaderboard(backend, viewer, friendIds)
+        : fetchGlobalLeaderboard(backend, viewer),
     // The tab stays mounted, and would otherwise reload for each award earned on another screen.
     enabled: useIsScreenActive(),
     select: ({ entries, standing }) => ({

@@ -1,17 +1,11 @@
-import {
-  collection,
-  getCountFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Firestore,
-} from 'firebase/firestore';
+import { limit, orderBy, type Firestore } from 'firebase/firestore';
 
+import type { Backend } from '@/api/backend';
+import { callFunction } from '@/api/callFunction';
 import type { User } from '@domain/accounts/user';
 import {
   computeStanding,
-  MAX_COUNTED_RANK,
+  getStandingContract,
   rankUsers,
   type Leaderboard,
 } from '@domain/community/leaderboard';
@@ -20,25 +14,21 @@ import { fetchUsers, queryUsers } from './users';
 
 const LEADER_COUNT = 50;
 
-export async function fetchGlobalLeaderboard(
-  firestore: Firestore,
-  viewer: User,
-): Promise<Leaderboard> {
-  const aheadFilter = where('lifetimePoints', '>', viewer.lifetimePoints);
-  const [leaders, nearestUsersAhead, aheadCount] = await Promise.all([
-    queryUsers(firestore, [orderBy('lifetimePoints', 'desc'), limit(LEADER_COUNT)]),
-    queryUsers(firestore, [aheadFilter, orderBy('lifetimePoints'), limit(1)]),
-    getCountFromServer(query(collection(firestore, 'users'), aheadFilter, limit(MAX_COUNTED_RANK))),
-  ]);
-  const { pointsToNextRank } = computeStanding(viewer, nearestUsersAhead);
-  return {
-    entries: rankUsers(leaders),
-    standing: { rank: aheadCount.data().count + 1, pointsToNextRank },
-  };
+export function fetchLeaders(firestore: Firestore): Promise<User[]> {
+  return queryUsers(firestore, [orderBy('lifetimePoints', 'desc'), limit(LEADER_COUNT)]);
+}
+
+export async function fetchGlobalLeaderboard(backend: Backend, viewer: User): Promise<Leaderboard> {
+  const leaders = await fetchLeaders(backend.firestore);
+  const listedViewer = leaders.find(leader => leader.id === viewer.id);
+  const standing = listedViewer
+    ? computeStanding(listedViewer, leaders)
+    : await callFunction(backend, getStandingContract, null);
+  return { entries: rankUsers(leaders), standing };
 }
 
 export async function fetchFriendLeaderboard(
-  firestore: Firestore,
+  { firestore }: Backend,
   viewer: User,
   friendIds: readonly string[],
 ): Promise<Leaderboard> {

@@ -42,7 +42,7 @@ export function RecorderCard({ onComplete }: { onComplete: (recording: Recording
           <AppText color="primaryTint" align="center">
             {isRecording
               ? `Recording. Stops by itself at ${formatDuration(MAX_STORY_DURATION_MS)}`
-              : 'Tap the microphone and start talking'}
+              : 'Tap the microphone to begin'}
           </AppText>
         </Column>
         <AudioWaveform
@@ -82,9 +82,14 @@ export function RecorderCard({ onComplete }: { onComplete: (recording: Recording
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, backgroundColor: colors.primaryStrong },
+  card: { flexGrow: 1 },
   landscape: { flexGrow: 1, minHeight: 140 },
-  controls: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  controls: {
+    marginTop: -spacing.sm,
+    backgroundColor: colors.primaryStrong,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
   recordButton: {
     width: 76,
     height: 76,

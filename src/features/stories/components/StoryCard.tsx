@@ -37,7 +37,10 @@ export function StoryCard({ story, height, isActive, isAutoPlayEnabled, onNext }
 
   return (
     <View aria-hidden={!isActive} style={[styles.card, { height }]}>
-      <Landscape seed={story.createdAtMs} style={styles.landscape} />
+      <Landscape
+        seed={story.createdAtMs}
+        style={isCompact ? styles.compactLandscape : styles.landscape}
+      />
       {!isCompact && (
         <Tag
           label={`Shared ${formatAge(story.createdAtMs, nowMs)}`}
@@ -87,6 +90,7 @@ export function StoryCard({ story, height, isActive, isAutoPlayEnabled, onNext }
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.primaryStrong, overflow: 'hidden' },
   landscape: { flex: 1 },
+  compactLandscape: { flex: 1, marginBottom: -spacing.lg },
   age: { position: 'absolute', top: spacing.lg, left: SCREEN_MARGIN },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
   nextButton: {

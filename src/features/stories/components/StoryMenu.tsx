@@ -57,7 +57,7 @@ export function StoryMenu({ story }: { story: StreamStory }) {
       />
       {isOpen && (
         <OptionSheet
-          title={story.title}
+          title={isOwnStory ? 'Your story' : 'This story'}
           options={isOwnStory ? [deleteOption] : [reportOption, blockOption]}
           onClose={() => setIsOpen(false)}
         />

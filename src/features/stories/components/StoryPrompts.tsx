@@ -7,7 +7,7 @@ import { AppText, Card, Column, IconTile, Row } from '@/components/ui';
 const PROMPTS = [
   { icon: Sprout, tone: 'green', text: 'What worked on your land this season?' },
   { icon: Lightbulb, tone: 'gold', text: 'What would you do differently next time?' },
-  { icon: Bird, tone: 'blue', text: 'What came back after you made a change?' },
+  { icon: Bird, tone: 'blue', text: 'Which wildlife has come back?' },
 ] as const;
 
 export function StoryPrompts() {
