@@ -2,6 +2,7 @@ import { positionSchema, type Position } from './position';
 
 const MAP_LINK_PATTERN = /(?:^geo:|@|[?&](?:q|ll|query|coordinate)=)(-?[\d.]+)(?:,|%2C)(-?[\d.]+)/i;
 const AXIS_LABEL_PATTERN = /^LAT[A-Z]*\s*[:=]?(.+?)(?:LON|LNG)[A-Z]*\s*[:=]?(.+)$/;
+const POSTCODE_PATTERN = /^\s*\d+ \d+\s*$/;
 const UNIT_SYMBOL_PATTERN = /[°º˚'"′″‘’“”()[\]]/g;
 
 interface Angle {
@@ -50,6 +51,8 @@ function findSecondAngleIndex(tokens: string[]): number {
  * in a map link. Latitude is first, unless a hemisphere letter or a value above 90 says otherwise.
  */
 export function parseCoordinates(text: string): Position | null {
+  if (POSTCODE_PATTERN.test(text)) return null;
+
   const tokens = splitTokens(MAP_LINK_PATTERN.exec(text)?.slice(1).join(' ') ?? text.trim());
   const splitIndex = findSecondAngleIndex(tokens);
   const first = parseAngle(tokens.slice(0, splitIndex));

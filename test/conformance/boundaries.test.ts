@@ -8,7 +8,7 @@ import { decodePolygon, encodePolygon } from '@domain/geo/polygonEncoding';
 import { computeDistanceMeters, positionSchema } from '@domain/geo/position';
 import { simplifyPolygon } from '@domain/geo/simplifyPolygon';
 
-import { requireBoundary } from '../support/boundaryFiles';
+import { getOutcome, requireBoundary } from '../support/boundaryFiles';
 import { readReferenceFile } from './referenceFiles';
 
 const expectationSchema = z.object({
@@ -35,7 +35,7 @@ function measureOuterRingHa(polygon: Polygon): number {
 }
 
 test.each(cases)('$expected.file has an accepted outcome', ({ expected, result }) => {
-  expect(expected.outcomes).toContain(result.ok ? 'ok' : result.errorCode);
+  expect(expected.outcomes).toContain(getOutcome(result));
 });
 
 describe.each(acceptedCases)('$expected.file', ({ expected, boundary, hasMorePolygons }) => {

@@ -1,5 +1,6 @@
 import { buildPolygon, buildSquareOffsets, type Offset } from '@dev/samples/samplePolygons';
 import type { Boundary, BoundaryResult } from '@domain/boundary/boundary';
+import { createLocalProjection } from '@domain/geo/localProjection';
 import { getOuterRing, type Polygon } from '@domain/geo/polygon';
 import type { Position } from '@domain/geo/position';
 
@@ -9,9 +10,13 @@ export function buildSquare(sideMeters: number): Polygon {
   return buildPolygon(TEST_CENTER, buildSquareOffsets(sideMeters));
 }
 
-/** Returns the positions at `offsets` from `TEST_CENTER`. */
-export function buildPositions(offsets: Offset[]): Position[] {
-  return getOuterRing(buildPolygon(TEST_CENTER, offsets)).slice(0, -1);
+/** Returns the position at an offset from `TEST_CENTER`. */
+export function toTestPosition([x, y]: Offset): Position {
+  return createLocalProjection(TEST_CENTER).toPosition({ x, y });
+}
+
+export function listSquareCorners(sideMeters: number): Position[] {
+  return buildSquareOffsets(sideMeters).map(toTestPosition);
 }
 
 export function formatPlacemark(polygon: Polygon, name = 'Parcel'): string {
@@ -29,4 +34,8 @@ export const POINT_PLACEMARK =
 export function requireBoundary(result: BoundaryResult): Boundary {
   if (!result.ok) throw new Error(`Expected a boundary, got ${result.errorCode}`);
   return result.boundary;
+}
+
+export function getOutcome(result: BoundaryResult): string {
+  return result.ok ? 'ok' : result.errorCode;
 }

@@ -1,6 +1,7 @@
+import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { invokeCallable, type Caller } from '@dev/functions/invokeCallable';
 import { buildPolygon, buildSquareOffsets } from '@dev/samples/samplePolygons';
-import type { Field } from '@domain/fields/field';
+import { fieldSchema, type Field } from '@domain/fields/field';
 import { createFieldContract } from '@domain/fields/fieldContracts';
 import { encodePolygon } from '@domain/geo/polygonEncoding';
 import type { Position } from '@domain/geo/position';
@@ -27,4 +28,10 @@ export async function createTestField(
     encodedPolygon: encodeSquare(square),
   });
   return field;
+}
+
+export async function listOwnedFields({ userId }: Caller): Promise<Field[]> {
+  const fields = createDevDependencies().firestore.collection('fields');
+  const { docs } = await fields.where('ownerId', '==', userId).orderBy('createdAtMs').get();
+  return docs.map(document => fieldSchema.parse(document.data()));
 }

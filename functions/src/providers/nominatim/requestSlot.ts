@@ -9,7 +9,7 @@ import { ProviderError } from '../http';
 import type { ProviderContext } from '../providerContext';
 
 /** The usage policy allows one request a second from the whole application. */
-const REQUEST_INTERVAL_MS = 1.1 * SECOND_MS;
+const REQUEST_INTERVAL_MS = 1100;
 const MAX_DELAY_MS = 5 * SECOND_MS;
 
 const scheduleSchema = z.object({ nextSlotMs: z.number() });

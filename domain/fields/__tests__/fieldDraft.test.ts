@@ -1,0 +1,56 @@
+import { listSquareCorners, TEST_CENTER, toTestPosition } from '@test/support/boundaryFiles';
+
+import { evaluateDraft } from '../draftShape';
+import { createEmptyDraft, PIN_RADII_METERS } from '../fieldDraft';
+import { insertVertex } from '../insertVertex';
+
+const CORNERS = listSquareCorners(400);
+const DRAWING = createEmptyDraft('field', 'draw');
+const PIN = { ...createEmptyDraft('field', 'pin'), pinCenter: TEST_CENTER };
+const ZOOM = 15;
+
+describe('evaluateDraft', () => {
+  test('has no shape below three vertices', () => {
+    expect(evaluateDraft({ ...DRAWING, vertices: CORNERS.slice(0, 2) })).toBeNull();
+  });
+
+  test('includes the closing edge in the perimeter', () => {
+    expect(evaluateDraft({ ...DRAWING, vertices: CORNERS })?.perimeterMeters).toBeCloseTo(1600, 1);
+  });
+
+  test('lists both edges of a crossing', () => {
+    const vertices = [...CORNERS.slice(0, 2), ...CORNERS.slice(2).reverse()];
+
+    expect(evaluateDraft({ ...DRAWING, vertices })?.crossingEdges).toHaveLength(2);
+  });
+
+  test('a pin covers 19.6 ha by default', () => {
+    expect(evaluateDraft(PIN)?.areaHa).toBeCloseTo(19.6, 1);
+  });
+
+  test('every pin radius gives a valid boundary', () => {
+    const invalidRadii = PIN_RADII_METERS.filter(
+      pinRadiusMeters => evaluateDraft({ ...PIN, pinRadiusMeters })?.errorCode !== null,
+    );
+
+    expect(invalidRadii).toEqual([]);
+  });
+});
+
+describe('insertVertex', () => {
+  test('appends a position that is away from every edge', () => {
+    const position = toTestPosition([-300, 0]);
+
+    expect(insertVertex(CORNERS, position, ZOOM).indexOf(position)).toBe(4);
+  });
+
+  test('splits the edge that was pressed', () => {
+    const position = toTestPosition([0, -205]);
+
+    expect(insertVertex(CORNERS, position, ZOOM).indexOf(position)).toBe(1);
+  });
+
+  test('ignores a press on an existing vertex', () => {
+    expect(insertVertex(CORNERS, toTestPosition([-198, -198]), ZOOM)).toBe(CORNERS);
+  });
+});

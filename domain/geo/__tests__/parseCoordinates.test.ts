@@ -1,0 +1,41 @@
+import { parseCoordinates } from '../parseCoordinates';
+
+test.each([
+  '42.1, -93.52',
+  '42.1,-93.52',
+  ' (42.1 −93.52) ',
+  '42,1; -93,52',
+  '42,1, -93,52',
+  '-93.52, 42.1',
+  '42.1° N, 93.52° W',
+  '42.1n 93.52w',
+  'W 93.52 N 42.1',
+  `42°06'00.0"N 93°31'12.0"W`,
+  '42°06′00″N, 93°31′12″W',
+  '42°06’00”N 93°31’12”W',
+  'N42 06.000 W093 31.200',
+  '42 6 0, -93 31 12',
+  'Lat: 42.1, Long: -93.52',
+  'geo:42.1,-93.52',
+  'https://maps.example/place/@42.1,-93.52,15z',
+])('reads %s', text => {
+  expect(parseCoordinates(text)).toEqual([expect.closeTo(-93.52, 6), expect.closeTo(42.1, 6)]);
+});
+
+test('keeps the sign of an angle between 0 and -1 degrees', () => {
+  expect(parseCoordinates(`-0°30' 35°30'`)).toEqual([35.5, -0.5]);
+});
+
+test.each([
+  '',
+  'Ames, Iowa',
+  '50010',
+  '114 55',
+  '12 West 5',
+  '42.1',
+  '95.0, 100.0',
+  '42.1 N 93.52 S',
+  `42°61'N 93°31'W`,
+])('finds no coordinates in "%s"', text => {
+  expect(parseCoordinates(text)).toBeNull();
+});

@@ -1,0 +1,200 @@
+import { createDevDependencies } from '@dev/functions/createDevDependencies';
+import { invokeCallable, type Caller } from '@dev/functions/invokeCallable';
+import { buildPolygon, buildShorelineOffsets } from '@dev/samples/samplePolygons';
+import { FIELD_ACCESS_REFUSALS, type Field } from '@domain/fields/field';
+import {
+  createFieldContract,
+  deleteFieldContract,
+  FIELD_REFUSALS,
+  updateFieldContract,
+} from '@domain/fields/fieldContracts';
+import { countVertices } from '@domain/geo/polygon';
+import { encodePolygon } from '@domain/geo/polygonEncoding';
+import { COMMON_REFUSALS } from '@domain/refusal';
+import { getUtcDay } from '@domain/time';
+import { readFieldBoundary } from '@functions/fields/readFieldBoundary';
+
+import { TEST_CENTER } from '../support/boundaryFiles';
+import { expectRefusal } from '../support/refusals';
+import { createTestField, encodeSquare, listOwnedFields } from '../support/testFields';
+import { createTestUser, createUniqueName } from '../support/testUsers';
+
+const { firestore } = createDevDependencies();
+
+function createField(caller: Caller, changes: Record<string, string> = {}) {
+  const input = { fieldId: createUniqueName(), name: 'Meadow', encodedPolygon: encodeSquare() };
+  return invokeCallable(caller, createFieldContract, { ...input, ...changes });
+}
+
+function updateField(caller: Caller, field: Field, changes: Record<string, string>) {
+  const input = { fieldId: field.id, name: null, encodedPolygon: null };
+  return invokeCallable(caller, updateFieldContract, { ...input, ...changes });
+}
+
+function deleteField(caller: Caller, field: Field) {
+  return invokeCallable(caller, deleteFieldContract, { fieldId: field.id });
+}
+
+async function createSharedField() {
+  const [owner, editor] = await Promise.all([createTestUser(), createTestUser()]);
+  const field = await createTestField(owner);
+  await firestore.doc(`fields/${field.id}`).update({ memberIds: [owner.userId, editor.userId] });
+  return { owner, editor, field };
+}
+
+async function hasDocument(path: string): Promise<boolean> {
+  return (await firestore.doc(path).get()).exists;
+}
+
+describe('createField', () => {
+  test('computes the area on the server', async () => {
+    const { field } = await createField(await createTestUser());
+
+    expect(field.areaHa).toBeCloseTo(16, 3);
+  });
+
+  test('awards the first-field badge once', async () => {
+    const user = await createTestUser();
+
+    const results = [await createField(user), await createField(user)];
+
+    expect(results.map(({ reward }) => reward.badges)).toEqual([['first_field'], []]);
+  });
+
+  test('a retry with a changed name updates the field instead of adding one', async () => {
+    const user = await createTestUser();
+    const { field } = await createField(user);
+
+    await createField(user, { fieldId: field.id, name: 'Orchard' });
+
+    expect(await listOwnedFields(user)).toEqual([{ ...field, name: 'Orchard' }]);
+  });
+
+  test('refuses the id of another user’s field', async () => {
+    const { field } = await createField(await createTestUser());
+
+    await expectRefusal(
+      createField(await createTestUser(), { fieldId: field.id }),
+      FIELD_ACCESS_REFUSALS.notMember,
+    );
+  });
+
+  test('names the cause of an invalid boundary and saves nothing', async () => {
+    const user = await createTestUser();
+
+    const call = createField(user, { encodedPolygon: encodeSquare({ sideMeters: 5 }) });
+
+    await expect(call).rejects.toMatchObject({ details: { reason: 'area_too_small' } });
+    expect(await listOwnedFields(user)).toEqual([]);
+  });
+
+  test('refuses a blank name', async () => {
+    const call = createField(await createTestUser(), { name: ' \n ' });
+
+    await expectRefusal(call, COMMON_REFUSALS.invalidInput);
+  });
+
+  test('refuses the 51st field of a day', async () => {
+    const user = await createTestUser();
+    const counterPath = `rateLimits/fields_${getUtcDay(Date.now())}_${user.userId}`;
+    await firestore.doc(counterPath).set({ count: 49 });
+    await createField(user);
+
+    await expectRefusal(createField(user), FIELD_REFUSALS.dailyLimit);
+  });
+
+  test('stores all of 100,000 vertices', async () => {
+    const polygon = buildPolygon(TEST_CENTER, buildShorelineOffsets(100_000, 5000));
+
+    const { field } = await createField(await createTestUser(), {
+      encodedPolygon: encodePolygon(polygon),
+    });
+
+    expect(countVertices(await readFieldBoundary({ firestore }, field.id))).toBe(100_000);
+  });
+});
+
+describe('updateField', () => {
+  test('renames without changing the boundary', async () => {
+    const { owner, field } = await createSharedField();
+
+    await updateField(owner, field, { name: '  Río   Verde ' });
+
+    expect(await listOwnedFields(owner)).toMatchObject([{ name: 'Río Verde', boundaryVersion: 1 }]);
+  });
+
+  test('a new boundary gets a new area and version', async () => {
+    const { owner, field } = await createSharedField();
+
+    await updateField(owner, field, { encodedPolygon: encodeSquare({ sideMeters: 200 }) });
+
+    expect(await listOwnedFields(owner)).toMatchObject([
+      { areaHa: expect.closeTo(4) as number, boundaryVersion: 2 },
+    ]);
+  });
+
+  test('a new boundary discards the snapshots of the old one', async () => {
+    const { owner, field } = await createSharedField();
+    const snapshotPath = `fields/${field.id}/snapshots/drought`;
+    await firestore.doc(snapshotPath).set({ boundaryVersion: 1 });
+
+    await updateField(owner, field, { encodedPolygon: encodeSquare({ sideMeters: 200 }) });
+
+    expect(await hasDocument(snapshotPath)).toBe(false);
+  });
+
+  test('refuses an editor', async () => {
+    const { editor, field } = await createSharedField();
+
+    await expectRefusal(
+      updateField(editor, field, { name: 'Mine' }),
+      FIELD_ACCESS_REFUSALS.notOwner,
+    );
+  });
+});
+
+describe('deleteField', () => {
+  test('deletes the field and its subcollections', async () => {
+    const { owner, field } = await createSharedField();
+
+    await deleteField(owner, field);
+
+    expect(await listOwnedFields(owner)).toEqual([]);
+    expect(await firestore.doc(`fields/${field.id}`).listCollections()).toEqual([]);
+  });
+
+  test('keeps an editor’s journal record, without a field', async () => {
+    const { owner, editor, field } = await createSharedField();
+    const record = firestore.collection('journalRecords').doc();
+    await record.set({ userId: editor.userId, fieldId: field.id });
+
+    await deleteField(owner, field);
+
+    expect((await record.get()).data()).toEqual({ userId: editor.userId, fieldId: null });
+  });
+
+  test('deletes a pending invitation', async () => {
+    const { owner, field } = await createSharedField();
+    const inviteeId = createUniqueName();
+    const invitationPath = `users/${inviteeId}/invitations/${field.id}`;
+    await firestore.doc(`fields/${field.id}/members/${inviteeId}`).set({ status: 'invited' });
+    await firestore.doc(invitationPath).set({ fieldId: field.id });
+
+    await deleteField(owner, field);
+
+    expect(await hasDocument(invitationPath)).toBe(false);
+  });
+
+  test('succeeds when it is repeated', async () => {
+    const { owner, field } = await createSharedField();
+    await deleteField(owner, field);
+
+    await expect(deleteField(owner, field)).resolves.toBeNull();
+  });
+
+  test('refuses an editor', async () => {
+    const { editor, field } = await createSharedField();
+
+    await expectRefusal(deleteField(editor, field), FIELD_ACCESS_REFUSALS.notOwner);
+  });
+});
