@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Column, FocusedStatusBar, IconButton, Row } from '@/components/ui';
@@ -15,11 +15,19 @@ interface HeroLayoutProps {
   title: string;
   hero: ReactNode;
   heroBackground: 'dark' | 'light';
+  /** Replaces the default size of the hero. */
+  heroStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A page that starts with a full-width picture under a floating back button. */
-export function HeroLayout({ title, hero, heroBackground, children }: HeroLayoutProps) {
+export function HeroLayout({
+  title,
+  hero,
+  heroBackground,
+  heroStyle = styles.hero,
+  children,
+}: HeroLayoutProps) {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const { height: heroHeight, handleLayout } = useLayoutSize();
@@ -46,10 +54,11 @@ export function HeroLayout({ title, hero, heroBackground, children }: HeroLayout
         </Row>
       </View>
       <ScrollView
+        contentContainerStyle={styles.content}
         scrollEventThrottle={32}
         onScroll={event => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
       >
-        <View onLayout={handleLayout} style={styles.hero}>
+        <View onLayout={handleLayout} style={heroStyle}>
           {hero}
         </View>
         <Column gap="xl" style={[styles.page, { paddingBottom: insets.bottom + spacing.xl }]}>
@@ -67,7 +76,9 @@ const styles = StyleSheet.create({
   headerRow: { height: HEADER_HEIGHT, paddingHorizontal: spacing.md },
   title: { flex: 1 },
   hero: { aspectRatio: 1.12, backgroundColor: colors.skeleton },
+  content: { flexGrow: 1 },
   page: {
+    flexGrow: 1,
     marginTop: -radii.sheet,
     paddingTop: spacing.lg,
     paddingHorizontal: SCREEN_MARGIN,
