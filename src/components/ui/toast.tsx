@@ -55,11 +55,21 @@ export function showErrorToast(error: unknown) {
   showToast(getUserMessage(error), 'error');
 }
 
+let suppressorCount = 0;
+
+/** Hides reward toasts until the returned function is called, for a screen that shows the reward. */
+export function suppressRewardToasts(): () => void {
+  suppressorCount += 1;
+  return () => {
+    suppressorCount -= 1;
+  };
+}
+
 /** Announces newly earned points and badges. Shows nothing for an empty `reward`. */
 export function showRewardToast({ points, badges }: Reward) {
   const phrases = badges.map(code => `Badge earned: ${BADGES[code].label}`);
   if (points > 0) phrases.unshift(`+${points} points`);
-  if (phrases.length > 0) showToast(phrases.join(' · '), 'reward');
+  if (phrases.length > 0 && suppressorCount === 0) showToast(phrases.join(' · '), 'reward');
 }
 
 const styles = StyleSheet.create({

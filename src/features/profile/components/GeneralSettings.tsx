@@ -1,10 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Mic from 'lucide-react-native/icons/mic';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 
 import { Card, Divider, OptionSheet, showErrorToast } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDevice } from '@/hooks/useDependencies';
 import { useUnitSystemSetting } from '@/hooks/useUnitSystem';
@@ -19,6 +21,7 @@ const UNIT_SYSTEM_OPTIONS: Record<UnitSystem, { label: string; description: stri
 
 export function GeneralSettings() {
   const navigation = useAppNavigation();
+  const { userId } = useAccount();
   const { permissions } = useDevice();
   const { unitSystem, setUnitSystem } = useUnitSystemSetting();
   const [isChoosingUnits, setIsChoosingUnits] = useState(false);
@@ -29,6 +32,12 @@ export function GeneralSettings() {
         icon={Star}
         title="Points history"
         onPress={() => navigation.navigate('PointsHistory')}
+      />
+      <Divider />
+      <SettingRow
+        icon={Mic}
+        title="Your stories"
+        onPress={() => navigation.navigate('UserStories', { userId })}
       />
       <Divider />
       <SettingRow
