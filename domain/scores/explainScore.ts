@@ -1,4 +1,7 @@
+import { formatShare } from '../format/numbers';
+import type { UnitSystem } from '../format/units';
 import { sumValues } from '../math';
+import { SNAPSHOT_KIND_LABELS } from '../snapshots/kinds';
 import type { SnapshotKind } from '../snapshots/payloads';
 import { FACTORS } from './factors';
 import type { ScoreFactor, SuitabilityScore } from './score';
@@ -7,8 +10,15 @@ import { SCORE_RULES } from './scoreRules';
 export const SCORE_DISCLAIMER =
   'Scores are a first screening from public data. They haven’t been tested against results in the field, so walk the land before you decide.';
 
-export interface FactorRow extends ScoreFactor {
+interface Explanation {
+  title: string;
+  message: string;
+}
+
+interface FactorRow extends ScoreFactor {
   label: string;
+  /** `value` as an integer from 0 to 100. */
+  rating: number;
   /** Integers that total 100. */
   weightPercent: number;
   /** Integers that total the score. */
@@ -32,19 +42,55 @@ export function listFactorRows({ factors }: SuitabilityScore): FactorRow[] {
   return factors.map((factor, index) => ({
     ...factor,
     label: FACTORS[factor.name].label,
+    rating: Math.round(100 * factor.value),
     weightPercent: weightPercents[index] ?? 0,
     points: points[index] ?? 0,
   }));
 }
 
 /** Returns the snapshot kinds whose absence dropped factors from `score`. */
-export function listMissingKinds(score: SuitabilityScore): SnapshotKind[] {
+function listMissingKinds(score: SuitabilityScore): SnapshotKind[] {
   const rule = SCORE_RULES[score.landUse];
   if (!score.eligibility) return rule.eligibilityKinds;
   const missingKinds = rule.factors
     .filter(({ name }) => !score.factors.some(factor => factor.name === name))
     .map(({ name }) => FACTORS[name].sourceKind);
   return [...new Set(missingKinds)];
+}
+
+/** Returns null when every factor had data. */
+export function describeMissingData(score: SuitabilityScore): Explanation | null {
+  const labels = listMissingKinds(score).map(kind => SNAPSHOT_KIND_LABELS[kind]);
+  if (labels.length === 0) return null;
+  const subject = labels
+    .map((label, index) => (index === 0 ? label : label.toLowerCase()))
+    .join(score.eligibility ? ' and ' : ' or ');
+  return {
+    title: `${subject} data is missing`,
+    message:
+      score.score === null
+        ? 'This use can’t be scored without it.'
+        : `The other ${score.factors.length} factors count for more.`,
+  };
+}
+
+/** Returns null when eligibility is unknown or does not reduce the score. */
+export function describeEligibility(
+  { eligibility }: SuitabilityScore,
+  unitSystem: UnitSystem,
+): Explanation | null {
+  if (!eligibility || Math.round(100 * eligibility.value) === 100) return null;
+  return {
+    title: eligibility.description[unitSystem],
+    message:
+      eligibility.value === 0
+        ? 'So no factor adds any points.'
+        : `So each factor adds ${formatShare(eligibility.value)} of its points.`,
+  };
+}
+
+export function formatScore({ score }: SuitabilityScore): string {
+  return score === null ? 'Not enough data' : `${score} of 100`;
 }
 
 /** Formats how many factors had data: "3 of 4 factors". */

@@ -46,6 +46,18 @@ export const PROVIDER_CREDITS = {
     attribution: 'GBIF.org and its data publishers. Threat categories from the IUCN Red List.',
     url: 'https://www.gbif.org',
   },
+  wcvp: {
+    name: 'World Checklist of Vascular Plants',
+    usage: 'Where plants are native',
+    attribution: 'Govaerts R (ed.), Royal Botanic Gardens, Kew. CC BY 4.0.',
+    url: 'https://powo.science.kew.org',
+  },
+  griis: {
+    name: 'Global Register of Introduced and Invasive Species',
+    usage: 'Introduced and invasive species',
+    attribution: 'Invasive Species Specialist Group. CC BY 4.0.',
+    url: 'https://griis.org',
+  },
   nlcd: {
     name: 'National Land Cover Database',
     usage: 'Land cover in the United States',

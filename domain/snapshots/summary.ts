@@ -44,12 +44,11 @@ export function formatHeadline({ figure, qualifier }: SnapshotSummary): string {
   return qualifier === null ? figure : `${figure} ${qualifier}`;
 }
 
-/** Formats the day, year or period that the payload of `snapshot` describes. */
+/** Formats the day, year or period that `snapshot` describes; for an undated survey, its retrieval. */
 export function formatSnapshotDate(snapshot: Snapshot): string {
   const { kind, payload } = snapshot;
   if ((kind === 'vegetation' || kind === 'landcover') && payload) return String(payload.year);
   if (kind === 'solar' && payload) return `${payload.startYear}–${payload.endYear} average`;
-  return formatUtcDate(
-    snapshot.observedAtMs ?? snapshot.payloadFetchedAtMs ?? snapshot.fetchedAtMs,
-  );
+  if (snapshot.observedAtMs !== null) return formatUtcDate(snapshot.observedAtMs);
+  return `retrieved ${formatUtcDate(snapshot.payloadFetchedAtMs ?? snapshot.fetchedAtMs)}`;
 }

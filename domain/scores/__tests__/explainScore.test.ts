@@ -6,7 +6,7 @@ import { omitKinds, PARCELS } from '@test/fixtures/parcels';
 import { sumValues } from '../../math';
 import { SNAPSHOT_KINDS } from '../../snapshots/kinds';
 import { computeScore, computeScores } from '../computeScores';
-import { formatFactorCount, listFactorRows, listMissingKinds } from '../explainScore';
+import { describeEligibility, describeMissingData, listFactorRows } from '../explainScore';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 300 };
 
@@ -45,15 +45,26 @@ test('displayed weights total 100', () => {
   );
 });
 
-test('lists a missing kind once when it drops two factors', () => {
+test('names a missing kind once when it drops two factors', () => {
   const score = computeScore('pollinator_habitat', omitKinds(PARCELS.oldForest, ['landcover']));
 
-  expect(listMissingKinds(score)).toEqual(['landcover']);
-  expect(formatFactorCount(score)).toBe('2 of 4 factors');
+  expect(describeMissingData(score)).toEqual({
+    title: 'Land cover data is missing',
+    message: 'The other 2 factors count for more.',
+  });
 });
 
-test('lists the kind that eligibility needs when eligibility is unknown', () => {
+test('names the kind that eligibility needs when eligibility is unknown', () => {
   const score = computeScore('riparian_restoration', omitKinds(PARCELS.creekRowCrops, ['water']));
 
-  expect(listMissingKinds(score)).toEqual(['water']);
+  expect(describeMissingData(score)?.title).toBe('Water data is missing');
+});
+
+test('explains a reduced score by the eligible share of the field', () => {
+  const score = computeScore('regenerative_agriculture', PARCELS.creekRowCrops);
+
+  expect(describeEligibility(score, 'metric')).toEqual({
+    title: '91% of this field counts as farmland',
+    message: 'So each factor adds 91% of its points.',
+  });
 });

@@ -1,5 +1,6 @@
 import { formatCount, formatNumber } from '../../format/numbers';
 import { formatLength, type UnitSystem } from '../../format/units';
+import { formatCompassDirection } from '../../geo/compass';
 import type { PayloadByKind } from '../payloads';
 import { buildFacts, type SnapshotSummary } from './snapshotSummary';
 
@@ -7,24 +8,12 @@ type Fire = PayloadByKind['fire'];
 
 export const FIRE_RADIUS_METERS = 50_000;
 
-const COMPASS_DIRECTIONS = [
-  'north',
-  'northeast',
-  'east',
-  'southeast',
-  'south',
-  'southwest',
-  'west',
-  'northwest',
-];
-
 /** Formats a location relative to the field: "31 km northwest". */
 export function formatFireLocation(
   { distanceMeters, bearingDegrees }: { distanceMeters: number; bearingDegrees: number },
   unitSystem: UnitSystem,
 ): string {
-  const direction = COMPASS_DIRECTIONS[Math.round(bearingDegrees / 45) % COMPASS_DIRECTIONS.length];
-  return `${formatLength(distanceMeters, unitSystem)} ${direction}`;
+  return `${formatLength(distanceMeters, unitSystem)} ${formatCompassDirection(bearingDegrees)}`;
 }
 
 /** Nearest first. Excludes prescribed burns. */

@@ -1,3 +1,11 @@
-import type { FunctionDefinition } from '../core/callable';
+import { createFieldReportContract } from '@domain/report/reportContract';
 
-export const REPORT_FUNCTIONS: FunctionDefinition[] = [];
+import { defineCallable, type FunctionDefinition } from '../core/callable';
+import { createFieldReport } from './createFieldReport';
+
+export const REPORT_FUNCTIONS: FunctionDefinition[] = [
+  defineCallable(createFieldReportContract, createFieldReport, {
+    memory: '512MiB',
+    concurrency: 1,
+  }),
+];
