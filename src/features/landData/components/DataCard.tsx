@@ -1,0 +1,73 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+
+import { SNAPSHOT_ICONS } from '@/components/snapshotIcons';
+import { AppText, Card, IconTile, Row, Touchable } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { colors, spacing } from '@/theme';
+import type { Field } from '@domain/fields/field';
+import { SNAPSHOT_KIND_TITLES } from '@domain/snapshots/kinds';
+import type { LandData } from '@domain/snapshots/snapshot';
+
+import type { SnapshotState } from '../hooks/useSnapshotStates';
+import { SnapshotContent } from './SnapshotContent';
+
+interface DataCardProps {
+  field: Field;
+  state: SnapshotState;
+  landData: LandData;
+}
+
+export function DataCard({ field, state, landData }: DataCardProps) {
+  const navigation = useAppNavigation();
+  const { kind, snapshot, isRefreshing } = state;
+  const title = SNAPSHOT_KIND_TITLES[kind];
+  const hasValue = Boolean(snapshot?.payload);
+  const handlePress = () => navigation.navigate('SnapshotDetail', { fieldId: field.id, kind });
+
+  const header = (
+    <Row gap="sm">
+      <IconTile
+        icon={SNAPSHOT_ICONS[kind]}
+        size={32}
+        tone={snapshot?.status === 'unavailable' ? 'neutral' : 'green'}
+      />
+      <AppText variant="subheading" style={styles.title}>
+        {title}
+      </AppText>
+      {isRefreshing && (
+        <AppText variant="caption" color="textMuted">
+          {hasValue ? 'Updating…' : 'Loading…'}
+        </AppText>
+      )}
+      {hasValue && <ChevronRight size={20} color={colors.textMuted} />}
+    </Row>
+  );
+  const content = (
+    <SnapshotContent field={field} state={state} landData={landData} graphic="CardGraphic" />
+  );
+
+  if (!hasValue) {
+    return (
+      <Card gap="md">
+        {header}
+        {content}
+      </Card>
+    );
+  }
+  // The whole card takes a tap, but only its header is the button: the content has its own controls.
+  return (
+    <Touchable role="none" accessible={false} focusable={false} onPress={handlePress}>
+      <Card gap="md">
+        <Touchable aria-label={`${title} details`} hitSlop={spacing.sm} onPress={handlePress}>
+          {header}
+        </Touchable>
+        {content}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

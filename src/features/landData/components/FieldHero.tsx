@@ -1,0 +1,71 @@
+import Info from 'lucide-react-native/icons/info';
+import { useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { FieldThumbnail } from '@/components/map/FieldThumbnail';
+import { ImagerySourcesSheet } from '@/components/map/ImageryAttribution';
+import { AppText, Column, IconButton, Row } from '@/components/ui';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { colors, SCREEN_MARGIN, spacing } from '@/theme';
+import type { Field } from '@domain/fields/field';
+import { formatAreaInBothUnits } from '@domain/format/units';
+
+const HERO_HEIGHT = 230;
+const CAPTION_HEIGHT = 88;
+const MAX_DISPLAY_NAME_LENGTH = 18;
+
+export function FieldHero({ field, regionName }: { field: Field; regionName: string | null }) {
+  const insets = useSafeAreaInsets();
+  const gradientId = useId();
+  const [isSourcesSheetOpen, setIsSourcesSheetOpen] = useState(false);
+  const area = formatAreaInBothUnits(field.areaHa, useUnitSystem());
+
+  return (
+    <View style={[styles.hero, { height: HERO_HEIGHT + insets.top }]}>
+      <FieldThumbnail
+        field={field}
+        padding={{ top: insets.top + spacing.md, bottom: CAPTION_HEIGHT, left: 68, right: 68 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <Svg width="100%" height="100%" style={styles.gradient}>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.darkSurface} stopOpacity={0.55} />
+            <Stop offset="0.25" stopColor={colors.darkSurface} stopOpacity={0} />
+            <Stop offset="0.5" stopColor={colors.darkSurface} stopOpacity={0} />
+            <Stop offset="1" stopColor={colors.darkSurface} stopOpacity={0.95} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+      <Row align="flex-end">
+        <Column flex={1} style={styles.caption}>
+          <AppText
+            role="heading"
+            variant={field.name.length > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display'}
+            color="textOnDark"
+            numberOfLines={2}
+          >
+            {field.name}
+          </AppText>
+          <AppText color="textOnDark">{regionName ? `${area} · ${regionName}` : area}</AppText>
+        </Column>
+        <IconButton
+          icon={Info}
+          label="Imagery sources"
+          variant="onDark"
+          onPress={() => setIsSourcesSheetOpen(true)}
+        />
+      </Row>
+      {isSourcesSheetOpen && <ImagerySourcesSheet onClose={() => setIsSourcesSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { justifyContent: 'flex-end', backgroundColor: colors.primaryStrong },
+  gradient: { position: 'absolute', pointerEvents: 'none' },
+  caption: { paddingLeft: SCREEN_MARGIN, paddingBottom: spacing.md },
+});

@@ -1,0 +1,102 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Factory from 'lucide-react-native/icons/factory';
+import Flame from 'lucide-react-native/icons/flame';
+import FlameKindling from 'lucide-react-native/icons/flame-kindling';
+import Satellite from 'lucide-react-native/icons/satellite';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
+import type { PinIconName } from '@/components/map/mapStyle';
+import { colors, type Tone } from '@/theme';
+import { formatUtcDate } from '@domain/format/dates';
+import { formatNumber } from '@domain/format/numbers';
+import { formatArea, type UnitSystem } from '@domain/format/units';
+import type { Position } from '@domain/geo/position';
+import type { PayloadByKind } from '@domain/snapshots/payloads';
+
+type Fire = PayloadByKind['fire'];
+
+interface FireCategory {
+  label: string;
+  icon: LucideIcon;
+  pinIcon: PinIconName;
+  color: string;
+  tone: Tone;
+}
+
+const CATEGORIES = {
+  active: { label: 'Wildfire', icon: Flame, pinIcon: 'flame', color: colors.red, tone: 'red' },
+  inactive: {
+    label: 'No longer active',
+    icon: ShieldCheck,
+    pinIcon: 'flame',
+    color: colors.textMuted,
+    tone: 'neutral',
+  },
+  prescribed: {
+    label: 'Prescribed burn',
+    icon: FlameKindling,
+    pinIcon: 'flame',
+    color: colors.blue,
+    tone: 'blue',
+  },
+  heat: {
+    label: 'Unconfirmed',
+    icon: Satellite,
+    pinIcon: 'flame',
+    color: colors.amber,
+    tone: 'amber',
+  },
+  recurring: {
+    label: 'Likely industrial',
+    icon: Factory,
+    pinIcon: 'flame',
+    color: colors.violet,
+    tone: 'violet',
+  },
+} satisfies Record<string, FireCategory>;
+
+/** An incident or a cluster of heat detections. */
+export interface FireEvent {
+  id: string;
+  name: string;
+  category: FireCategory;
+  position: Position;
+  distanceMeters: number;
+  bearingDegrees: number;
+  details: string[];
+}
+
+function convertIncident(
+  incident: NonNullable<Fire['incidents']>[number],
+  unitSystem: UnitSystem,
+): FireEvent {
+  const { areaHa, containedPercent, discoveredAtMs } = incident;
+  const details = [areaHa === null ? 'size not reported' : formatArea(areaHa, unitSystem)];
+  if (containedPercent !== null) details.push(`${formatNumber(containedPercent)}% contained`);
+  if (discoveredAtMs !== null) details.push(`since ${formatUtcDate(discoveredAtMs, 'd MMM')}`);
+  const wildfireCategory = incident.isActive ? CATEGORIES.active : CATEGORIES.inactive;
+  const category = incident.type === 'wildfire' ? wildfireCategory : CATEGORIES.prescribed;
+  return { ...incident, category, details };
+}
+
+function convertHeatCluster(cluster: Fire['heatClusters'][number]): FireEvent {
+  return {
+    ...cluster,
+    id: cluster.position.join(),
+    name: 'Heat detected',
+    category: cluster.isRecurring ? CATEGORIES.recurring : CATEGORIES.heat,
+    details: [`seen ${formatUtcDate(cluster.lastDetectedAtMs, 'd MMM')}`],
+  };
+}
+
+/** Returns active wildfires first, and otherwise the nearest first. */
+export function listFireEvents(fire: Fire, unitSystem: UnitSystem): FireEvent[] {
+  const getRank = (event: FireEvent) => (event.category === CATEGORIES.active ? 0 : 1);
+  return [
+    ...(fire.incidents ?? []).map(incident => convertIncident(incident, unitSystem)),
+    ...fire.heatClusters.map(convertHeatCluster),
+  ].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || first.distanceMeters - second.distanceMeters,
+  );
+}
