@@ -97,3 +97,10 @@ export function getPlanPath(fieldId: string): string {
 export function countDoneActions(plan: Pick<Plan, 'actions'>): number {
   return plan.actions.filter(action => action.isDone).length;
 }
+
+export function setActionDone(plan: Plan, update: { actionId: string; isDone: boolean }): Plan {
+  const actions = plan.actions.map(action =>
+    action.id === update.actionId ? { ...action, isDone: update.isDone } : action,
+  );
+  return { ...plan, actions };
+}

@@ -20,7 +20,7 @@ const moistureSchema = z.enum(['dry', 'medium', 'wet']);
 export type Moisture = z.infer<typeof moistureSchema>;
 
 /** A group of ecoregions with a shared flora. A state such as California spans several. */
-const plantingRegionSchema = z.enum([
+export const plantingRegionSchema = z.enum([
   'northern_forest',
   'eastern_forest',
   'southeast_coastal_plain',
@@ -55,6 +55,8 @@ export const plantSchema = z.object({
   moisture: z.array(moistureSchema).min(1),
   light: z.enum(['sun', 'sun_or_shade', 'shade']),
   precipitationRangeMm: z.tuple([z.number(), z.number()]),
+  /** Set for a species that keeps to the cooler parts of its regions. */
+  maxMeanTemperatureCelsius: z.number().optional(),
   /** `toxic` means harmful to at least one of cattle, sheep, goats and horses. */
   livestockToxicity: z.enum(['safe', 'toxic', 'unknown']),
   traits: z.array(
@@ -65,11 +67,18 @@ export const plantSchema = z.object({
       'hosts_monarchs',
       'needs_acid_soil',
       'needs_sandy_soil',
+      'spreads_widely',
     ]),
   ),
   wildlifeValue: z.string(),
   regions: z.array(plantingRegionSchema).min(1),
+  /** Set for a species that is native to only these RESOLVE ecoregions of its regions. */
+  ecoregionIds: z.array(z.number()).optional(),
   /** Postal codes, separated by spaces. */
   nativeStates: z.string().transform(codes => codes.split(' ')),
 });
 export type Plant = z.infer<typeof plantSchema>;
+
+export function getGenus(plant: Plant): string | undefined {
+  return plant.scientificName.split(' ')[0];
+}

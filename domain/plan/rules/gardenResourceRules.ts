@@ -1,0 +1,113 @@
+import { landUseSchema } from '../../scores/landUse';
+import { findNearbyStream, hasWetEdge, isArid, isIntact, sumCover } from '../site';
+import type { ActionRule } from './actionRule';
+
+/** A garden's water, soil and energy. */
+export const GARDEN_RESOURCE_RULES: ActionRule[] = [
+  {
+    id: 'leave_waterside_strip',
+    title: 'Leave a wild buffer toward the water',
+    goals: landUseSchema.options,
+    isApplicable: site =>
+      hasWetEdge(site) || (!!findNearbyStream(site) && sumCover(site, 'crop') > 0),
+    priority: 1,
+    timing: 'now',
+    evidenceType: 'photo',
+    facts: ['nearbyStream', 'shore', 'wetland'],
+    benefit: 'Tall plants catch soil and fertilizer on their way there.',
+    steps: [
+      'Stop mowing and digging a strip at least {3 m|10 ft} wide on the side nearest the water.',
+      'Keep fertilizer, clippings and compost out of it.',
+    ],
+  },
+  {
+    id: 'build_rain_garden',
+    title: 'Dig a rain garden',
+    goals: ['riparian_restoration'],
+    isApplicable: site => !isIntact(site),
+    priority: 1,
+    timing: 'planting',
+    isDeferredByDrought: true,
+    evidenceType: 'planting',
+    facts: ['rainfall'],
+    benefit: 'What soaks in here doesn’t rush down the drain to the nearest stream.',
+    steps: [
+      'Pick a spot below a downspout, {3 m|10 ft} or more from buildings and clear of buried lines.',
+      'Fill a test hole with water. If it hasn’t drained in a day, choose another spot.',
+      'Dig a level basin {15 cm|6 in} deep with an overflow, and fill it with native plants.',
+    ],
+  },
+  {
+    id: 'test_garden_soil',
+    title: 'Test the soil before growing food',
+    goals: ['regenerative_agriculture'],
+    isApplicable: site => !isIntact(site),
+    priority: 1,
+    timing: 'any_time',
+    evidenceType: 'note',
+    facts: ['ph'],
+    benefit: 'Garden soil often differs from the map, and can hold lead.',
+    steps: [
+      'Mix ten trowels of soil from your beds, and send a sample to a lab.',
+      'Ask for lead as well if you are near an old building or a busy road.',
+    ],
+  },
+  {
+    id: 'mulch_with_compost',
+    title: 'Mulch with compost instead of digging',
+    goals: ['regenerative_agriculture'],
+    isApplicable: site => !isIntact(site),
+    priority: 1,
+    timing: 'spring',
+    evidenceType: 'photo',
+    facts: ['organicMatter'],
+    benefit: 'Covered, undug beds hold more water and grow fewer weeds.',
+    steps: [
+      'Compost kitchen scraps with twice as much dry leaves or straw.',
+      'Spread {3 cm|1 in} on the beds each year, and plant straight into it.',
+    ],
+  },
+  {
+    id: 'sow_green_manure',
+    title: 'Sow a cover crop in empty beds',
+    goals: ['regenerative_agriculture'],
+    isApplicable: site => !isIntact(site) && !isArid(site),
+    priority: 2,
+    timing: 'sowing',
+    isDeferredByDrought: true,
+    evidenceType: 'cover_crop',
+    facts: ['rainfall'],
+    benefit: 'Rain washes nutrients out of a bare bed.',
+    steps: [
+      'Sow oats and peas for a cold season, or cowpeas for a warm one, as soon as a bed is cleared.',
+      'Cut them before they seed, and leave them as mulch.',
+    ],
+  },
+  {
+    id: 'cut_home_energy_use',
+    title: 'Cut your energy use first',
+    goals: ['renewable_energy'],
+    isApplicable: () => true,
+    priority: 1,
+    timing: 'any_time',
+    evidenceType: 'note',
+    facts: ['area'],
+    benefit: 'With little room for panels, saved energy counts the most.',
+    steps: ['Gather a year of energy bills.', 'Seal drafts and insulate the roof.'],
+  },
+  {
+    id: 'assess_roof_for_solar',
+    title: 'Get quotes for rooftop solar',
+    goals: ['renewable_energy'],
+    isApplicable: () => true,
+    priority: 2,
+    timing: 'any_time',
+    evidenceType: 'note',
+    facts: ['sunlight'],
+    benefit: 'A roof collects it and leaves the ground for plants.',
+    steps: [
+      'Check that the roof is sound and unshaded from mid-morning to mid-afternoon.',
+      'Get three quotes. Don’t fell a mature tree to make room.',
+    ],
+  },
+];
