@@ -1,6 +1,9 @@
+import { AdvisorChatScreen } from '@/features/advisors/screens/AdvisorChatScreen';
+import { AdvisorsScreen } from '@/features/advisors/screens/AdvisorsScreen';
+import { PlanScreen } from '@/features/plan/screens/PlanScreen';
 import type { Agent } from '@domain/advisors/agent';
 
-import type { RouteDefinition } from '../defineRoute';
+import { defineRoute, type RouteDefinition } from '../defineRoute';
 
 export type AdviceRouteParams = {
   Advisors: { fieldId: string };
@@ -8,4 +11,8 @@ export type AdviceRouteParams = {
   Plan: { fieldId: string };
 };
 
-export const ADVICE_ROUTES: RouteDefinition[] = [];
+export const ADVICE_ROUTES: RouteDefinition[] = [
+  defineRoute('Advisors', AdvisorsScreen),
+  defineRoute('AdvisorChat', AdvisorChatScreen, { coversTabBar: true }),
+  defineRoute('Plan', PlanScreen),
+];

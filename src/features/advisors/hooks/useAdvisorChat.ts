@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+
+import { isRefusal } from '@/api/errors';
+import { useCallable } from '@/hooks/useCallable';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import type { Agent } from '@domain/advisors/agent';
+import { askAdvisorContract, CHAT_REFUSALS } from '@domain/advisors/chat';
+
+import { useChatMessages } from './useChatMessages';
+import { useChatQuota } from './useChatQuota';
+
+/** A question that is not in the thread yet. It is waiting for its answer while `error` is null. */
+export interface OpenQuestion {
+  text: string;
+  error: Error | null;
+}
+
+export type AdvisorChat = ReturnType<typeof useAdvisorChat>;
+
+export function useAdvisorChat(fieldId: string, agent: Agent) {
+  const unitSystem = useUnitSystem();
+  const isOnline = useIsOnline();
+  const quota = useChatQuota();
+  const { messagesQuery, loadEarlierMessages } = useChatMessages(fieldId, agent);
+  const [draft, setDraft] = useState('');
+
+  function isAnswered(requestId: string): boolean {
+    return messagesQuery.data?.some(message => message.requestId === requestId) ?? false;
+  }
+
+  const { mutate, variables, error } = useCallable(askAdvisorContract, {
+    onSuccess({ remainingCount, answer }) {
+      void quota.setRemainingCount(remainingCount);
+      if (!isAnswered(answer.requestId)) void messagesQuery.refetch();
+    },
+    onError(failure, { requestId, question }) {
+      if (isRefusal(failure, CHAT_REFUSALS.dailyLimit)) void quota.setRemainingCount(0);
+      if (!isAnswered(requestId)) setDraft(currentDraft => currentDraft || question);
+    },
+  });
+  const openRequest = variables && !isAnswered(variables.requestId) ? variables : null;
+  const isWaiting = openRequest !== null && error === null;
+
+  function sendQuestion(text: string) {
+    const question = text.trim();
+    // A retry keeps its id, so an answer whose response was lost is not generated twice.
+    const requestId = openRequest?.question === question ? openRequest.requestId : createUuid();
+    if (draft.trim() === question) setDraft('');
+    Keyboard.dismiss();
+    mutate({ fieldId, agent, requestId, question, unitSystem });
+  }
+
+  return {
+    messagesQuery,
+    loadEarlierMessages,
+    openQuestion: openRequest && { text: openRequest.question, error },
+    canSend: isOnline && !quota.isUsedUp && !isWaiting && messagesQuery.data !== undefined,
+    draft,
+    setDraft,
+    sendQuestion,
+  };
+}

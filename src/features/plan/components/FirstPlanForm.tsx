@@ -1,0 +1,60 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
+
+import {
+  ActionButton,
+  AppText,
+  Card,
+  Column,
+  ErrorNotice,
+  Notice,
+  ScreenScroll,
+} from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useScores } from '@/hooks/useScores';
+import type { Field } from '@domain/fields/field';
+import type { LandUse } from '@domain/scores/landUse';
+
+import { useGeneratePlan } from '../hooks/useGeneratePlan';
+import { GoalPicker } from './GoalPicker';
+
+export function FirstPlanForm({ field }: { field: Field }) {
+  const isOnline = useIsOnline();
+  const { scores } = useScores(field);
+  const generation = useGeneratePlan(field.id);
+  const [chosenGoal, setChosenGoal] = useState<LandUse | null>(null);
+  const goal = chosenGoal ?? field.bestUse;
+
+  return (
+    <ScreenScroll>
+      <Column>
+        <AppText variant="title" role="heading">
+          What is your goal?
+        </AppText>
+        <AppText color="textSecondary">
+          We’ll turn this field’s data into tasks in order, with native plants that suit it.
+        </AppText>
+      </Column>
+      <Card>
+        <GoalPicker scores={scores} goal={goal} onChange={setChosenGoal} />
+      </Card>
+      <ErrorNotice title="Couldn’t make the plan" error={generation.error} />
+      {!isOnline && (
+        <Notice
+          tone="amber"
+          icon={CloudOff}
+          title="You’re offline"
+          message="Reconnect to make a plan."
+        />
+      )}
+      <ActionButton
+        label={goal ? 'Make my plan' : 'Choose a goal first'}
+        icon={ListChecks}
+        isDisabled={!goal || !isOnline}
+        isLoading={generation.isPending}
+        onPress={() => goal && generation.mutate(goal)}
+      />
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,93 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { invokeCallable } from '@dev/functions/invokeCallable';
+import { generatePlanContract } from '@domain/plan/contracts';
+
+import { buildSnapshots, PARCELS } from '../fixtures/parcels';
+import { runWithFault } from '../support/fakeServices';
+import { pressButton, renderApp, setOnline, typeText } from '../support/renderApp';
+import { storeSnapshots } from '../support/storeFieldData';
+import { createTestField } from '../support/testFields';
+import { createTestUser, createUniqueName, readUser } from '../support/testUsers';
+
+async function openFieldWithPlan() {
+  const user = await createTestUser();
+  const { id: fieldId } = await createTestField(user);
+  await storeSnapshots(fieldId, buildSnapshots(PARCELS.uplandRowCrops));
+  await invokeCallable(user, generatePlanContract, { fieldId, goal: null });
+  const { device } = await renderApp({ user });
+  await pressButton(/North Meadow/);
+  return { user, device };
+}
+
+async function openChat() {
+  const { device } = await openFieldWithPlan();
+  await pressButton('Advisors');
+  await pressButton(/^Soil and water scientist/);
+  return { device };
+}
+
+/** Sends `question` while the model answers with `response`, until `expectedText` is shown. */
+async function sendWithResponse(
+  question: string,
+  response: { status: number; body?: string },
+  expectedText: RegExp,
+) {
+  await runWithFault({ pathPrefix: '/model', match: question, response }, async () => {
+    await typeText('Your question', question);
+    await pressButton('Send');
+    await screen.findByText(expectedText);
+  });
+}
+
+test('a task checked offline survives a restart and earns its points on reconnect', async () => {
+  const { user, device } = await openFieldWithPlan();
+  await pressButton('Plan');
+  const checkbox = await screen.findByRole('checkbox', { name: 'Sow a cover crop' });
+  setOnline(device, false);
+  fireEvent.press(checkbox);
+  await screen.findByText('Pending');
+
+  await renderApp({ device });
+  await pressButton(/North Meadow/);
+  await pressButton('Plan');
+  await screen.findByRole('checkbox', { name: 'Sow a cover crop', checked: true });
+  setOnline(device, true);
+
+  await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
+  expect((await readUser(user)).points).toBe(15);
+});
+
+test('a failed question keeps its typed text', async () => {
+  const question = createUniqueName();
+  await openChat();
+
+  await sendWithResponse(question, { status: 400 }, /The advisor couldn’t answer/);
+
+  expect(screen.getByLabelText('Your question')).toHaveDisplayValue(question);
+});
+
+test('an answer renders no image or link address', async () => {
+  const content = 'See ![map](https://images.example/a.png) [this guide](https://links.example).';
+  const body = JSON.stringify({ choices: [{ finish_reason: 'stop', message: { content } }] });
+  await openChat();
+
+  await sendWithResponse(createUniqueName(), { status: 200, body }, /this guide/);
+
+  expect(screen.queryByLabelText('map')).toBeNull();
+  expect(
+    screen.UNSAFE_queryAllByProps({ source: { uri: 'https://images.example/a.png' } }),
+  ).toEqual([]);
+});
+
+test('offline, the thread is readable and sending is disabled', async () => {
+  const { device } = await openChat();
+  await pressButton('Is drought a problem here?');
+  await screen.findByText('Based on');
+
+  setOnline(device, false);
+  await typeText('Your question', 'And the soil?');
+
+  expect(screen.getByText(/On 14 Jul 2026/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
