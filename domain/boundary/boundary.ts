@@ -20,7 +20,7 @@ export const BOUNDARY_ERROR_MESSAGES = {
   file_too_large: 'This file holds more than 5 MB. Export only the boundary that you need.',
   projected_coordinates:
     'These coordinates aren’t longitude and latitude. Export the file again as WGS 84 (EPSG:4326).',
-  too_many_vertices: `This boundary has more than ${formatNumber(MAX_VERTEX_COUNT)} points. Simplify it and try again.`,
+  too_many_vertices: `This boundary has too many points. Simplify it, to ${formatNumber(MAX_VERTEX_COUNT)} at the very most, and try again.`,
   self_intersection: 'The edges of this boundary cross or touch each other.',
   area_too_small: `This area is too small. A field needs at least ${MIN_AREA_HA} ha.`,
   area_too_large: `This area is too large. A field can be at most ${formatNumber(MAX_AREA_HA)} ha.`,

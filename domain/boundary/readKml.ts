@@ -11,7 +11,11 @@ function getLocalName(qualifiedName: string): string {
 
 /** Parses `longitude,latitude[,altitude]` tuples. Google Earth also accepts spaces around commas. */
 function parseCoordinates(text: string): Position[] {
-  const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').split(' ').filter(Boolean);
+  const tuples = text
+    .replace(/\s+/g, ' ')
+    .replace(/ , ?|, /g, ',')
+    .split(' ')
+    .filter(Boolean);
   return tuples.map(tuple => {
     const values = tuple.split(',');
     const position: Position = [Number(values[0] || NaN), Number(values[1] || NaN)];

@@ -15,7 +15,8 @@ import {
   type Polygon,
   type Ring,
 } from '../geo/polygon';
-import { buildEdgeIndex, findHoleIndexes, hasSelfIntersection } from '../geo/polygonTopology';
+import { buildEdgeIndex } from '../geo/edgeIndex';
+import { findHoleIndexes, findIntersectingEdges } from '../geo/polygonTopology';
 import type { Position } from '../geo/position';
 
 /** The tangent plane and the polygon encoding hold only within this extent. */
@@ -62,7 +63,9 @@ export function validateBoundary(input: Polygon): BoundaryResult {
   }
 
   const edgeIndex = buildEdgeIndex(normalized);
-  if (hasSelfIntersection(edgeIndex)) return createFailure('self_intersection');
+  const intersectingEdges = findIntersectingEdges(edgeIndex);
+  if (!intersectingEdges) return createFailure('too_many_vertices');
+  if (intersectingEdges.length > 0) return createFailure('self_intersection');
   if (isOversized) return createFailure('area_too_large');
 
   const holeIndexes = findHoleIndexes(edgeIndex);

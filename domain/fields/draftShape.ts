@@ -3,7 +3,8 @@ import { normalizePolygon } from '../boundary/normalizePolygon';
 import { validateBoundary } from '../boundary/validateBoundary';
 import { measurePolygon, type PolygonMeasurements } from '../geo/measurePolygon';
 import { getOuterRing, type Polygon } from '../geo/polygon';
-import { buildEdgeIndex, findIntersectingEdges } from '../geo/polygonTopology';
+import { buildEdgeIndex } from '../geo/edgeIndex';
+import { findIntersectingEdges } from '../geo/polygonTopology';
 import type { Position } from '../geo/position';
 import { buildDraftPolygon, type FieldDraft } from './fieldDraft';
 
@@ -16,7 +17,7 @@ export interface DraftShape extends PolygonMeasurements {
 
 function listCrossingEdges(polygon: Polygon): Position[][] {
   const edges = findIntersectingEdges(buildEdgeIndex(normalizePolygon(polygon)), Infinity);
-  return edges.map(({ start, end }) => [start, end]);
+  return edges?.map(({ start, end }) => [start, end]) ?? [];
 }
 
 export function evaluateDraft(draft: FieldDraft): DraftShape | null {

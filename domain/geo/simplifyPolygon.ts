@@ -11,7 +11,8 @@ import {
   type Polygon,
   type Ring,
 } from './polygon';
-import { buildEdgeIndex, findHoleIndexes, hasSelfIntersection } from './polygonTopology';
+import { buildEdgeIndex } from './edgeIndex';
+import { findHoleIndexes, findIntersectingEdges } from './polygonTopology';
 import type { Position } from './position';
 
 type ProjectedVertex = PlanePoint & { position: Position };
@@ -45,7 +46,7 @@ function selectLargestHoles(polygon: Polygon, holeCount: number): Ring[] {
 function isValidPolygon(polygon: Polygon): boolean {
   const index = buildEdgeIndex(polygon);
   const holeCount = polygon.coordinates.length - 1;
-  return !hasSelfIntersection(index) && findHoleIndexes(index).size === holeCount;
+  return findIntersectingEdges(index)?.length === 0 && findHoleIndexes(index).size === holeCount;
 }
 
 /**

@@ -7,12 +7,13 @@ import type { Position } from '../geo/position';
 import { projectOntoSegment } from '../geo/segment';
 import { computeTrackLengthMeters, listTrackPositions, type Track } from './track';
 
-const MAX_TOLERANCE_METERS = 6;
+const MIN_TOLERANCE_METERS = 3;
+const TOLERANCE_PER_METER_OF_NOISE = 5;
 /** Scales the tolerance down for a garden. */
-const TOLERANCE_PER_METER_WALKED = 1 / 50;
+const TOLERANCE_PER_METER_WALKED = 1 / 40;
 /** Larger tolerances are tried in turn, to remove the knots left by standing still. */
 const TOLERANCE_FACTORS = [1, 1.5, 2, 3];
-const CLOSING_RADIUS_METERS = 15;
+const CLOSING_RADIUS_METERS = 25;
 const FIT_ITERATION_COUNT = 10;
 
 /** Drops the points walked after passing the start again. */
@@ -23,6 +24,19 @@ function trimOvershoot(points: PlanePoint[]): PlanePoint[] {
   const minDistance = Math.min(...distances);
   if (minDistance > CLOSING_RADIUS_METERS) return points;
   return points.slice(0, distances.indexOf(minDistance) + 1);
+}
+
+/** Returns the median distance of a point from the line between its neighbors. */
+function estimateNoiseMeters(points: PlanePoint[]): number {
+  const distances = points.map((point, index) => {
+    const { offset } = projectOntoSegment(
+      point,
+      points[index - 1] ?? point,
+      points[index + 1] ?? point,
+    );
+    return Math.hypot(offset.x, offset.y);
+  });
+  return distances.sort((first, second) => first - second)[Math.floor(points.length / 2)] ?? 0;
 }
 
 /** Moves each corner one step toward the least-squares fit of its two edges to their points. */
@@ -65,7 +79,7 @@ export function simplifyTrack(track: Track): Position[] {
   const { toPoint, toPosition } = createLocalProjection(positions[0] ?? [0, 0]);
   const points = trimOvershoot(positions.map(toPoint));
   const toleranceMeters = Math.min(
-    MAX_TOLERANCE_METERS,
+    Math.max(MIN_TOLERANCE_METERS, estimateNoiseMeters(points) * TOLERANCE_PER_METER_OF_NOISE),
     computeTrackLengthMeters(track) * TOLERANCE_PER_METER_WALKED,
   );
   const buildVertices = (factor: number) =>

@@ -15,6 +15,7 @@ const NOISE_ALLOWANCE_METERS = 20;
 const MAX_SPEED_METERS_PER_SECOND = 2;
 /** After a longer gap, such as a pause, the walker may be anywhere. */
 const MAX_JUMP_DURATION_MS = 20 * SECOND_MS;
+const WARM_UP_POINT_COUNT = 2;
 const UNDO_POINT_COUNT = 3;
 
 /** Each point is the mean of consecutive fixes. */
@@ -58,8 +59,8 @@ export function appendFix(track: Track, fix: TrackFix): Track {
   const reachMeters =
     NOISE_ALLOWANCE_METERS + (MAX_SPEED_METERS_PER_SECOND * elapsedMs) / SECOND_MS;
   if (distanceMeters > reachMeters && elapsedMs <= MAX_JUMP_DURATION_MS) {
-    // A receiver's first position is its least reliable, so it yields to the next.
-    return track.length === 1 ? [newPoint] : track;
+    // A receiver's first positions are its least reliable, so they yield to later ones.
+    return track.length <= WARM_UP_POINT_COUNT ? [newPoint] : track;
   }
 
   const isSamePoint =

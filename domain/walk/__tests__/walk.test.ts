@@ -31,7 +31,7 @@ function validateWalk(fixes: TrackFix[]) {
 }
 
 describe('appendFix', () => {
-  const track = recordTrack([buildFix(0, 0), buildFix(10, 10)]);
+  const track = recordTrack([buildFix(-10, -10), buildFix(0, 0), buildFix(10, 10)]);
 
   test('drops a fix with an accuracy above 20 m', () => {
     expect(appendFix(track, buildFix(20, 20, 21))).toBe(track);
@@ -42,11 +42,11 @@ describe('appendFix', () => {
   });
 
   test('accepts a distant fix after a pause', () => {
-    expect(appendFix(track, buildFix(500, 70))).toHaveLength(3);
+    expect(appendFix(track, buildFix(500, 70))).toHaveLength(4);
   });
 
   test('adds no point while the walker stands still', () => {
-    expect(appendFix(track, buildFix(11, 25))).toHaveLength(2);
+    expect(appendFix(track, buildFix(11, 25))).toHaveLength(3);
   });
 
   test('replaces a first fix that was a jump', () => {
