@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { FieldDraftProvider } from '@/features/fields/FieldDraftProvider';
 import { JournalProvider } from '@/features/journal/JournalProvider';
 import { TaskOutboxProvider } from '@/features/plan/TaskOutboxProvider';
 
@@ -12,7 +13,9 @@ export function UserProviders({ children }: { children: ReactNode }) {
     <UnitSystemProvider>
       <FieldsProvider>
         <JournalProvider>
-          <TaskOutboxProvider>{children}</TaskOutboxProvider>
+          <TaskOutboxProvider>
+            <FieldDraftProvider>{children}</FieldDraftProvider>
+          </TaskOutboxProvider>
         </JournalProvider>
       </FieldsProvider>
     </UnitSystemProvider>

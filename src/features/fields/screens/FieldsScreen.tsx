@@ -3,12 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, IconButton, QueryBoundary, ScreenLayout, usePullToRefresh } from '@/components/ui';
+import { InvitationList } from '@/features/members/components/InvitationList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFieldsQuery } from '@/hooks/useFields';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import type { EditorMode } from '@domain/fields/fieldDraft';
 
+import { DraftList } from '../components/DraftList';
 import { EmptyFields } from '../components/EmptyFields';
 import { FieldCard, FieldListSkeleton } from '../components/FieldCard';
 import { IdentifyCard } from '../components/IdentifyCard';
@@ -57,7 +59,9 @@ export function FieldsScreen() {
           ItemSeparatorComponent={CardSeparator}
           ListHeaderComponent={
             <Column gap="md" style={styles.header}>
+              <InvitationList />
               <IdentifyCard onPress={() => navigation.navigate('Identify')} />
+              <DraftList />
             </Column>
           }
           ListEmptyComponent={
