@@ -71,7 +71,7 @@ export function CaptureLayout({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.darkSurface },
+  screen: { flex: 1, backgroundColor: colors.primaryStrong },
   foreground: { paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
   header: { marginRight: MIN_TOUCH_SIZE + spacing.sm },
   body: { flex: 1, pointerEvents: 'box-none' },

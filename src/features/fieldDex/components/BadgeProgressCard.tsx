@@ -25,9 +25,15 @@ export function BadgeProgressCard({
       <Row accessible gap="md">
         <BadgeMedal code={code} isEarned={isEarned} size={52} />
         <Column flex={1} gap="xs">
-          <Row gap="sm">
-            <AppText variant="subheading" style={styles.title}>
-              {isEarned ? `Badge earned: ${label}` : `Next badge: ${label}`}
+          <AppText variant="subheading">
+            {isEarned ? `Badge earned: ${label}` : `Next badge: ${label}`}
+          </AppText>
+          <LinearMeter fraction={speciesCount / threshold} color="gold" />
+          <Row justify="space-between">
+            <AppText variant="caption" color="textMuted">
+              {isEarned
+                ? 'There’s always more to find'
+                : `${threshold - speciesCount} more to find`}
             </AppText>
             {!isEarned && (
               <AppText variant="captionStrong" color="goldText">
@@ -35,10 +41,6 @@ export function BadgeProgressCard({
               </AppText>
             )}
           </Row>
-          <LinearMeter fraction={speciesCount / threshold} color="gold" />
-          <AppText variant="caption" color="textMuted">
-            {isEarned ? 'There’s always more to find' : `${threshold - speciesCount} more to find`}
-          </AppText>
         </Column>
       </Row>
     </Card>
@@ -47,5 +49,4 @@ export function BadgeProgressCard({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, paddingRight: spacing.lg },
-  title: { flex: 1 },
 });

@@ -22,6 +22,7 @@ export function BirdCallResult({
   isNewSpecies,
   isSaving,
   onSelect,
+  onOpenProfile,
   onConfirm,
   onReject,
 }: ResultProps) {
@@ -41,7 +42,13 @@ export function BirdCallResult({
       footer={
         <>
           <FooterButton label="None of these" variant="outline" onPress={onReject} />
-          <ConfirmButton label="Confirm" points={points} isSaving={isSaving} onPress={onConfirm} />
+          <ConfirmButton
+            label="Confirm"
+            isCompact
+            points={points}
+            isSaving={isSaving}
+            onPress={onConfirm}
+          />
         </>
       }
     >
@@ -49,7 +56,7 @@ export function BirdCallResult({
         <AppText variant="title" role="heading">
           Which bird did you hear?
         </AppText>
-        <AppText color="textSecondary">The closest matches, powered by BirdNET.</AppText>
+        <AppText color="textSecondary">The closest matches from BirdNET.</AppText>
       </Column>
       <Column role="radiogroup" gap="sm">
         {result.candidates.map(candidate => {
@@ -74,7 +81,10 @@ export function BirdCallResult({
           );
         })}
       </Column>
-      <SpeciesProfileSection scientificName={selectedCandidate.species.scientificName} />
+      <SpeciesProfileSection
+        scientificName={selectedCandidate.species.scientificName}
+        onOpenProfile={onOpenProfile}
+      />
     </ResultLayout>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { showErrorToast, showToast } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { DexEntry } from '@domain/dex/dexEntry';
+import type { Position } from '@domain/geo/position';
 import type { IdentificationResult } from '@domain/identification/contracts';
 import type { Candidate } from '@domain/identification/identification';
 
@@ -14,6 +15,8 @@ import { PhotoResult } from './PhotoResult';
 
 interface CandidateReviewProps {
   subject: IdentificationSubject;
+  /** Selects the region of the native status. */
+  position: Position | null;
   result: IdentificationResult;
   initialCandidate: Candidate;
   /** Undefined until the Field Dex has loaded. */
@@ -25,6 +28,7 @@ interface CandidateReviewProps {
 /** Lets the user confirm one candidate of `result`, and celebrates a species that is new to them. */
 export function CandidateReview({
   subject,
+  position,
   result,
   initialCandidate,
   dexEntries,
@@ -37,10 +41,11 @@ export function CandidateReview({
   const save = useMutation({ mutationFn: saveSighting, onError: showErrorToast });
 
   const { species } = candidate;
-  const points = result.pointsByScientificName[species.scientificName] ?? 0;
+  const { scientificName } = species;
+  const points = result.pointsByScientificName[scientificName] ?? 0;
   const isNewSpecies =
     dexEntries !== undefined &&
-    dexEntries.every(entry => entry.species.scientificName !== species.scientificName);
+    dexEntries.every(entry => entry.species.scientificName !== scientificName);
 
   function handleSaved() {
     if (isNewSpecies) {
@@ -63,6 +68,9 @@ export function CandidateReview({
       isNewSpecies={isNewSpecies}
       isSaving={save.isPending || save.isSuccess}
       onSelect={setCandidate}
+      onOpenProfile={() =>
+        navigation.navigate('SpeciesProfile', { scientificName, position: position ?? undefined })
+      }
       onConfirm={() => save.mutate(candidate, { onSuccess: handleSaved })}
       onReject={onReject}
     />

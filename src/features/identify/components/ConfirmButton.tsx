@@ -5,17 +5,28 @@ import { FooterButton } from './FooterButton';
 interface ConfirmButtonProps {
   label: string;
   points: number;
+  /** Omits the word "points", to fit beside a long label. */
+  isCompact?: boolean;
   isSaving: boolean;
   onPress: () => void;
 }
 
-export function ConfirmButton({ label, points, isSaving, onPress }: ConfirmButtonProps) {
+export function ConfirmButton({
+  label,
+  points,
+  isCompact = false,
+  isSaving,
+  onPress,
+}: ConfirmButtonProps) {
   const pointsLabel = `+${points} points`;
   return (
     <FooterButton
       label={label}
       accessibilityLabel={points > 0 ? `${label}, ${pointsLabel}` : label}
-      accessory={points > 0 && !isSaving && <Tag label={pointsLabel} tone="gold" />}
+      accessory={
+        points > 0 &&
+        !isSaving && <Tag label={isCompact ? `+${points}` : pointsLabel} tone="gold" />
+      }
       isLoading={isSaving}
       onPress={onPress}
     />

@@ -86,6 +86,7 @@ export function IdentificationFlow({
         <CandidateReview
           key={result.id}
           subject={subject}
+          position={request.position}
           result={result}
           initialCandidate={topCandidate}
           dexEntries={dexEntries}

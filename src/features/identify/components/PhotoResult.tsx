@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { SpeciesStatusTags } from '@/components/species/SpeciesStatusTags';
 import { AppText, Card, Column, Notice, Row, SectionHeader, Tag, Touchable } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { colors, SCREEN_MARGIN, spacing } from '@/theme';
 import { isUncertain } from '@domain/identification/identification';
 import { getSightingDetails } from '@domain/journal/sightingDetails';
@@ -28,10 +27,10 @@ export function PhotoResult({
   isNewSpecies,
   isSaving,
   onSelect,
+  onOpenProfile,
   onConfirm,
   onReject,
 }: ResultProps) {
-  const navigation = useAppNavigation();
   const { species, confidence, regionalStatus, health, correctedFrom } = getSightingDetails(
     result,
     selectedCandidate,
@@ -60,7 +59,7 @@ export function PhotoResult({
         <Row gap="md">
           <Touchable
             accessibilityHint="Opens the species profile"
-            onPress={() => navigation.navigate('SpeciesProfile', { scientificName })}
+            onPress={onOpenProfile}
             style={styles.names}
           >
             <AppText variant="title">{getDisplayName(species)}</AppText>
@@ -103,7 +102,7 @@ export function PhotoResult({
           ))}
         </Column>
       )}
-      <SpeciesProfileSection scientificName={scientificName} />
+      <SpeciesProfileSection scientificName={scientificName} onOpenProfile={onOpenProfile} />
     </ResultLayout>
   );
 }

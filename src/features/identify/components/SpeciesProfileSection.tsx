@@ -2,10 +2,16 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 
 import { SpeciesAbout } from '@/components/species/SpeciesAbout';
 import { ActionButton } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-export function SpeciesProfileSection({ scientificName }: { scientificName: string }) {
-  const navigation = useAppNavigation();
+interface SpeciesProfileSectionProps {
+  scientificName: string;
+  onOpenProfile: () => void;
+}
+
+export function SpeciesProfileSection({
+  scientificName,
+  onOpenProfile,
+}: SpeciesProfileSectionProps) {
   return (
     <>
       <SpeciesAbout scientificName={scientificName} />
@@ -13,7 +19,7 @@ export function SpeciesProfileSection({ scientificName }: { scientificName: stri
         label="Open species profile"
         variant="tint"
         icon={BookOpen}
-        onPress={() => navigation.navigate('SpeciesProfile', { scientificName })}
+        onPress={onOpenProfile}
       />
     </>
   );

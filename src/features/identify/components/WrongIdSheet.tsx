@@ -62,11 +62,7 @@ export function WrongIdSheet({ request, identificationId, onCorrect, onClose }: 
   });
 
   return (
-    <Sheet
-      title="What is it?"
-      subtitle="We’ll look at your photo again with your name in mind."
-      onClose={onClose}
-    >
+    <Sheet title="What is it?" subtitle="Give us a name and we’ll look again." onClose={onClose}>
       {result && result.outcome !== 'identified' && <UnmatchedHintNotice result={result} />}
       <ErrorNotice error={error} />
       <FormInput

@@ -13,6 +13,7 @@ export interface ResultProps {
   isNewSpecies: boolean;
   isSaving: boolean;
   onSelect: (candidate: Candidate) => void;
+  onOpenProfile: () => void;
   onConfirm: () => void;
   onReject: () => void;
 }
