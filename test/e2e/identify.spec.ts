@@ -28,6 +28,8 @@ test('identifies a plant, corrects it and celebrates the new species', async ({ 
   await app.expectText('Native to Iowa');
   await app.expectText('Written by AI');
   await app.saveScreenshot('identify/result', { includeSmall: true });
+  await app.getButton('Open species profile').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('identify/result-profile');
 
   await app.pressButton('Wrong ID');
   await app.typeText('Common or scientific name', 'Red fox');

@@ -1,10 +1,12 @@
 import Award from 'lucide-react-native/icons/award';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MediaImage } from '@/components/MediaImage';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { AppText, Column, FocusedStatusBar, Row, Tag } from '@/components/ui';
+import { suppressRewardToasts } from '@/components/ui/toast';
 import { BadgeProgressCard } from '@/features/fieldDex/components/BadgeProgressCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -39,6 +41,9 @@ export function NewSpeciesCelebration({ subject, discovery }: NewSpeciesCelebrat
   const isOnline = useIsOnline();
   const { height, handleLayout } = useLayoutSize();
   const { species, points, previousSpeciesCount } = discovery;
+
+  // This screen already shows the points and the badge.
+  useEffect(() => suppressRewardToasts(), []);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

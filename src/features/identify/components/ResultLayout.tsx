@@ -1,27 +1,47 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlaybackBar } from '@/components/audio/PlaybackBar';
 import { MediaImage } from '@/components/MediaImage';
-import { Card, Column, FocusedStatusBar, IconButton, Row } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { colors, radii, SCREEN_MARGIN, spacing } from '@/theme';
+import { Card, Column, Row } from '@/components/ui';
+import { HeroLayout } from '@/features/species/components/HeroLayout';
+import { colors, SCREEN_MARGIN, spacing } from '@/theme';
 import { isPhoto } from '@domain/journal/record';
-import { clamp } from '@domain/math';
 
 import type { IdentificationSubject } from '../hooks/useIdentification';
 import { MarshBackdrop } from './MarshBackdrop';
 
-const MIN_HERO_HEIGHT = 200;
-const MAX_HERO_HEIGHT = 380;
-/** The space that a photo leaves for the result and the footer. */
-const RESULT_HEIGHT = 500;
+const PLAYER_HERO_HEIGHT = 176;
+
+function SubjectHero({ subject: { media, locator } }: { subject: IdentificationSubject }) {
+  const insets = useSafeAreaInsets();
+  if (isPhoto(media)) {
+    return (
+      <>
+        <MediaImage locator={locator} accessibilityLabel="Your photo" style={styles.photo} />
+        <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      </>
+    );
+  }
+  return (
+    <Column flex={1} justify="flex-end">
+      <MarshBackdrop groundHeight={spacing.sm} />
+      <Card padding="rows" style={styles.player}>
+        <PlaybackBar
+          locator={locator}
+          durationMs={media.durationMs ?? 0}
+          waveform={media.waveform}
+        />
+      </Card>
+    </Column>
+  );
+}
 
 interface ResultLayoutProps {
   subject: IdentificationSubject;
+  /** Shown in the header once the photo or the player has scrolled away. */
+  title?: string;
   /** Positioned absolutely over the photo or the player. */
   heroOverlay?: ReactNode;
   /** Pinned below the content. */
@@ -30,49 +50,33 @@ interface ResultLayoutProps {
 }
 
 /** Shows the user's photo or recording above every state of an identification. */
-export function ResultLayout({ subject, heroOverlay, footer, children }: ResultLayoutProps) {
-  const navigation = useAppNavigation();
+export function ResultLayout({
+  subject,
+  title = 'Identify',
+  heroOverlay,
+  footer,
+  children,
+}: ResultLayoutProps) {
   const insets = useSafeAreaInsets();
-  const { height, handleLayout } = useLayoutSize();
-  const { media, locator } = subject;
+  const heroStyle = isPhoto(subject.media)
+    ? styles.photoHero
+    : { height: insets.top + PLAYER_HERO_HEIGHT };
 
   return (
-    <View onLayout={handleLayout} style={styles.screen}>
-      <FocusedStatusBar background="dark" />
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View>
-          {isPhoto(media) ? (
-            <MediaImage
-              locator={locator}
-              accessibilityLabel="Your photo"
-              style={{ height: clamp(height - RESULT_HEIGHT, MIN_HERO_HEIGHT, MAX_HERO_HEIGHT) }}
-            />
-          ) : (
-            <View style={[styles.recordingHero, { paddingTop: insets.top + spacing.x5l }]}>
-              <MarshBackdrop groundHeight={spacing.sm} />
-              <Card padding="rows" style={styles.player}>
-                <PlaybackBar
-                  locator={locator}
-                  durationMs={media.durationMs ?? 0}
-                  waveform={media.waveform}
-                />
-              </Card>
-            </View>
-          )}
-          {heroOverlay}
-        </View>
-        <Column gap="lg" style={styles.sheet}>
-          {children}
-        </Column>
-      </ScrollView>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <IconButton
-        icon={ChevronLeft}
-        label="Back"
-        variant="scrim"
-        onPress={() => navigation.goBack()}
-        style={[styles.backButton, { top: insets.top + spacing.xs }]}
-      />
+    <Column flex={1}>
+      <HeroLayout
+        title={title}
+        hero={
+          <>
+            <SubjectHero subject={subject} />
+            {heroOverlay}
+          </>
+        }
+        heroBackground="dark"
+        heroStyle={heroStyle}
+      >
+        {children}
+      </HeroLayout>
       {footer ? (
         <Row
           align="stretch"
@@ -82,30 +86,20 @@ export function ResultLayout({ subject, heroOverlay, footer, children }: ResultL
           {footer}
         </Row>
       ) : null}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1 },
-  recordingHero: { paddingBottom: spacing.x5l },
-  player: { marginTop: spacing.sm, marginHorizontal: SCREEN_MARGIN, paddingLeft: spacing.sm },
-  sheet: {
-    flexGrow: 1,
-    marginTop: -radii.sheet,
-    padding: SCREEN_MARGIN,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.page,
-  },
+  photoHero: { aspectRatio: 4 / 3 },
+  photo: { flex: 1 },
   statusBarScrim: {
     position: 'absolute',
     width: '100%',
-    opacity: 0.6,
+    opacity: 0.5,
     backgroundColor: colors.scrim,
   },
-  backButton: { position: 'absolute', left: SCREEN_MARGIN },
+  player: { marginBottom: spacing.x5l, marginHorizontal: SCREEN_MARGIN, paddingLeft: spacing.sm },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: spacing.md,

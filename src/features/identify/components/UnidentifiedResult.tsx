@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MessagePanel } from '@/components/ui';
-import { SCREEN_MARGIN } from '@/theme';
+import { SCREEN_MARGIN, spacing } from '@/theme';
 
 import type { IdentificationSubject } from '../hooks/useIdentification';
 import type { Explanation } from './explanations';
@@ -33,5 +33,5 @@ export function UnidentifiedResult({
 
 const styles = StyleSheet.create({
   // The panel has its own padding.
-  panel: { flexGrow: 1, margin: -SCREEN_MARGIN },
+  panel: { flexGrow: 1, marginHorizontal: -SCREEN_MARGIN, marginVertical: -spacing.lg },
 });
