@@ -10,8 +10,13 @@ const MIN_SCORED_USE_COUNT = 4;
 
 export function computeScore(landUse: LandUse, landData: LandData): SuitabilityScore {
   const rule = SCORE_RULES[landUse];
+  const sourceKinds = new Set([
+    ...rule.eligibilityKinds,
+    ...rule.factors.map(({ name }) => FACTORS[name].sourceKind),
+  ]);
+  const missingKinds = [...sourceKinds].filter(kind => !landData[kind]);
   const eligibility = rule.rateEligibility(landData);
-  if (!eligibility) return { landUse, score: null, eligibility, factors: [] };
+  if (!eligibility) return { landUse, score: null, eligibility, factors: [], missingKinds };
 
   const ratedFactors = rule.factors.flatMap(factor => {
     const rating = FACTORS[factor.name].rate(landData);
@@ -26,7 +31,7 @@ export function computeScore(landUse: LandUse, landData: LandData): SuitabilityS
     factors.length < MIN_FACTOR_COUNT
       ? null
       : Math.round(sumValues(factors.map(factor => factor.contribution)));
-  return { landUse, score, eligibility, factors };
+  return { landUse, score, eligibility, factors, missingKinds };
 }
 
 /** Returns all six uses, highest score first and unscored uses last. */

@@ -1,5 +1,5 @@
 import { formatLength } from '../format/units';
-import { BIOME_LABELS, isForestBiome } from '../snapshots/biome';
+import { isForestBiome } from '../snapshots/biome';
 import type { CoverCoefficients } from '../snapshots/coverShare';
 import type { FlowType } from '../snapshots/payloads';
 import { WATER_TYPE_LABELS } from '../snapshots/presentation/water';
@@ -51,7 +51,7 @@ export function rateForestEligibility(landData: LandData): Rating | null {
   if (!biome) return null;
   return isForestBiome(biome)
     ? rateCoverShare(landData, PLANTABLE_COVER, 'is open to tree planting')
-    : createRating(0, () => `This region is ${BIOME_LABELS[biome].toLowerCase()}, not forest`);
+    : createRating(0, () => 'Forest isn’t natural in this region');
 }
 
 export function rateSolarEligibility(landData: LandData): Rating | null {
@@ -78,6 +78,7 @@ export function rateStreamEligibility({ water }: LandData): Rating | null {
         },
       ),
     )
+    .filter(rating => rating.value > 0)
     .sort((first, second) => second.value - first.value);
-  return bestRating ?? createRating(0, () => 'No stream is mapped in or beside this field');
+  return bestRating ?? createRating(0, () => 'No stream in or beside this field');
 }

@@ -2,7 +2,6 @@ import { formatShare } from '../format/numbers';
 import type { UnitSystem } from '../format/units';
 import { sumValues } from '../math';
 import { SNAPSHOT_KIND_LABELS } from '../snapshots/kinds';
-import type { SnapshotKind } from '../snapshots/payloads';
 import { FACTORS } from './factors';
 import type { ScoreFactor, SuitabilityScore } from './score';
 import { SCORE_RULES } from './scoreRules';
@@ -48,25 +47,15 @@ export function listFactorRows({ factors }: SuitabilityScore): FactorRow[] {
   }));
 }
 
-/** Returns the snapshot kinds whose absence dropped factors from `score`. */
-function listMissingKinds(score: SuitabilityScore): SnapshotKind[] {
-  const rule = SCORE_RULES[score.landUse];
-  if (!score.eligibility) return rule.eligibilityKinds;
-  const missingKinds = rule.factors
-    .filter(({ name }) => !score.factors.some(factor => factor.name === name))
-    .map(({ name }) => FACTORS[name].sourceKind);
-  return [...new Set(missingKinds)];
-}
-
 /** Returns null when every factor had data. */
 export function describeMissingData(score: SuitabilityScore): Explanation | null {
-  const labels = listMissingKinds(score).map(kind => SNAPSHOT_KIND_LABELS[kind]);
-  if (labels.length === 0) return null;
-  const subject = labels
+  if (score.factors.length === SCORE_RULES[score.landUse].factors.length) return null;
+  const subject = score.missingKinds
+    .map(kind => SNAPSHOT_KIND_LABELS[kind])
     .map((label, index) => (index === 0 ? label : label.toLowerCase()))
-    .join(score.eligibility ? ' and ' : ' or ');
+    .join(' and ');
   return {
-    title: `${subject} data is missing`,
+    title: subject === '' ? 'Not every factor can be rated here' : `${subject} data is missing`,
     message:
       score.score === null
         ? 'This use can’t be scored without it.'

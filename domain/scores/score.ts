@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { unitSystemSchema } from '../format/units';
+import { snapshotKindSchema } from '../snapshots/payloads';
 import { landUseSchema } from './landUse';
 
 export const factorNameSchema = z.enum([
@@ -47,6 +48,8 @@ const suitabilityScoreSchema = z.object({
   eligibility: ratingSchema.nullable(),
   /** Only the factors that have data. */
   factors: z.array(scoreFactorSchema),
+  /** The kinds that the use needs and that have no `ok` snapshot. */
+  missingKinds: z.array(snapshotKindSchema),
 });
 export type SuitabilityScore = z.infer<typeof suitabilityScoreSchema>;
 

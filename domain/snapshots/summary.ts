@@ -50,5 +50,5 @@ export function formatSnapshotDate(snapshot: Snapshot): string {
   if ((kind === 'vegetation' || kind === 'landcover') && payload) return String(payload.year);
   if (kind === 'solar' && payload) return `${payload.startYear}–${payload.endYear} average`;
   if (snapshot.observedAtMs !== null) return formatUtcDate(snapshot.observedAtMs);
-  return `retrieved ${formatUtcDate(snapshot.payloadFetchedAtMs ?? snapshot.fetchedAtMs)}`;
+  return `Retrieved ${formatUtcDate(snapshot.payloadFetchedAtMs ?? snapshot.fetchedAtMs)}`;
 }

@@ -1,5 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { invokeCallable } from '@dev/functions/invokeCallable';
+import { updateFieldContract } from '@domain/fields/fieldContracts';
 import type { Snapshot } from '@domain/snapshots/snapshot';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 
@@ -7,7 +10,7 @@ import { buildSnapshots, PARCELS } from '../fixtures/parcels';
 import { runWithFault } from '../support/fakeServices';
 import { pressButton, renderApp, setOnline } from '../support/renderApp';
 import { storeSnapshots } from '../support/storeFieldData';
-import { createTestField } from '../support/testFields';
+import { createTestField, encodeSquare } from '../support/testFields';
 import { createTestUser } from '../support/testUsers';
 
 // Every longitude of the test field starts with these digits, and no other test's does.
@@ -15,6 +18,8 @@ const VEGETATION_OUTAGE = { pathPrefix: '/rap', match: '-96.82', response: { sta
 
 /** The fake provider reports no desert at the test field, so a refresh removes this sentence. */
 const STALE_SENTENCE = 'Sparse cover, mostly shrubs.';
+
+const isStaleValueShown = () => screen.queryByText(STALE_SENTENCE) !== null;
 
 function buildStaleVegetation(ageMs: number): Snapshot[] {
   const { vegetation } = PARCELS.mojaveDesert;
@@ -29,7 +34,7 @@ async function openField(replacements: Snapshot[] = []) {
   const { device } = await renderApp({ user });
   await pressButton(/Peña Prairie/);
   await screen.findByText('Central Tallgrass prairie');
-  return { device, field };
+  return { device, field, user };
 }
 
 test('Refresh says when the land data is already current', async () => {
@@ -50,19 +55,43 @@ test('a failed card keeps its last value with its age until Retry succeeds', asy
 
   await pressButton('Retry vegetation data');
 
-  await waitFor(() => expect(screen.queryAllByText(STALE_SENTENCE)).toHaveLength(0));
+  await waitFor(() => expect(isStaleValueShown()).toBe(false));
 });
 
 test('a card that is stale offline shows its age and refreshes on reconnect', async () => {
   const { device, field } = await openField();
-  await storeSnapshots(field.id, buildStaleVegetation(3.5 * HOUR_MS));
+  await storeSnapshots(field.id, buildStaleVegetation(7.5 * HOUR_MS));
   await screen.findByText(STALE_SENTENCE);
   setOnline(device, false);
-  expect(screen.getByText('Offline · saved 3 h ago')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · saved 7 h ago')).toBeOnTheScreen();
 
   setOnline(device, true);
 
-  await waitFor(() => expect(screen.queryAllByText(STALE_SENTENCE)).toHaveLength(0));
+  await waitFor(() => expect(isStaleValueShown()).toBe(false));
+});
+
+test('a stale card refreshes when the app returns to the foreground', async () => {
+  const { field } = await openField();
+  act(() => focusManager.setFocused(false));
+  await storeSnapshots(field.id, buildStaleVegetation(7.5 * HOUR_MS));
+  await screen.findByText(STALE_SENTENCE);
+
+  act(() => focusManager.setFocused(true));
+
+  await waitFor(() => expect(isStaleValueShown()).toBe(false));
+});
+
+test('a boundary edit loads the cards for the new boundary', async () => {
+  const { field, user } = await openField();
+  const encodedPolygon = encodeSquare({ center: [-113, 33] });
+
+  await invokeCallable(user, updateFieldContract, {
+    fieldId: field.id,
+    name: null,
+    encodedPolygon,
+  });
+
+  expect(await screen.findByText('Extreme drought')).toBeOnTheScreen();
 });
 
 test('shares the field report as a PDF named for the field and the end date', async () => {

@@ -18,21 +18,22 @@ test('every data card opens its detail', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
   await app.pressButton(/Willow Slough/);
   await app.expectText('plant cover');
-  await app.saveScreenshot('field-detail', { includeSmall: true });
+  await app.saveScreenshot('landData/field-detail', { includeSmall: true });
 
   for (const kind of SNAPSHOT_KINDS) {
     const title = SNAPSHOT_KIND_TITLES[kind];
     await scrollToText(app, new RegExp(`^${title}$`));
-    await app.saveScreenshot(`card-${kind}`, { includeSmall: true });
+    await app.saveScreenshot(`landData/card-${kind}`);
     await app.pressButton(`${title} details`);
     await app.expectText('Where it comes from');
-    await app.saveScreenshot(`card-${kind}-detail`);
+    await expect(app.page.locator('.maplibregl-map[aria-busy=true]')).toHaveCount(0);
+    await app.saveScreenshot(`landData/card-${kind}-detail`);
     await app.pressButton('Back');
   }
 
   await app.setSwitches({ online: false });
   await app.expectText(/^Offline · saved/);
-  await app.saveScreenshot('card-offline');
+  await app.saveScreenshot('landData/card-offline');
 });
 
 test('a score opens its factors', async ({ app }) => {
@@ -40,16 +41,16 @@ test('a score opens its factors', async ({ app }) => {
   await app.pressButton(/Willow Slough/);
   await app.pressButton('Scores');
   await app.expectText('Best use');
-  await app.saveScreenshot('scores', { includeSmall: true });
+  await app.saveScreenshot('scores/overview', { includeSmall: true });
 
   await app.pressButton(/^Regenerative agriculture:/);
   await app.expectText(/of this field counts as farmland/);
-  await app.saveScreenshot('scores-factors', { includeSmall: true });
+  await app.saveScreenshot('scores/factors', { includeSmall: true });
   await app.pressButton('Close');
 
   await app.pressButton('How scores work');
   await app.expectText('Factors add up');
-  await app.saveScreenshot('scores-method');
+  await app.saveScreenshot('scores/method');
 });
 
 test('a field in Kenya has no vegetation card and compares rainfall with usual', async ({
@@ -59,11 +60,11 @@ test('a field in Kenya has no vegetation card and compares rainfall with usual',
   await app.pressButton(/Njoro Farm/);
   await app.expectText('Not covered here');
   await scrollToText(app, 'Vegetation and forage');
-  await app.saveScreenshot('card-not-covered');
+  await app.saveScreenshot('landData/card-not-covered');
 
   await app.pressButton('Drought details');
   await app.expectText(/against a usual/);
-  await app.saveScreenshot('card-rainfall-detail');
+  await app.saveScreenshot('landData/card-rainfall-detail');
 });
 
 test('a failing source marks only its own card and the scores that need it', async ({ app }) => {
@@ -81,17 +82,17 @@ test('a failing source marks only its own card and the scores that need it', asy
     { pathPrefix: '/resolve', delayMs: 2000, response: { status: 503 } },
     async () => {
       await app.pressButton(/Grandmother/);
-      await app.saveScreenshot('field-detail-long-name');
+      await app.saveScreenshot('landData/field-detail-long-name');
       await scrollToText(app, /^Ecoregion$/);
-      await app.saveScreenshot('card-loading');
+      await app.saveScreenshot('landData/card-loading');
       await app.expectText('Couldn’t load ecoregion data');
-      await app.saveScreenshot('card-failed');
+      await app.saveScreenshot('landData/card-failed');
 
       await app.pressButton('Scores');
       await scrollToText(app, 'Not enough data');
-      await app.saveScreenshot('scores-not-enough-data');
+      await app.saveScreenshot('scores/not-enough-data');
       await app.pressButton(/^Reforestation: Not enough data/);
-      await app.saveScreenshot('scores-missing-factor');
+      await app.saveScreenshot('scores/missing-factor');
     },
   );
 });
@@ -100,15 +101,15 @@ test('the field report is shared as a PDF', async ({ app, page }) => {
   await app.signIn(SEED_USERS.maya);
   await app.pressButton(/Willow Slough/);
   await app.pressButton(/^Field report/);
-  await app.saveScreenshot('field-report', { includeSmall: true });
+  await app.saveScreenshot('report/options', { includeSmall: true });
 
   const downloadPromise = page.waitForEvent('download');
   await app.pressButton('Share PDF');
   const download = await downloadPromise;
   expect(download.suggestedFilename()).toMatch(/^Willow-Slough-report-.*\.pdf$/);
-  await download.saveAs('build/screenshots/field-report.pdf');
+  await download.saveAs('build/screenshots/report/willow-slough.pdf');
 
   await app.setSwitches({ online: false });
   await expect(app.getButton('Share PDF')).toBeDisabled();
-  await app.saveScreenshot('field-report-offline');
+  await app.saveScreenshot('report/offline');
 });

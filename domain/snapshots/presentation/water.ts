@@ -37,8 +37,7 @@ function describeNearestWater(water: Water, unitSystem: UnitSystem) {
       sentence: 'Small streams and ponds can be missing from the map.',
     };
   }
-  const typeLabel = WATER_TYPE_LABELS[nearest.type].toLowerCase();
-  const subject = nearest.name ? `${nearest.name}, a ${typeLabel},` : `A ${typeLabel}`;
+  const subject = nearest.name ?? `A ${WATER_TYPE_LABELS[nearest.type].toLowerCase()}`;
   const isInField = nearest.distanceMeters === 0;
   return {
     figure: formatWaterDistance(nearest.distanceMeters, unitSystem),

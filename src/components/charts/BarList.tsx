@@ -7,12 +7,13 @@ import { ChartFrame } from './ChartFrame';
 
 interface BarListProps {
   bars: readonly { label: string; value: number; valueLabel: string }[];
+  /** The value that fills a bar, unless one of `bars` is larger. */
+  fullValue?: number;
   color?: ColorName;
 }
 
-/** Horizontal bars, scaled to the largest value. */
-export function BarList({ bars, color = 'primaryMuted' }: BarListProps) {
-  const maxValue = Math.max(...bars.map(bar => bar.value));
+export function BarList({ bars, fullValue = 0, color = 'primaryMuted' }: BarListProps) {
+  const maxValue = Math.max(fullValue, ...bars.map(bar => bar.value));
   // Three columns of equal-height cells align the bars whatever the width of the labels.
   return (
     <ChartFrame

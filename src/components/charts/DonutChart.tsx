@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   ring: { width: SIZE, height: SIZE },
-  legend: { flexGrow: 1, flexBasis: 150 },
+  legend: { flexGrow: 1, flexBasis: 140 },
   legendLabel: { flex: 1 },
 });

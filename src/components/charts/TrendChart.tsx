@@ -17,7 +17,7 @@ const AXIS_TEXT_PROPS = {
   fill: colors.textSecondary,
 };
 
-interface TrendPoint {
+export interface TrendPoint {
   year: number;
   value: number;
 }
@@ -26,13 +26,16 @@ interface TrendChartProps {
   /** At least two, ascending by year. */
   points: TrendPoint[];
   height: number;
-  summary: string;
+  formatValue: (value: number) => string;
   /** Adds a value axis. */
   formatTick?: (value: number) => string;
 }
 
-export function TrendChart({ summary, ...plotProps }: TrendChartProps) {
+export function TrendChart({ formatValue, ...plotProps }: TrendChartProps) {
   const { width, handleLayout } = useLayoutSize();
+  const summary = plotProps.points
+    .map(({ year, value }) => `${year}: ${formatValue(value)}`)
+    .join(', ');
   return (
     <ChartFrame summary={summary} onLayout={handleLayout} style={{ height: plotProps.height }}>
       {width > 0 && <TrendPlot {...plotProps} width={width} />}
@@ -45,7 +48,7 @@ function TrendPlot({
   width,
   height,
   formatTick,
-}: Omit<TrendChartProps, 'summary'> & { width: number }) {
+}: Omit<TrendChartProps, 'formatValue'> & { width: number }) {
   const gradientId = useId();
   const years = points.map(point => point.year);
   const lastYear = Math.max(...years);

@@ -6,4 +6,4 @@ export { ColumnChart } from './ColumnChart';
 export { DonutChart } from './DonutChart';
 export { ShareBar, StackedBar } from './StackedBar';
 export { StepScale } from './StepScale';
-export { TrendChart } from './TrendChart';
+export { TrendChart, type TrendPoint } from './TrendChart';

@@ -1,6 +1,6 @@
 import { tickStep } from 'd3-array';
 
-import { formatElevation, type UnitSystem } from '@domain/format/units';
+import { formatElevation, METERS_PER_FOOT, type UnitSystem } from '@domain/format/units';
 import { decodePolygon } from '@domain/geo/polygonEncoding';
 import { fitOutline, type Frame } from '@domain/report/fitOutline';
 
@@ -19,7 +19,7 @@ function drawScaleBar(
   metersPerPoint: number,
   unitSystem: UnitSystem,
 ): void {
-  const metersPerUnit = unitSystem === 'metric' ? 1 : 0.3048;
+  const metersPerUnit = unitSystem === 'metric' ? 1 : METERS_PER_FOOT;
   const targetLength = (TARGET_SCALE_BAR_WIDTH * metersPerPoint) / metersPerUnit;
   const lengthMeters = tickStep(0, targetLength, 1) * metersPerUnit;
   const width = lengthMeters / metersPerPoint;

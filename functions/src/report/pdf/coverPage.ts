@@ -28,7 +28,7 @@ import { drawParagraphs, measureParagraphs, type Paragraph } from './text';
 const WORDMARK_TOP = 34;
 const TITLE_TOP = 76;
 const HILLS_HEIGHT = 36;
-const BOUNDARY_HEIGHT = 236;
+const BOUNDARY_HEIGHT = 250;
 const TOTAL_TILE_HEIGHT = 50;
 
 function drawBanner(pdf: Pdf, { field, landData: { ecoregion }, unitSystem }: Report): void {

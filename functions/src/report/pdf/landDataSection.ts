@@ -12,13 +12,13 @@ import {
   drawEmptySection,
   drawPanel,
   drawSectionHeading,
-  drawTextBlock,
   getColumn,
   GUTTER,
   reserveHeight,
   type Pdf,
 } from './layout';
 import { PALETTE } from './palette';
+import { drawTable } from './table';
 import { drawParagraphs, measureParagraphs, type Paragraph } from './text';
 
 const COLUMN_COUNT = 2;
@@ -111,8 +111,20 @@ export function drawLandData(pdf: Pdf, report: Report): void {
 export function drawCredits(pdf: Pdf, { snapshots }: Report): void {
   const credits = new Set(snapshots.filter(({ payload }) => payload).flatMap(listSnapshotCredits));
   if (credits.size === 0) return;
-  drawSectionHeading(pdf, 'Data credits', 16 * credits.size);
-  for (const { name, attribution, url } of credits) {
-    drawTextBlock(pdf, [['caption', `${name}: ${attribution} ${url}`]]);
-  }
+  drawSectionHeading(pdf, 'Data credits');
+  drawTable(
+    pdf,
+    [
+      { title: 'Source', widthShare: 0.32, getCell: ({ name }) => [['body', name]] },
+      {
+        title: 'Credit',
+        widthShare: 0.68,
+        getCell: ({ attribution, url }) => [
+          ['caption', attribution],
+          ['caption', url],
+        ],
+      },
+    ],
+    [...credits],
+  );
 }

@@ -47,8 +47,8 @@ export function drawSectionHeading(pdf: Pdf, title: string, contentHeight = 90):
   reserveHeight(pdf, HEADING_HEIGHT + contentHeight);
   pdf.outline.addItem(title);
   drawTextBlock(pdf, [['heading', title]]);
-  // Cairo's line box already has more space under it than a heading needs.
-  pdf.y -= GUTTER;
+  // Cairo's line box already has the space that belongs under a heading.
+  pdf.y -= GUTTER / 2;
 }
 
 export function drawEmptySection(pdf: Pdf, title: string, message: string): void {

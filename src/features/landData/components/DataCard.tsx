@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
 
 import { SNAPSHOT_ICONS } from '@/components/snapshotIcons';
 import { AppText, Card, IconTile, Row, Touchable } from '@/components/ui';
@@ -10,6 +9,7 @@ import { SNAPSHOT_KIND_TITLES } from '@domain/snapshots/kinds';
 import type { LandData } from '@domain/snapshots/snapshot';
 
 import type { SnapshotState } from '../hooks/useSnapshotStates';
+import { SnapshotAgeTag } from './SnapshotAgeTag';
 import { SnapshotContent } from './SnapshotContent';
 
 interface DataCardProps {
@@ -32,9 +32,10 @@ export function DataCard({ field, state, landData }: DataCardProps) {
         size={32}
         tone={snapshot?.status === 'unavailable' ? 'neutral' : 'green'}
       />
-      <AppText variant="subheading" style={styles.title}>
-        {title}
-      </AppText>
+      <Row flex={1} wrap justify="space-between" gap="xs">
+        <AppText variant="subheading">{title}</AppText>
+        <SnapshotAgeTag state={state} />
+      </Row>
       {isRefreshing && (
         <AppText variant="caption" color="textMuted">
           {hasValue ? 'Updating…' : 'Loading…'}
@@ -67,7 +68,3 @@ export function DataCard({ field, state, landData }: DataCardProps) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { HERO_HEADER_HEIGHT } from '@/components/HeroHeader';
 import { FieldThumbnail } from '@/components/map/FieldThumbnail';
 import { ImagerySourcesSheet } from '@/components/map/ImageryAttribution';
 import { AppText, Column, IconButton, Row } from '@/components/ui';
@@ -12,9 +13,12 @@ import { colors, SCREEN_MARGIN, spacing } from '@/theme';
 import type { Field } from '@domain/fields/field';
 import { formatAreaInBothUnits } from '@domain/format/units';
 
-const HERO_HEIGHT = 230;
+const HERO_HEIGHT = 240;
 const CAPTION_HEIGHT = 88;
 const MAX_DISPLAY_NAME_LENGTH = 18;
+
+/** The scroll offset at which the caption reaches the header. */
+export const HERO_COLLAPSE_OFFSET = HERO_HEIGHT - CAPTION_HEIGHT - HERO_HEADER_HEIGHT;
 
 export function FieldHero({ field, regionName }: { field: Field; regionName: string | null }) {
   const insets = useSafeAreaInsets();
@@ -26,7 +30,7 @@ export function FieldHero({ field, regionName }: { field: Field; regionName: str
     <View style={[styles.hero, { height: HERO_HEIGHT + insets.top }]}>
       <FieldThumbnail
         field={field}
-        padding={{ top: insets.top + spacing.md, bottom: CAPTION_HEIGHT, left: 68, right: 68 }}
+        padding={{ top: insets.top + spacing.xxl, bottom: CAPTION_HEIGHT, left: 68, right: 68 }}
         style={StyleSheet.absoluteFill}
       />
       <Svg width="100%" height="100%" style={styles.gradient}>

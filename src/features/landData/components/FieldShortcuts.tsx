@@ -40,7 +40,7 @@ export function FieldShortcuts({ fieldId }: { fieldId: string }) {
       <View style={[styles.band, styles.report]}>
         <ListRow
           title="Field report"
-          subtitle="Share this land and your work as a PDF"
+          subtitle="Your land and work in one PDF"
           leading={<IconTile icon={FileText} tone="gold" size={36} />}
           onPress={() => navigation.navigate('FieldReport', { fieldId })}
         />

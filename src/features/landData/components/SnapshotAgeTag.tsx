@@ -2,13 +2,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
 import { Row, Tag } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatAge } from '@domain/format/dates';
-import type { Snapshot } from '@domain/snapshots/snapshot';
 
-/** Marks a value that could not be refreshed. */
-export function SnapshotAgeTag({ snapshot, isOnline }: { snapshot: Snapshot; isOnline: boolean }) {
-  const age = formatAge(snapshot.payloadFetchedAtMs ?? snapshot.fetchedAtMs, useNowMs());
+import type { SnapshotState } from '../hooks/useSnapshotStates';
+
+/** The age of a value that cannot be refreshed. Renders nothing for any other. */
+export function SnapshotAgeTag({ state: { snapshot, failureMessage } }: { state: SnapshotState }) {
+  const isOnline = useIsOnline();
+  const nowMs = useNowMs();
+  const fetchedAtMs = snapshot?.payloadFetchedAtMs ?? null;
+  if (fetchedAtMs === null || (isOnline && failureMessage === null)) return null;
+
+  const age = formatAge(fetchedAtMs, nowMs);
   return (
     <Row>
       <Tag

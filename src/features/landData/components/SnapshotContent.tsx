@@ -15,7 +15,6 @@ import { Footnote } from './Footnote';
 import { SnapshotFailure } from './SnapshotFailure';
 import { SnapshotFooter } from './SnapshotFooter';
 import { SnapshotHeadline } from './SnapshotHeadline';
-import { SnapshotAgeTag } from './SnapshotAgeTag';
 import { SnapshotSkeleton } from './SnapshotSkeleton';
 
 interface SnapshotContentProps {
@@ -29,16 +28,13 @@ interface SnapshotContentProps {
 export function SnapshotContent({ field, state, landData, graphic }: SnapshotContentProps) {
   const isOnline = useIsOnline();
   const unitSystem = useUnitSystem();
-  const { snapshot, failureMessage } = state;
+  const { snapshot } = state;
 
   if (!snapshot?.payload) return <MissingValue state={state} isOnline={isOnline} />;
 
   const { kind, payload } = snapshot;
   return (
     <>
-      {(!isOnline || failureMessage !== null) && (
-        <SnapshotAgeTag snapshot={snapshot} isOnline={isOnline} />
-      )}
       <SnapshotHeadline
         summary={summarizePayload(kind, payload, unitSystem)}
         tag={<PayloadView part="HeadlineTag" kind={kind} payload={payload} field={field} />}

@@ -10,7 +10,7 @@ const MAX_DISPLAY_FIGURE_LENGTH = 16;
 export function SnapshotHeadline({ summary, tag }: { summary: SnapshotSummary; tag: ReactNode }) {
   const { figure, qualifier, sentence } = summary;
   return (
-    <Column gap="xxs" style={styles.headline}>
+    <Column gap="xs" style={styles.headline}>
       <Row wrap justify="space-between" style={styles.row}>
         <Row wrap align="baseline" style={styles.row}>
           <AppText variant={figure.length > MAX_DISPLAY_FIGURE_LENGTH ? 'title' : 'display'}>

@@ -31,6 +31,14 @@ const computeGaugeFraction = scaleLinear(
   CATEGORY_BOUNDS.map((_, index) => index / AQI_CATEGORIES.length),
 );
 
+const HEALTH_STANDARD_AQI = 100;
+
+function formatAqiRange(categoryIndex: number): string {
+  const minAqi = (AQI_CATEGORIES[categoryIndex - 1]?.maxAqi ?? -1) + 1;
+  const isLast = categoryIndex === AQI_CATEGORIES.length - 1;
+  return isLast ? `${minAqi} and up` : `${minAqi}–${AQI_CATEGORIES[categoryIndex]?.maxAqi}`;
+}
+
 function AirGauge({ payload: { usAqi, mainPollutant } }: PayloadProps<'air'>) {
   return (
     <Row gap="lg">
@@ -63,7 +71,7 @@ function AirSections({ payload }: PayloadProps<'air'>) {
     valueLabel: formatNumber(usAqi),
   }));
   const steps = AQI_CATEGORIES.map((category, index) => ({
-    label: `${category.label}, up to ${category.maxAqi}`,
+    label: `${category.label} (${formatAqiRange(index)})`,
     guidance: category.guidance,
     color: CATEGORY_COLORS[index] ?? chartColors.maroon,
     isCurrent: category === getAqiCategory(payload.usAqi),
@@ -71,7 +79,7 @@ function AirSections({ payload }: PayloadProps<'air'>) {
   return (
     <>
       <DetailSection title="Each pollutant" caption="US AQI">
-        <BarList bars={bars} />
+        <BarList bars={bars} fullValue={HEALTH_STANDARD_AQI} />
       </DetailSection>
       <ScaleSection steps={steps} />
     </>

@@ -22,6 +22,13 @@ const LEVEL_COLORS: Record<DroughtLevel, string> = {
   exceptional: chartColors.maroon,
 };
 
+const AXIS_LABELS: Partial<Record<DroughtLevel, string>> = {
+  none: 'None',
+  abnormally_dry: 'Dry',
+  severe: 'Severe',
+  exceptional: 'Exceptional',
+};
+
 function DroughtGraphic({ payload }: PayloadProps<'drought'>) {
   const unitSystem = useUnitSystem();
   if (payload.method === 'rainfall') {
@@ -34,9 +41,8 @@ function DroughtGraphic({ payload }: PayloadProps<'drought'>) {
   const levelIndex = LEVELS.indexOf(payload.level);
   return (
     <StepScale
-      stepColors={LEVELS.map(level => LEVEL_COLORS[level])}
+      steps={LEVELS.map(level => ({ color: LEVEL_COLORS[level], label: AXIS_LABELS[level] }))}
       activeIndex={levelIndex}
-      labels={['None', 'Exceptional']}
       summary={`Step ${levelIndex + 1} of ${LEVELS.length} on the drought scale`}
     />
   );

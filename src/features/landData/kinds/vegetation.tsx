@@ -10,13 +10,13 @@ import { formatForage, KG_PER_HA_PER_LB_PER_ACRE } from '@domain/format/units';
 import type { PayloadByKind } from '@domain/snapshots/payloads';
 import { summarizeVegetation } from '@domain/snapshots/presentation/vegetation';
 
-import { DetailSection, FactSection } from '../components/DetailSection';
+import { FactSection } from '../components/DetailSection';
 import type { KindViews, PayloadProps } from './kindViews';
+import { YearlyTrendSection } from './YearlyTrendSection';
 
 type Props = PayloadProps<'vegetation'>;
 
 const CARD_YEAR_COUNT = 7;
-const DETAIL_CHART_HEIGHT = 160;
 
 const formatPercent = (percent: number) => `${formatNumber(percent)}%`;
 
@@ -25,13 +25,6 @@ function listYearlyValues(
   measure: 'totalCoverPercent' | 'forageKgPerHa',
 ) {
   return history.flatMap(({ year, [measure]: value }) => (value === null ? [] : [{ year, value }]));
-}
-
-function summarizeTrend(
-  points: { year: number; value: number }[],
-  formatValue: (value: number) => string,
-): string {
-  return points.map(({ year, value }) => `${year}: ${formatValue(value)}`).join(', ');
 }
 
 function CoverChangeTag({ payload }: Props) {
@@ -79,7 +72,7 @@ function CoverAndForage({ payload, field }: Props) {
             <TrendChart
               points={points}
               height={84}
-              summary={summarizeTrend(points, value => formatForage(value, unitSystem))}
+              formatValue={value => formatForage(value, unitSystem)}
             />
           )}
         </Column>
@@ -90,35 +83,26 @@ function CoverAndForage({ payload, field }: Props) {
 
 function VegetationSections({ payload }: Props) {
   const unitSystem = useUnitSystem();
-  const coverPoints = listYearlyValues(payload, 'totalCoverPercent');
-  const foragePoints = listYearlyValues(payload, 'forageKgPerHa');
-  const [forageUnit, kgPerHaPerUnit] =
-    unitSystem === 'metric' ? ['kg/ha', 1] : ['lb/ac', KG_PER_HA_PER_LB_PER_ACRE];
+  // The chart plots the displayed unit, so that its ticks are round numbers.
+  const kgPerHaPerUnit = unitSystem === 'metric' ? 1 : KG_PER_HA_PER_LB_PER_ACRE;
+  const foragePoints = listYearlyValues(payload, 'forageKgPerHa').map(({ year, value }) => ({
+    year,
+    value: value / kgPerHaPerUnit,
+  }));
   return (
     <>
-      {coverPoints.length > 1 && (
-        <DetailSection title="Plant cover by year">
-          <TrendChart
-            points={coverPoints}
-            height={DETAIL_CHART_HEIGHT}
-            formatTick={formatPercent}
-            summary={summarizeTrend(coverPoints, formatPercent)}
-          />
-        </DetailSection>
-      )}
-      {foragePoints.length > 1 && (
-        <DetailSection title="Forage by year" caption={forageUnit}>
-          <TrendChart
-            points={foragePoints.map(({ year, value }) => ({
-              year,
-              value: value / kgPerHaPerUnit,
-            }))}
-            height={DETAIL_CHART_HEIGHT}
-            formatTick={formatNumber}
-            summary={summarizeTrend(foragePoints, value => formatForage(value, unitSystem))}
-          />
-        </DetailSection>
-      )}
+      <YearlyTrendSection
+        title="Plant cover by year"
+        points={listYearlyValues(payload, 'totalCoverPercent')}
+        formatValue={formatPercent}
+        formatTick={formatPercent}
+      />
+      <YearlyTrendSection
+        title="Forage by year"
+        points={foragePoints}
+        formatValue={value => formatForage(value * kgPerHaPerUnit, unitSystem)}
+        formatTick={formatNumber}
+      />
       <FactSection facts={summarizeVegetation(payload, unitSystem).facts} />
     </>
   );

@@ -5,6 +5,7 @@ import type { Field } from '@domain/fields/field';
 import { SNAPSHOT_KIND_TITLES } from '@domain/snapshots/kinds';
 import type { SnapshotKind } from '@domain/snapshots/payloads';
 
+import { SnapshotAgeTag } from '../components/SnapshotAgeTag';
 import { SnapshotContent } from '../components/SnapshotContent';
 import { SnapshotSkeleton } from '../components/SnapshotSkeleton';
 import { SourceSections } from '../components/SourceSections';
@@ -28,6 +29,7 @@ function SnapshotDetail({ field, kind }: { field: Field; kind: SnapshotKind }) {
     <ScreenLayout title={SNAPSHOT_KIND_TITLES[kind]} subtitle={field.name}>
       <ScreenScroll onRefresh={() => refreshAllSnapshots(states)}>
         <Card gap="md">
+          {state && <SnapshotAgeTag state={state} />}
           <QueryBoundary query={query} skeleton={<SnapshotSkeleton />}>
             {() =>
               state && (

@@ -62,6 +62,6 @@ export function BestUseCard({ landUse, score }: { landUse: LandUse; score: numbe
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: 'hidden', backgroundColor: colors.primaryStrong },
   hills: { position: 'absolute', bottom: 0 },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   scale: { marginTop: -spacing.sm, marginBottom: spacing.xs },
 });

@@ -20,7 +20,7 @@ export function FactorTable({ score, unitSystem }: FactorTableProps) {
     ...row,
     color: FACTOR_COLORS[index] ?? colors.violet,
     share: row.points / 100,
-    measurement: `${row.description[unitSystem]} · rated ${row.rating}`,
+    measurement: `Rated ${row.rating} · ${row.description[unitSystem]}`,
   }));
   const totalPoints = sumValues(rows.map(row => row.points));
   const remainder = { label: 'Remainder', share: 1 - totalPoints / 100, color: colors.skeleton };
@@ -28,6 +28,14 @@ export function FactorTable({ score, unitSystem }: FactorTableProps) {
   return (
     <Column>
       <StackedBar segments={[...rows, remainder]} />
+      <Row aria-hidden justify="space-between" style={styles.axis}>
+        <AppText variant="caption" color="textMuted">
+          0
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          100
+        </AppText>
+      </Row>
       <Row aria-hidden gap="sm" style={styles.header}>
         <AppText variant="caption" color="textMuted" style={styles.wideCell}>
           Factor
@@ -73,7 +81,8 @@ export function FactorTable({ score, unitSystem }: FactorTableProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  axis: { paddingTop: spacing.xs },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   wideCell: { flex: 1 },
   numberCell: { minWidth: 36 },

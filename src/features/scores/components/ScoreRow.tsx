@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { LAND_USE_ICONS } from '@/components/landUseIcons';
 import { AppText, Column, IconTile, LinearMeter, Row, Touchable } from '@/components/ui';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { colors, spacing } from '@/theme';
 import { formatFactorCount, formatScore } from '@domain/scores/explainScore';
 import { LAND_USE_LABELS } from '@domain/scores/landUse';
@@ -11,7 +12,8 @@ import type { SuitabilityScore } from '@domain/scores/score';
 const MIN_STRONG_SCORE = 60;
 
 export function ScoreRow({ score, onPress }: { score: SuitabilityScore; onPress: () => void }) {
-  const { landUse, score: points } = score;
+  const unitSystem = useUnitSystem();
+  const { landUse, score: points, eligibility } = score;
   const label = LAND_USE_LABELS[landUse];
   const result = formatScore(score);
 
@@ -37,6 +39,11 @@ export function ScoreRow({ score, onPress }: { score: SuitabilityScore; onPress:
             fraction={points / 100}
             color={points >= MIN_STRONG_SCORE ? 'primary' : 'primaryMuted'}
           />
+        )}
+        {eligibility?.value === 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {eligibility.description[unitSystem]}
+          </AppText>
         )}
       </Column>
       <ChevronRight size={20} color={colors.textMuted} />
