@@ -15,8 +15,8 @@ export interface SampleSpecies extends SpeciesSummary {
   origin: 'native' | 'introduced' | 'invasive';
   /** Ancestor names by GBIF rank, from the kingdom down to the family. */
   lineage: Record<string, string>;
-  /** Set for a species that only the plant catalog lists. */
-  catalogPlant?: Plant;
+  /** False for a species whose name resolves but that no nearby list includes. */
+  hasRecords: boolean;
 }
 
 const rowSchema = z.object({
@@ -63,6 +63,7 @@ function parseTable(continent: Continent): SampleSpecies[] {
         continent,
         origin: row.origin ?? 'native',
         lineage,
+        hasRecords: true,
       };
     });
 }
@@ -77,7 +78,7 @@ function convertCatalogPlant(catalogPlant: Plant): SampleSpecies {
     continent: 'americas',
     origin: 'native',
     lineage: VASCULAR_PLANT_ANCESTORS,
-    catalogPlant,
+    hasRecords: catalogPlant.regions.includes('tallgrass_prairie'),
   };
 }
 

@@ -22,7 +22,7 @@ export const speciesPhotoSchema = z.object({
 export type SpeciesPhoto = z.infer<typeof speciesPhotoSchema>;
 
 /** What a row or tile displays. Each part is null when it is unknown or its lookup failed. */
-export const speciesPreviewSchema = speciesSummarySchema.extend({
+const speciesPreviewSchema = speciesSummarySchema.extend({
   photo: speciesPhotoSchema.nullable(),
   regionalStatus: regionalStatusSchema.nullable(),
 });
@@ -38,7 +38,13 @@ export const getSpeciesPreviewsContract = defineContract({
   output: z.object({ previews: z.array(speciesPreviewSchema.nullable()) }),
 });
 
-const speciesProfileSchema = speciesPreviewSchema.extend({ classification: classificationSchema });
+/** January first. */
+export const monthlyRecordCountsSchema = z.array(z.number()).length(12);
+
+const speciesProfileSchema = speciesPreviewSchema.extend({
+  classification: classificationSchema,
+  monthlyRecordCounts: monthlyRecordCountsSchema.nullable(),
+});
 export type SpeciesProfile = z.infer<typeof speciesProfileSchema>;
 
 export const getSpeciesProfileContract = defineContract({

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { pressMap } from '../fakes/FakeMapView';
+import { collectSpecies } from '../support/identifications';
 import { pressButton, pressTab, renderApp, setOnline } from '../support/renderApp';
 import { createTestField } from '../support/testFields';
 import { createTestUser } from '../support/testUsers';
@@ -18,10 +19,21 @@ test('opens the profile of a nearby species that is not collected yet', async ()
   await renderApp({ user: await createTestUser() });
   await pressTab('Explore');
 
-  await pressButton(/^Virginia bluebells, Not seen yet/);
+  await pressButton(/^Virginia bluebells, To find/);
 
   expect(await screen.findByText('Written by AI')).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /Wildacre sample art, CC BY 4.0/ })).toBeOnTheScreen();
+});
+
+test('shows the sightings of a collected species', async () => {
+  const user = await createTestUser();
+  await collectSpecies(user, 'Lythrum salicaria');
+  await renderApp({ user });
+  await pressTab('Explore');
+
+  await pressButton(/^Purple loosestrife, Invasive, Seen/);
+
+  expect(await screen.findByText('Your sightings')).toBeOnTheScreen();
 });
 
 test('explores around a field when location is denied', async () => {
@@ -42,7 +54,7 @@ test('explores around a field when location is denied', async () => {
 test('selects the row of a pressed pin', async () => {
   await openPlaces();
 
-  await pressMap([-93.5102, 42.1012]);
+  await pressMap([-93.5154, 42.0934]);
 
   expect(screen.getByRole('button', { name: /^Larsen Family Farm/ })).toBeSelected();
 });

@@ -1,3 +1,4 @@
+import { saveRecords } from '@dev/functions/saveRecords';
 import { SEED_USERS } from '@dev/seed/seedUsers';
 
 import { runWithFault } from '../support/fakeServices';
@@ -31,10 +32,26 @@ test('browses nearby species and opens a profile', async ({ app }) => {
   await app.expectText('Written by AI');
   await saveLoadedScreenshot(app, 'profile', { includeSmall: true });
 
-  await app.getText('Status').scrollIntoViewIfNeeded();
-  await app.saveScreenshot('explore/profile-status');
+  await app.getText('Most often seen in').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('explore/profile-season');
   await app.getText('Commelinaceae').scrollIntoViewIfNeeded();
   await app.saveScreenshot('explore/profile-classification');
+});
+
+test('lists the species of a field, at-risk first', async ({ app }) => {
+  await app.signIn(SEED_USERS.maya);
+  await app.pressButton(/Willow Slough/);
+  await app.pressButton('Species details');
+  await app.setSwitches({ online: false });
+  await app.pressButton(/^See all \d+ species/);
+  await app.expectText('only the at-risk and most recorded species');
+  await app.saveScreenshot('explore/field-species-offline');
+
+  await app.setSwitches({ online: true });
+  await app.expectText('Invasive in Iowa');
+  const rows = app.page.getByRole('button', { name: /\d records$/ });
+  await expect(rows.first()).toContainText('Rusty patched bumble bee');
+  await saveLoadedScreenshot(app, 'field-species', { includeSmall: true });
 });
 
 test('looks up a species by its common name', async ({ app }) => {
@@ -59,6 +76,31 @@ test('looks up a species by its common name', async ({ app }) => {
   await app.pressButton(/^Great blue heron/);
   await app.expectText('Likely native to Iowa');
   await app.saveScreenshot('explore/profile-without-photo');
+});
+
+test('asks which species a planting’s typed name means', async ({ app }) => {
+  const user = await createTestUser();
+  await saveRecords(user, [
+    {
+      type: 'planting',
+      speciesName: 'coneflowers',
+      quantity: null,
+      text: '',
+      takenAt: '2026-05-02T09:00:00-05:00',
+      fieldId: null,
+      location: null,
+      media: null,
+    },
+  ]);
+  await app.signIn(user);
+  await app.pressTab('Journal');
+  await app.pressButton(/coneflowers/);
+  await app.pressButton(/^coneflowers/);
+  await app.expectText('Which species do you mean?');
+  await saveLoadedScreenshot(app, 'profile-suggestions');
+
+  await app.pressButton(/^Pale purple coneflower/);
+  await app.expectText('Native to Iowa');
 });
 
 test('selects a nearby place', async ({ app }) => {

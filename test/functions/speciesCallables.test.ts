@@ -1,3 +1,5 @@
+import type { RequestHandler } from 'express';
+
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { listNearbyPlacesContract, PLACES_UNAVAILABLE_REFUSAL } from '@domain/explore/places';
 import { COMMON_REFUSALS } from '@domain/refusal';
@@ -22,8 +24,8 @@ beforeAll(async () => {
 });
 
 describe('getSpeciesProfile', () => {
-  const getProfile = (name: string) =>
-    invokeCallable(user, getSpeciesProfileContract, { name, position: [-93.52, 42.1] });
+  const getProfile = (name: string, overrides = {}) =>
+    invokeCallable(user, getSpeciesProfileContract, { name, position: [-93.52, 42.1] }, overrides);
 
   test('returns the names, statuses, classification and credited photo', async () => {
     const { profile } = await getProfile('Lythrum salicaria');
@@ -35,6 +37,22 @@ describe('getSpeciesProfile', () => {
       photo: { creator: 'Wildacre sample art', licenseName: 'CC BY 4.0' },
     });
     expect(profile?.classification).toContainEqual({ rank: 'family', name: 'Lythraceae' });
+  });
+
+  test('orders the records by month and fills months without any', async () => {
+    const counts = [
+      { name: '7', count: 30 },
+      { name: '2', count: 4 },
+    ];
+    const serveMonths: RequestHandler = ({ query }, response, next) =>
+      query.facet === 'month' ? response.json({ count: 34, facets: [{ counts }] }) : next();
+    const taxon = { key: 'T1', scientificName: 'Exemplum primum', lineage: {} };
+
+    const { profile } = await runWithLocalGbif([serveMonths, serveTaxa([taxon])], ({ context }) =>
+      getProfile(taxon.scientificName, context),
+    );
+
+    expect(profile?.monthlyRecordCounts).toEqual([0, 4, 0, 0, 0, 0, 30, 0, 0, 0, 0, 0]);
   });
 
   test.each([

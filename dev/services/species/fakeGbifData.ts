@@ -23,6 +23,8 @@ export interface FakeTaxon {
   /** The rows of the subspecies that repeats the species' epithet. */
   autonymRegisterRows?: FakeRegisterRow[];
   photoUrl?: string;
+  /** January is 1. */
+  peakMonth?: number;
 }
 
 /** What a fake GBIF serves: sample species in development, and their own tables in tests. */

@@ -10,11 +10,11 @@ const GRID_ORIGIN = { longitude: -93.52, latitude: 42.1 };
 /** Name, offset east and north of the grid point in degrees, and tags. */
 const SAMPLE_PLACES: [string, number, number, Record<string, string>][] = [
   ['Willow Lake Park', 0.0015, 0.0062, { leisure: 'park' }],
-  ['Larsen Family Farm', 0.0098, 0.0012, { shop: 'farm' }],
+  ['Larsen Family Farm', 0.0046, -0.0066, { shop: 'farm' }],
   ['Prairie Loop Trail', -0.0092, -0.0042, { highway: 'path' }],
   ['Prairie Loop Trail', -0.0135, -0.0066, { highway: 'path' }],
   ['Grange Hall Garden', -0.0165, 0.0078, { leisure: 'garden', 'garden:type': 'community' }],
-  ['Bobolink Prairie Preserve', 0.0172, -0.0108, { leisure: 'nature_reserve' }],
+  ['Bobolink Prairie Preserve', 0.0215, -0.0005, { leisure: 'nature_reserve' }],
   ['Heron Creek Greenway', -0.021, 0.024, { route: 'hiking' }],
   ['Three Oaks Orchard', 0.038, 0.021, { landuse: 'orchard' }],
   ['Hickory Hills County Park', -0.044, -0.027, { leisure: 'park' }],

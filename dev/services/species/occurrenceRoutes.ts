@@ -7,7 +7,8 @@ import { sumValues } from '@domain/math';
 import type { FakeGbifData, FakeTaxon } from './fakeGbifData';
 
 const searchQuerySchema = z.object({
-  speciesKey: z.string().optional(),
+  speciesKey: z.string().default(''),
+  facet: z.enum(['speciesKey', 'month']).optional(),
   geoDistance: z.string().optional(),
   geometry: z.string().default(''),
   facetOffset: z.coerce.number().default(0),
@@ -22,7 +23,7 @@ function parseAreaPosition({ geoDistance, geometry }: SearchQuery): Position {
   return positionSchema.parse(geoDistance ? coordinates.reverse() : coordinates);
 }
 
-function buildFacetPage(data: FakeGbifData, query: SearchQuery) {
+function buildSpeciesFacetPage(data: FakeGbifData, query: SearchQuery) {
   const counts = data.listRecordCounts(parseAreaPosition(query));
   const pageCounts = counts.slice(query.facetOffset, query.facetOffset + query.facetLimit);
   return {
@@ -30,6 +31,17 @@ function buildFacetPage(data: FakeGbifData, query: SearchQuery) {
     results: [],
     facets: [{ field: 'SPECIES_KEY', counts: pageCounts }],
   };
+}
+
+/** A bell curve around the taxon's peak month. */
+function buildMonthFacetPage(taxon: FakeTaxon | undefined) {
+  const counts = Array.from({ length: 12 }, (_, monthIndex) => {
+    const offsetMonths = monthIndex + 1 - (taxon?.peakMonth ?? 6);
+    const count = Math.round(180 * Math.exp(-(offsetMonths ** 2) / 5));
+    return { name: String(monthIndex + 1), count };
+  });
+  const count = sumValues(counts.map(bucket => bucket.count));
+  return { count, results: [], facets: [{ field: 'MONTH', counts }] };
 }
 
 function buildPhotoPage(taxa: FakeTaxon[], speciesKey: string) {
@@ -44,12 +56,16 @@ function buildPhotoPage(taxa: FakeTaxon[], speciesKey: string) {
   return { count: results.length, results, facets: [] };
 }
 
-/** The species facet of an area, one photographed record a species, and the image cache. */
+/** The species and month facets, one photographed record a species, and the image cache. */
 export function addOccurrenceRoutes(router: Router, data: FakeGbifData): void {
   router.get('/v1/occurrence/search', (request, response) => {
     const query = searchQuerySchema.parse(request.query);
-    const { speciesKey } = query;
-    response.json(speciesKey ? buildPhotoPage(data.taxa, speciesKey) : buildFacetPage(data, query));
+    if (query.facet === 'speciesKey') return response.json(buildSpeciesFacetPage(data, query));
+    if (query.facet === undefined)
+      return response.json(buildPhotoPage(data.taxa, query.speciesKey));
+    return response.json(
+      buildMonthFacetPage(data.taxa.find(({ key }) => key === query.speciesKey)),
+    );
   });
 
   router.get('/v1/image/cache/:size/occurrence/:taxonIndex/media/:hash', (request, response) => {

@@ -1,4 +1,5 @@
 import type { Position } from '@domain/geo/position';
+import { PLANT_CATALOG } from '@domain/plants/catalog';
 import { US_REGISTER_KEYS } from '@functions/providers/gbif/invasiveRegisters';
 
 import { hashToUnit } from '../../random';
@@ -29,13 +30,10 @@ function getContinent([longitude, latitude]: Position): Continent {
   return latitude < 35 && longitude < 55 ? 'africa' : 'eurasia';
 }
 
-// A name without a drawing of its own gets a flowering plant, which suits no animal.
-function hasSuitablePicture({ group, scientificName }: SampleSpecies): boolean {
-  return group === 'plants' || hasOwnDrawing(scientificName);
-}
-
 function buildTaxon(species: SampleSpecies): FakeTaxon {
-  const { scientificName, continent, origin, catalogPlant } = species;
+  const { scientificName, continent, origin } = species;
+  const catalogPlant = PLANT_CATALOG.find(plant => plant.scientificName === scientificName);
+  const hasPicture = catalogPlant !== undefined || hasOwnDrawing(scientificName);
   const rangeCodes = species.group === 'plants' ? RANGE_CODES[continent].split(' ') : [];
   const isInvasive = origin === 'invasive';
   const registerRows = REGISTERS[continent].map(row => ({ ...row, isInvasive }));
@@ -46,7 +44,8 @@ function buildTaxon(species: SampleSpecies): FakeTaxon {
     synonyms: catalogPlant?.synonym ? [catalogPlant.synonym] : [],
     commonNames: [species.commonName],
     redListCode: species.conservationStatus,
-    photoUrl: hasSuitablePicture(species) ? getSpeciesPicturePath(scientificName) : undefined,
+    photoUrl: hasPicture ? getSpeciesPicturePath(scientificName) : undefined,
+    peakMonth: catalogPlant?.bloomMonths[1],
     ...(origin === 'native'
       ? { nativeRegionCodes: rangeCodes }
       : { introducedRegionCodes: rangeCodes, registerRows }),
@@ -57,7 +56,7 @@ function buildTaxon(species: SampleSpecies): FakeTaxon {
 function listRecordCounts(center: Position) {
   const recordingEffort = 0.5 + hashToUnit(...center.map(Math.floor)) / 2;
   return SAMPLE_SPECIES.filter(species => species.continent === getContinent(center))
-    .filter(({ catalogPlant }) => catalogPlant?.regions.includes('tallgrass_prairie') ?? true)
+    .filter(species => species.hasRecords)
     .map((species, index) => ({
       name: species.id,
       count: Math.ceil((MAX_RECORD_COUNT * recordingEffort) / (index + 3) ** 1.2),

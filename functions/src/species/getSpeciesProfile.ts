@@ -1,10 +1,12 @@
 import type { CallableInput, CallableOutput } from '@domain/callable';
 import type { getSpeciesProfileContract } from '@domain/species/speciesProfile';
 
+import { ignoreProviderError } from '../providers/optionalLookup';
 import type { ProviderContext } from '../providers/providerContext';
 import { runWithGbifDeadline } from './gbifDeadline';
 import { loadSpeciesSummary } from './resolveSpecies';
 import { resolveTypedName } from './resolveTypedName';
+import { getMonthlyRecordCounts } from './seasonality';
 import { createPreviewBuilder } from './speciesPreviews';
 
 export function getSpeciesProfile(
@@ -17,10 +19,12 @@ export function getSpeciesProfile(
       const summaries = result.suggestions.map(taxon => loadSpeciesSummary(context, taxon, signal));
       return { profile: null, suggestions: await Promise.all(summaries) };
     }
-    const preview = await createPreviewBuilder(context, position, signal)(result.taxon);
-    return {
-      profile: { ...preview, classification: result.taxon.classification },
-      suggestions: [],
-    };
+    const { taxon } = result;
+    const [preview, monthlyRecordCounts] = await Promise.all([
+      createPreviewBuilder(context, position, signal)(taxon),
+      position && ignoreProviderError(getMonthlyRecordCounts(context, taxon.id, position, signal)),
+    ]);
+    const profile = { ...preview, classification: taxon.classification, monthlyRecordCounts };
+    return { profile, suggestions: [] };
   });
 }

@@ -14,7 +14,7 @@ import { createCircleArea } from '../providers/gbif/searchArea';
 import { readThroughCache } from '../providers/providerCache';
 import type { ProviderContext } from '../providers/providerContext';
 import { resolveRegion, type Region } from '../providers/region/resolveRegion';
-import { selectListings } from './registerListings';
+import { hasRegister, selectListings } from './registerListings';
 
 type SpeciesIdentity = Pick<SpeciesSummary, 'id' | 'scientificName' | 'group'>;
 export type StatusResolver = (species: SpeciesIdentity) => Promise<RegionalStatus>;
@@ -66,6 +66,7 @@ export function createStatusResolver(
     const plantRange = plantRanges?.[botanicalRegion?.code ?? ''] ?? null;
     const isLikelyNative =
       canPresumeNative(species.group) &&
+      hasRegister(region) &&
       listings.length === 0 &&
       (await isRecordedNearby(species.id));
     return {

@@ -9,6 +9,11 @@ const US_REGISTER_KEY_BY_STATE: Record<string, string> = {
   Hawaii: US_REGISTER_KEYS.hawaii,
 };
 
+/** The United States registers leave out Puerto Rico, so absence from them means nothing there. */
+export function hasRegister(region: Region): boolean {
+  return region.countryCode !== 'PR';
+}
+
 // The register of an island carries its country's code, as that of Gran Canaria does Spain's.
 function coversRegion({ locality }: RegisterEntry, region: Region): boolean {
   const names = [region.countryName, region.stateName, region.botanicalRegion?.name];

@@ -27,14 +27,14 @@ export function OriginButton({ subject, radiusMeters, origin, onPress }: OriginB
       onPress={() => onPress()}
       style={styles.button}
     >
-      <MapPin size={18} color={colors.primary} />
+      <MapPin size={18} color={colors.primary} style={styles.icon} />
       <AppText numberOfLines={2} style={styles.label}>
         <AppText variant="smallStrong">{subject}</AppText> within {radius} of{' '}
         <AppText variant="smallStrong" color="primary">
           {originName}
         </AppText>
       </AppText>
-      <ChevronDown size={18} color={colors.primary} />
+      <ChevronDown size={18} color={colors.primary} style={styles.icon} />
     </Touchable>
   );
 }
@@ -45,8 +45,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1, marginLeft: spacing.xs },
 });

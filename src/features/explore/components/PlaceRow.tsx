@@ -18,6 +18,8 @@ import { formatLength } from '@domain/format/units';
 import { openInMapsApp } from '../services/openInMapsApp';
 import { PLACE_APPEARANCES } from './placeAppearances';
 
+const DISTANCE_STEP_METERS = 50;
+
 interface PlaceRowProps {
   place: PlaceWithDistance;
   isSelected: boolean;
@@ -27,7 +29,9 @@ interface PlaceRowProps {
 export function PlaceRow({ place, isSelected, onSelect }: PlaceRowProps) {
   const { icon, tone } = PLACE_APPEARANCES[place.category];
   const category = PLACE_CATEGORY_LABELS[place.category].singular;
-  const distance = formatLength(place.distanceMeters, useUnitSystem());
+  const roundedMeters =
+    Math.ceil(place.distanceMeters / DISTANCE_STEP_METERS) * DISTANCE_STEP_METERS;
+  const distance = formatLength(roundedMeters, useUnitSystem());
 
   return (
     <Row style={[styles.row, isSelected && styles.selectedRow]}>

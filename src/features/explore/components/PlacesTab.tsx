@@ -1,4 +1,4 @@
-import { QueryBoundary, SkeletonRows } from '@/components/ui';
+import { Column, QueryBoundary, ScreenScroll, SkeletonBlock, SkeletonGroup } from '@/components/ui';
 import { NEARBY_PLACES_RADIUS_METERS } from '@domain/explore/places';
 
 import type { ExploreOrigin } from '../hooks/useExploreOrigin';
@@ -6,25 +6,54 @@ import { useNearbyPlaces } from '../hooks/useNearbyPlaces';
 import { OriginButton } from './OriginButton';
 import { PlacesBrowser } from './PlacesBrowser';
 
-export function PlacesTab(props: { origin: ExploreOrigin; onChangeOrigin: () => void }) {
-  const query = useNearbyPlaces(props.origin.position);
+interface PlacesTabProps {
+  origin: ExploreOrigin;
+  onChangeOrigin: () => void;
+}
+
+function PlacesSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column gap="md">
+        {[260, 56, 56, 56].map((height, index) => (
+          <SkeletonBlock key={index} height={height} radius="card" />
+        ))}
+      </Column>
+    </SkeletonGroup>
+  );
+}
+
+export function PlacesTab({ origin, onChangeOrigin }: PlacesTabProps) {
+  const query = useNearbyPlaces(origin.position);
+  if (query.data) {
+    return (
+      <PlacesBrowser
+        // The camera and the selection start over when the user has moved.
+        key={String(origin.position)}
+        places={query.data}
+        origin={origin}
+        onChangeOrigin={onChangeOrigin}
+        onRefresh={query.refetch}
+      />
+    );
+  }
   return (
     <>
-      {!query.data && (
-        <OriginButton
-          subject="Places"
-          radiusMeters={NEARBY_PLACES_RADIUS_METERS}
-          origin={props.origin}
-          onPress={props.onChangeOrigin}
-        />
-      )}
-      <QueryBoundary
-        query={query}
-        skeleton={<SkeletonRows />}
-        offlineMessage="Nearby places will load when you reconnect."
-      >
-        {places => <PlacesBrowser places={places} onRefresh={query.refetch} {...props} />}
-      </QueryBoundary>
+      <OriginButton
+        subject="Places"
+        radiusMeters={NEARBY_PLACES_RADIUS_METERS}
+        origin={origin}
+        onPress={onChangeOrigin}
+      />
+      <ScreenScroll>
+        <QueryBoundary
+          query={query}
+          skeleton={<PlacesSkeleton />}
+          offlineMessage="Nearby places will load when you reconnect."
+        >
+          {() => null}
+        </QueryBoundary>
+      </ScreenScroll>
     </>
   );
 }

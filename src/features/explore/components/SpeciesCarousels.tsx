@@ -109,11 +109,5 @@ const styles = StyleSheet.create({
   },
   tiles: { paddingHorizontal: SCREEN_MARGIN - spacing.xs, paddingBottom: spacing.xxs },
   tile: { flexGrow: 1, width: TILE_WIDTH, marginHorizontal: spacing.xs },
-  skeleton: {
-    flex: 1,
-    gap: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingLeft: SCREEN_MARGIN,
-    overflow: 'hidden',
-  },
+  skeleton: { gap: spacing.xl, marginRight: -SCREEN_MARGIN, overflow: 'hidden' },
 });

@@ -1,4 +1,3 @@
-import Binoculars from 'lucide-react-native/icons/binoculars';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +13,6 @@ import { getDisplayName } from '@domain/species/speciesNames';
 
 export const TILE_WIDTH = 152;
 
-const SEEN_TAG = { label: 'Seen', tone: 'light', icon: Check } as const;
-const UNSEEN_TAG = { label: 'Not seen yet', tone: 'dark', icon: Binoculars } as const;
 const AT_RISK_TAG = { label: 'At risk', tone: 'red' } as const;
 const INVASIVE_TAG = { label: 'Invasive', tone: 'amber' } as const;
 
@@ -32,17 +29,17 @@ export function SpeciesTile({ species, position, isCollected }: SpeciesTileProps
   const { data: preview } = useSpeciesPreview(scientificName, position);
   const name = getDisplayName(preview ?? species);
   const records = formatCount(species.recordCount, 'record');
-  const collectionTag = isCollected ? SEEN_TAG : UNSEEN_TAG;
+  const collectionLabel = isCollected ? 'Seen' : 'To find';
   const warningTags = [
     ...(isAtRisk(species.conservationStatus) ? [AT_RISK_TAG] : []),
     ...(preview?.regionalStatus?.nativeStatus === 'invasive' ? [INVASIVE_TAG] : []),
   ];
-  const tagLabels = [...warningTags, collectionTag].map(tag => tag.label);
+  const warningLabels = warningTags.map(tag => tag.label);
 
   return (
     <Card
       padding="none"
-      accessibilityLabel={[name, ...tagLabels, records].join(', ')}
+      accessibilityLabel={[name, ...warningLabels, collectionLabel, records].join(', ')}
       onPress={() => navigation.navigate('SpeciesProfile', { scientificName, position })}
       style={styles.card}
     >
@@ -58,7 +55,7 @@ export function SpeciesTile({ species, position, isCollected }: SpeciesTileProps
               <Tag key={tag.label} {...tag} />
             ))}
           </Row>
-          <Tag {...collectionTag} />
+          {isCollected && <Tag label={collectionLabel} tone="light" icon={Check} />}
         </Column>
       </View>
       <Column style={styles.caption}>
@@ -70,9 +67,16 @@ export function SpeciesTile({ species, position, isCollected }: SpeciesTileProps
             {scientificName}
           </AppText>
         )}
-        <AppText variant="caption" color="textMuted">
-          {records}
-        </AppText>
+        <Row wrap justify="space-between" style={styles.footer}>
+          <AppText variant="caption" color="textMuted">
+            {records}
+          </AppText>
+          {!isCollected && (
+            <AppText variant="captionStrong" color="goldText">
+              {collectionLabel}
+            </AppText>
+          )}
+        </Row>
       </Column>
     </Card>
   );
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   image: { aspectRatio: 1.2 },
   tags: { position: 'absolute', inset: spacing.sm },
-  caption: { minHeight: 75, padding: spacing.sm + spacing.xxs },
+  caption: { flexGrow: 1, minHeight: 77, padding: spacing.sm + spacing.xxs },
+  footer: { columnGap: spacing.xs, marginTop: 'auto', paddingTop: spacing.xxs },
 });

@@ -7,8 +7,8 @@ import type { Position } from '@domain/geo/position';
 
 const FRAMED_PLACE_COUNT = 5;
 const PLACE_ZOOM = 13.5;
-/** Keeps pins clear of the chips above the map and the list below it. */
-const CAMERA_PADDING = { top: 76, right: 40, bottom: 64, left: 40 };
+/** Keeps pins clear of the chips, the button and the list that cover the map. */
+const CAMERA_PADDING = { top: 76, right: 76, bottom: 64, left: 48 };
 
 function filterPlaces(places: PlaceWithDistance[], category: PlaceCategory | null) {
   return category === null ? places : places.filter(place => place.category === category);

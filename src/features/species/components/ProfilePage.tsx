@@ -20,6 +20,7 @@ import type { SpeciesProfile } from '@domain/species/speciesProfile';
 
 import { HeroLayout } from './HeroLayout';
 import { ProfilePhoto } from './ProfilePhoto';
+import { SeasonSection } from './SeasonSection';
 import { StatusSection } from './StatusSection';
 
 /** A longer name takes the smaller heading. */
@@ -43,7 +44,7 @@ function SightingsSection({ scientificName }: { scientificName: string }) {
 }
 
 export function ProfilePage({ profile }: { profile: SpeciesProfile }) {
-  const { scientificName } = profile;
+  const { scientificName, monthlyRecordCounts } = profile;
   const name = getDisplayName(profile);
   return (
     <HeroLayout
@@ -72,6 +73,7 @@ export function ProfilePage({ profile }: { profile: SpeciesProfile }) {
       </Column>
       <DescriptionSection scientificName={scientificName} />
       <SightingsSection scientificName={scientificName} />
+      {monthlyRecordCounts && <SeasonSection monthlyRecordCounts={monthlyRecordCounts} />}
       <StatusSection profile={profile} />
       {profile.classification.length > 0 && <ClassificationSection profile={profile} />}
     </HeroLayout>

@@ -41,7 +41,7 @@ export function SpeciesProfileScreen({
                     label="Look up another name"
                     variant="outline"
                     icon={Search}
-                    onPress={() => navigation.replace('SpeciesSearch')}
+                    onPress={() => navigation.push('SpeciesSearch')}
                   />
                 }
               />
