@@ -2,6 +2,7 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
 const { APP_SETTING_NAMES } = require('./scripts/appSettings');
 
@@ -30,7 +31,7 @@ function resolveRequest(context, moduleName, platform) {
 
 const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(defaultConfig, {
+const config = mergeConfig(defaultConfig, {
   // Metro's cache key does not cover inlined environment variables.
   cacheVersion: APP_SETTING_NAMES.map(name => process.env[name]).join(),
   transformer: {
@@ -42,4 +43,12 @@ module.exports = mergeConfig(defaultConfig, {
     sourceExts: [...defaultConfig.resolver.sourceExts, 'svg'],
     resolveRequest,
   },
+});
+
+// Adds the debug ids that match crash reports to source maps, and leaves out Sentry's browser code.
+module.exports = withSentryConfig(config, {
+  includeWebFeedback: false,
+  includeWebReplay: false,
+  enableSourceContextInDevelopment: false,
+  optionsFile: false,
 });

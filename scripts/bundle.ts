@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 import { z } from 'zod';
@@ -17,7 +18,7 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 function requireNoTooling(bundleName: string, sourcePaths: string[]): void {
   const toolingPaths = sourcePaths.filter(sourcePath =>
-    /^(dev|test|benchmarks)\//.test(sourcePath),
+    /^(dev|test|benchmarks)\//.test(path.relative('.', sourcePath)),
   );
   if (toolingPaths.length > 0) throw new Error(`${bundleName} contains ${toolingPaths.join(', ')}`);
 }
@@ -43,7 +44,7 @@ function bundleApp(platform: 'android' | 'ios'): void {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${process.cwd()}`,
+    `--assets-dest=build/${platform}-assets`,
   ]);
   const sourceMap = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
   requireNoTooling(bundlePath, sourceMap.sources);
