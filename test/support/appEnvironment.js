@@ -1,7 +1,17 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const tsx = require('tsx/cjs/api');
 
-let serverApi;
+function loadServerApi() {
+  const unregister = tsx.register();
+  try {
+    return {
+      ...require('../../dev/functions/createDevDependencies.ts'),
+      ...require('../../dev/functions/invokeCallable.ts'),
+    };
+  } finally {
+    unregister();
+  }
+}
 
 /**
  * Server libraries do not load under React Native's export conditions, so this environment loads
@@ -10,10 +20,6 @@ let serverApi;
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.loadServerApi = () =>
-      (serverApi ??= {
-        ...tsx.require('../../dev/functions/createDevDependencies.ts', __filename),
-        ...tsx.require('../../dev/functions/invokeCallable.ts', __filename),
-      });
+    this.global.loadServerApi = loadServerApi;
   }
 };

@@ -19,6 +19,8 @@ export interface Award {
   reason: PointReason;
   /** Identifies what earned the points. A user is awarded once per reason and key, ever. */
   idempotencyKey: string;
+  /** Considered only when this award is newly granted. */
+  bonus?: Award;
 }
 
 interface RewardRequest {
@@ -52,24 +54,30 @@ async function countRemainingAwards(
   return limit - (await transaction.get(query)).size;
 }
 
-/** Returns the `candidates` that are not yet in `ledger` and that fit the daily limits. */
+/** Returns the events of the `awards` that are not yet in `ledger` and fit the daily limits. */
 async function selectNewEvents(
   transaction: Transaction,
   ledger: CollectionReference,
-  candidates: PointEvent[],
+  awards: Award[],
+  nowMs: number,
 ): Promise<PointEvent[]> {
   const remainingCounts = new Map<PointEvent['reason'], number>();
   const newEvents = new Map<string, PointEvent>();
-  for (const event of candidates) {
-    let remainingCount =
+
+  async function addEventIfNew(award: Award): Promise<void> {
+    const event = buildPointEvent(award, nowMs);
+    const remainingCount =
       remainingCounts.get(event.reason) ?? (await countRemainingAwards(transaction, ledger, event));
-    const isEligible = remainingCount > 0 && !newEvents.has(event.id);
-    if (isEligible && !(await transaction.get(ledger.doc(event.id))).exists) {
-      newEvents.set(event.id, event);
-      remainingCount -= 1;
-    }
     remainingCounts.set(event.reason, remainingCount);
+    if (remainingCount <= 0 || newEvents.has(event.id)) return;
+    if ((await transaction.get(ledger.doc(event.id))).exists) return;
+
+    newEvents.set(event.id, event);
+    remainingCounts.set(event.reason, remainingCount - 1);
+    if (award.bonus) await addEventIfNew(award.bonus);
   }
+
+  for (const award of awards) await addEventIfNew(award);
   return [...newEvents.values()];
 }
 
@@ -86,8 +94,7 @@ export async function grantReward(
   const userReference = context.firestore.doc(`users/${context.userId}`);
   const ledger = userReference.collection('pointEvents');
   const user = userSchema.parse((await transaction.get(userReference)).data());
-  const candidates = awards.map(award => buildPointEvent(award, nowMs));
-  const events = await selectNewEvents(transaction, ledger, candidates);
+  const events = await selectNewEvents(transaction, ledger, awards, nowMs);
 
   const points = sumValues(events.map(event => event.amount));
   const badges = listQualifyingBadges(counts).filter(
