@@ -9,7 +9,7 @@ export interface RegisterListing {
   isPartial: boolean;
 }
 
-export interface StatusEvidence {
+interface StatusEvidence {
   /** What the World Checklist of Vascular Plants (WCVP) states for the region. */
   plantRange: 'native' | 'introduced' | null;
   listings: readonly RegisterListing[];

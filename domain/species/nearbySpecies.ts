@@ -17,7 +17,7 @@ export const NEARBY_SPECIES_RADIUS_METERS = 5000;
 export const RECORD_WINDOW_YEARS = 25;
 const COMMON_SPECIES_COUNT = 20;
 
-export const speciesAreaSchema = z.union([
+const speciesAreaSchema = z.union([
   z.object({ fieldId: idSchema }),
   z.object({ position: positionSchema }),
 ]);
@@ -30,7 +30,7 @@ export const listNearbySpeciesContract = defineContract({
   output: z.object({ species: z.array(nearbySpeciesSchema) }),
 });
 
-export interface GroupedSpecies {
+interface GroupedSpecies {
   group: SpeciesGroup;
   species: NearbySpecies[];
 }

@@ -32,8 +32,12 @@ test('browses nearby species and opens a profile', async ({ app }) => {
   await app.expectText('Written by AI');
   await saveLoadedScreenshot(app, 'profile', { includeSmall: true });
 
+  await app.pressButton('Back');
+  await app.pressButton(/^Purple loosestrife/);
+  await app.expectText('Your sightings');
+  await app.expectText('Written by AI');
   await app.getText('Most often seen in').scrollIntoViewIfNeeded();
-  await app.saveScreenshot('explore/profile-season');
+  await app.saveScreenshot('explore/profile-sightings');
   await app.getText('Commelinaceae').scrollIntoViewIfNeeded();
   await app.saveScreenshot('explore/profile-classification');
 });
@@ -55,7 +59,7 @@ test('lists the species of a field, at-risk first', async ({ app }) => {
 });
 
 test('looks up a species by its common name', async ({ app }) => {
-  async function searchFor(name: string) {
+  async function submitSearch(name: string) {
     await app.typeText('Species name', name);
     await app.page.keyboard.press('Enter');
   }
@@ -64,15 +68,15 @@ test('looks up a species by its common name', async ({ app }) => {
   await app.pressButton('Look up a species');
   await app.saveScreenshot('explore/search');
 
-  await searchFor('snipe hunt');
+  await submitSearch('snipe hunt');
   await app.expectText('No species found');
   await app.saveScreenshot('explore/search-empty');
 
-  await searchFor('milkweed');
+  await submitSearch('milkweed');
   await app.expectText('Swamp milkweed');
   await saveLoadedScreenshot(app, 'search-results');
 
-  await searchFor('great blue heron');
+  await submitSearch('great blue heron');
   await app.pressButton(/^Great blue heron/);
   await app.expectText('Likely native to Iowa');
   await app.saveScreenshot('explore/profile-without-photo');

@@ -2,8 +2,8 @@ import type { RequestHandler } from 'express';
 
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { listNearbyPlacesContract, PLACES_UNAVAILABLE_REFUSAL } from '@domain/explore/places';
-import { COMMON_REFUSALS } from '@domain/refusal';
 import { FIELD_ACCESS_REFUSALS } from '@domain/fields/field';
+import { COMMON_REFUSALS } from '@domain/refusal';
 import { listNearbySpeciesContract } from '@domain/species/nearbySpecies';
 import {
   getSpeciesDescriptionContract,
@@ -11,6 +11,7 @@ import {
   getSpeciesProfileContract,
   SPECIES_REFUSALS,
 } from '@domain/species/speciesProfile';
+import { findTaxon } from '@functions/species/resolveSpecies';
 
 import { runWithLocalGbif, serveTaxa } from '../support/localGbif';
 import { expectRefusal } from '../support/refusals';
@@ -102,6 +103,28 @@ test('getSpeciesPreviews answers in input order, with null for an unknown name',
     { commonName: 'Great blue heron', photo: null },
   ]);
 });
+
+test.each([
+  ['Quercus albus', 95, 'Quercus alba'],
+  ['Quercus albus', 85, undefined],
+  ['Quercas alba', 95, undefined],
+])(
+  'the spelling variant %s with confidence %i resolves to %s',
+  async (name, confidence, expected) => {
+    const match = {
+      usage: { key: 'Q1', canonicalName: 'Quercus alba' },
+      classification: [{ key: 'Q1', name: 'Quercus alba', rank: 'SPECIES' }],
+      diagnostics: { matchType: 'VARIANT', confidence },
+    };
+
+    const taxon = await runWithLocalGbif(
+      (_request, response) => response.json([match]),
+      ({ context, signal }) => findTaxon(context, name, signal),
+    );
+
+    expect(taxon?.scientificName).toBe(expected);
+  },
+);
 
 describe('getSpeciesDescription', () => {
   test('asks the model once for a species', async () => {

@@ -17,7 +17,7 @@ import { resolveRegion, type Region } from '../providers/region/resolveRegion';
 import { hasRegister, selectListings } from './registerListings';
 
 type SpeciesIdentity = Pick<SpeciesSummary, 'id' | 'scientificName' | 'group'>;
-export type StatusResolver = (species: SpeciesIdentity) => Promise<RegionalStatus>;
+type StatusResolver = (species: SpeciesIdentity) => Promise<RegionalStatus>;
 
 /** Wider than the nearby list, because rural areas have few records. */
 const PRESENCE_RADIUS_METERS = 25_000;

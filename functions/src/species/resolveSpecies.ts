@@ -3,8 +3,8 @@ import type { SpeciesSummary } from '@domain/species/species';
 import { findCommonName } from '../providers/gbif/commonNames';
 import { readThroughTaxonCache } from '../providers/gbif/gbifClient';
 import { matchTaxa, taxonSchema, type Taxon } from '../providers/gbif/nameMatch';
-import type { ProviderContext } from '../providers/providerContext';
 import { ignoreProviderError } from '../providers/optionalLookup';
+import type { ProviderContext } from '../providers/providerContext';
 
 /** Returns the accepted species of `scientificName`, or null when the name is not a species. */
 export function findTaxon(

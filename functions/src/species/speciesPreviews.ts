@@ -4,9 +4,9 @@ import type { getSpeciesPreviewsContract, SpeciesPreview } from '@domain/species
 
 import type { Taxon } from '../providers/gbif/nameMatch';
 import { findSpeciesPhoto } from '../providers/gbif/photos';
+import { ignoreProviderError } from '../providers/optionalLookup';
 import type { ProviderContext } from '../providers/providerContext';
 import { runWithGbifDeadline } from './gbifDeadline';
-import { ignoreProviderError } from '../providers/optionalLookup';
 import { createStatusResolver } from './regionalStatus';
 import { findTaxon, loadSpeciesSummary } from './resolveSpecies';
 

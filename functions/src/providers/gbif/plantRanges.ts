@@ -4,7 +4,7 @@ import type { ProviderContext } from '../providerContext';
 import { fetchGbif, readThroughTaxonCache } from './gbifClient';
 
 /** Kew's World Checklist of Vascular Plants. */
-export const WCVP_DATASET_KEY = 'f382f0ce-323a-4091-bb9f-add557f3a9a2';
+const WCVP_DATASET_KEY = 'f382f0ce-323a-4091-bb9f-add557f3a9a2';
 /** Exceeds the 369 level 3 regions, so one page holds every range. */
 const DISTRIBUTION_LIMIT = 1000;
 

@@ -8,9 +8,9 @@ import { parseSettings } from '../../core/settings';
 import { fetchJson, ProviderError } from '../http';
 import { ignoreProviderError } from '../optionalLookup';
 import { getMidyearMs, isBelowResolution, type Observation, type Parcel } from '../parcel';
-import { createPrimarySignal } from '../timeouts';
 import type { ProviderContext } from '../providerContext';
 import { createTableSchema } from '../tableSchema';
+import { createPrimarySignal } from '../timeouts';
 
 const settingsSchema = z.object({
   RAP_BASE_URL: z.url().default('https://us-central1-rap-data-365417.cloudfunctions.net'),

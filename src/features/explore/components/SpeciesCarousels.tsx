@@ -13,8 +13,8 @@ import {
 } from '@/components/ui';
 import { RecordsCredit } from '@/features/species/components/RecordsCredit';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '@/theme';
-import { formatNumber } from '@domain/format/numbers';
 import type { SpeciesSection } from '@domain/explore/speciesSections';
+import { formatNumber } from '@domain/format/numbers';
 import type { NearbySpecies } from '@domain/species/species';
 
 import { TILE_WIDTH } from './SpeciesTile';

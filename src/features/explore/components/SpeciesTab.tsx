@@ -1,9 +1,6 @@
-import Binoculars from 'lucide-react-native/icons/binoculars';
-import Camera from 'lucide-react-native/icons/camera';
-
-import { ActionButton, MessagePanel, QueryBoundary, ScreenScroll } from '@/components/ui';
+import { QueryBoundary, ScreenScroll } from '@/components/ui';
+import { NoRecordsPanel } from '@/features/species/components/NoRecordsPanel';
 import { useNearbySpecies } from '@/features/species/hooks/useNearbySpecies';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatNumber } from '@domain/format/numbers';
 import { roundPosition } from '@domain/geo/roundPosition';
 import { NEARBY_SPECIES_RADIUS_METERS } from '@domain/species/nearbySpecies';
@@ -16,23 +13,6 @@ import { SpeciesCarouselsSkeleton } from './SpeciesCarousels';
 interface SpeciesTabProps {
   origin: ExploreOrigin;
   onChangeOrigin: () => void;
-}
-
-function NoRecordsPanel() {
-  const navigation = useAppNavigation();
-  return (
-    <MessagePanel
-      icon={Binoculars}
-      title="No records here yet"
-      message="Nobody has published a sighting from this area. See what you can find."
-    >
-      <ActionButton
-        label="Identify what you see"
-        icon={Camera}
-        onPress={() => navigation.navigate('Identify')}
-      />
-    </MessagePanel>
-  );
 }
 
 export function SpeciesTab({ origin, onChangeOrigin }: SpeciesTabProps) {

@@ -9,6 +9,7 @@ import type { Position } from '@domain/geo/position';
 import { selectAtRiskSpecies } from '@domain/species/nearbySpecies';
 import { isAtRisk, type NearbySpecies } from '@domain/species/species';
 
+import { NoRecordsPanel } from './NoRecordsPanel';
 import { RecordsCredit } from './RecordsCredit';
 import { SectionChips } from './SectionChips';
 import { SpeciesRow } from './SpeciesRow';
@@ -72,6 +73,7 @@ export function FieldSpeciesList({ species, position, header, onRefresh }: Field
           />
         </>
       }
+      ListEmptyComponent={NoRecordsPanel}
       ListFooterComponent={RecordsCredit}
     />
   );

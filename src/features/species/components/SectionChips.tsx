@@ -10,6 +10,7 @@ interface SectionChipsProps {
 }
 
 export function SectionChips({ sections, totalCount, selectedId, onSelect }: SectionChipsProps) {
+  if (sections.length === 0) return null;
   return (
     <ChipScroller>
       <ChoiceChip

@@ -55,7 +55,7 @@ export function SpeciesRow({ species, recordCount, position }: SpeciesRowProps) 
             )}
           </Row>
         </Column>
-        <ChevronRight size={20} color={colors.textMuted} />
+        <ChevronRight size={20} color={colors.textMuted} style={styles.chevron} />
       </Row>
     </Card>
   );
@@ -64,5 +64,6 @@ export function SpeciesRow({ species, recordCount, position }: SpeciesRowProps) 
 const styles = StyleSheet.create({
   row: { padding: spacing.sm },
   image: { width: 64, height: 64, borderRadius: radii.control },
+  chevron: { marginLeft: -spacing.md },
   details: { columnGap: spacing.sm, rowGap: spacing.xxs },
 });
