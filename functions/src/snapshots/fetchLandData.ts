@@ -14,7 +14,7 @@ export type SourceResult = { source: string } & (
 );
 
 /** Queries `dataSource` alone, without its fallback. */
-export async function querySource(
+async function querySource(
   context: ProviderContext,
   dataSource: DataSource,
   parcel: Parcel,

@@ -27,7 +27,7 @@ const settingsSchema = z.object({
 const RESOLUTION_METERS = 30;
 const MAX_SIDE_PIXELS = 2000;
 
-const LEGEND: CoverLegend = {
+export const NLCD_LEGEND: CoverLegend = {
   provider: 'NLCD',
   nodataCode: 250,
   classByCode: {
@@ -77,7 +77,7 @@ export async function fetchNlcdCover(
   const settings = parseSettings(settingsSchema, context.getEnvironment());
   const year = settings.NLCD_YEAR;
   const query = buildCoverageQuery(padBounds(parcel.bounds, RESOLUTION_METERS), year);
-  const request = { provider: LEGEND.provider, url: settings.NLCD_WCS_URL, query, signal };
+  const request = { provider: NLCD_LEGEND.provider, url: settings.NLCD_WCS_URL, query, signal };
 
   // The service intermittently answers a valid request with HTTP 404.
   const raster = await pRetry(() => fetchGeoTiff(context, request, parcel.bounds), {
@@ -85,7 +85,7 @@ export async function fetchNlcdCover(
     minTimeout: 0,
     shouldRetry: error => error instanceof ProviderError && error.httpStatus === 404,
   });
-  const classes = computeCoverShares([raster], parcel.polygon, LEGEND);
+  const classes = computeCoverShares([raster], parcel.polygon, NLCD_LEGEND);
   if (!classes) return null;
   return {
     observedAtMs: getMidyearMs(year),
