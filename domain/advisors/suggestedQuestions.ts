@@ -36,7 +36,7 @@ const QUESTION_LISTERS: Record<Agent, QuestionLister> = {
     return [
       atRiskSpecies.length > 0 && 'Which at-risk species could live here?',
       species && `How can I help the ${getDisplayName(species)}?`,
-      `How can my ${findMainCover(landData) ?? 'land'} hold more wildlife?`,
+      `How do I bring more wildlife to my ${findMainCover(landData) ?? 'land'}?`,
     ];
   },
   entomologist({ occurrences, landcover }) {

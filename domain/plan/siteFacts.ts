@@ -36,24 +36,25 @@ function createCoverFact(label: string, ...coverClasses: CoverClass[]): SiteFact
 }
 
 function describeWater(
+  site: Site,
   type: keyof typeof WATER_TYPE_LABELS,
   { name, distanceMeters }: { name: string | null; distanceMeters: number },
   unitSystem: UnitSystem,
 ): string {
   const subject = name ?? `A ${WATER_TYPE_LABELS[type].toLowerCase()}`;
   return distanceMeters < 1
-    ? `${subject} reaches the field.`
+    ? `${subject} reaches your ${formatArea(site.areaHa, unitSystem)} field.`
     : `${subject} is ${formatLength(distanceMeters, unitSystem)} away.`;
 }
 
 function createStreamFact(findStream: typeof findNearbyStream): SiteFact {
   return (site, unitSystem) => {
     const stream = findStream(site);
-    return stream && describeWater(stream.flowType, stream, unitSystem);
+    return stream && describeWater(site, stream.flowType, stream, unitSystem);
   };
 }
 
-export const SITE_FACTS = {
+const SITE_FACTS = {
   area: ({ areaHa }, unitSystem) => `You look after ${formatArea(areaHa, unitSystem)}.`,
   crop: createCoverFact('cropland', 'crop'),
   pasture: createCoverFact('pasture', 'pasture'),
@@ -67,7 +68,8 @@ export const SITE_FACTS = {
   mainCover(site) {
     const mainClass = resolveCoverClasses(site)?.[0];
     if (!mainClass) return undefined;
-    return describeShare(mainClass.share, COVER_CLASS_LABELS[mainClass.coverClass].toLowerCase());
+    const label = COVER_CLASS_LABELS[mainClass.coverClass].toLowerCase();
+    return `The main cover is ${label}, at ${formatShare(mainClass.share)}.`;
   },
   treeCover: ({ vegetation }) =>
     vegetation && `Trees cover ${formatShare(vegetation.coverPercent.tree / 100)} of the ground.`,
@@ -106,7 +108,7 @@ export const SITE_FACTS = {
       : undefined,
   shore(site, unitSystem) {
     const shore = findShore(site);
-    return shore && describeWater(shore.type, shore, unitSystem);
+    return shore && describeWater(site, shore.type, shore, unitSystem);
   },
   atRiskSpecies({ occurrences }) {
     const count = occurrences?.atRiskSpecies.length;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 /** `grass` includes sedges and rushes. */
-export const plantHabitSchema = z.enum(['wildflower', 'grass', 'shrub', 'tree']);
+const plantHabitSchema = z.enum(['wildflower', 'grass', 'shrub', 'tree']);
 export type PlantHabit = z.infer<typeof plantHabitSchema>;
 
-export const flowerColorSchema = z.enum([
+const flowerColorSchema = z.enum([
   'white',
   'yellow',
   'orange',

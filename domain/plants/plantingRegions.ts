@@ -1,7 +1,7 @@
 import { plantingRegionSchema, type PlantingRegion } from './plant';
 
 /** The RESOLVE `ECO_ID` of every ecoregion in the contiguous US. */
-export const ECOREGION_IDS: Record<PlantingRegion, number[]> = {
+const ECOREGION_IDS: Record<PlantingRegion, number[]> = {
   northern_forest: [333, 334, 338, 344],
   eastern_forest: [328, 329, 330, 331, 336, 339, 340, 341, 342, 343, 347],
   southeast_coastal_plain: [337, 363, 384, 393, 399, 400],

@@ -58,6 +58,16 @@ test('a task checked offline survives a restart and earns its points on reconnec
   expect((await readUser(user)).points).toBe(15);
 });
 
+test('checking a task offers a journal entry that starts with its title', async () => {
+  await openFieldWithPlan();
+  await pressButton('Plan');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Test the soil' }));
+
+  await pressButton('Log it in the journal');
+
+  expect(await screen.findByDisplayValue('Test the soil')).toBeOnTheScreen();
+});
+
 test('a failed question keeps its typed text', async () => {
   const question = createUniqueName();
   await openChat();

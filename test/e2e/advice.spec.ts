@@ -1,5 +1,6 @@
 import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { SEED_USERS } from '@dev/seed/seedUsers';
+import type { ChatMessage } from '@domain/advisors/chat';
 import type { Position } from '@domain/geo/position';
 import { getUtcDay } from '@domain/time';
 
@@ -63,7 +64,7 @@ test('makes a plan, checks a task offline and updates the plan in a drought', as
   await app.expectText('Pending');
   await app.saveScreenshot('plan/pending');
   await app.setSwitches({ online: true });
-  await app.expectText('+15 points');
+  await app.expectText(/^\+15$/);
 
   await scrollToText(app, /^Native plants$/);
   await app.expectText('Not covered here');
@@ -125,4 +126,31 @@ test('retries a failed question and reaches the daily limit', async ({ app }) =>
   await app.pressButton('Retry');
   await app.expectText('You’ve used today’s 50 messages');
   await app.saveScreenshot('advisors/daily-limit');
+});
+
+test('scrolls back through a long thread', async ({ app }) => {
+  const { user, field } = await openNewField(app);
+  const { firestore } = createDevDependencies();
+  const batch = firestore.batch();
+  for (let index = 0; index < 46; index++) {
+    batch.set(firestore.doc(`fields/${field.id}/chatMessages/${index}`), {
+      id: String(index),
+      requestId: String(Math.floor(index / 2)),
+      userId: user.userId,
+      agent: 'entomologist',
+      role: index % 2 === 0 ? 'user' : 'agent',
+      text: `Message ${index}`,
+      citations: [],
+      createdAtMs: Date.UTC(2026, 6, 14) + index,
+    } satisfies ChatMessage);
+  }
+  await batch.commit();
+  await app.pressButton('Advisors');
+  await app.pressButton('Continue with the entomologist');
+  await app.getText('Message 44').hover();
+
+  await expect(async () => {
+    await app.page.mouse.wheel(0, -2000);
+    await expect(app.getText('Message 0')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
 });

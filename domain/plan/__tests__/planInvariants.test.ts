@@ -32,6 +32,12 @@ test('every plan is valid and has no unresolved text', () => {
   });
 });
 
+test('every reason quotes a figure or the drought level', () => {
+  assertForAnyPlan([{}], plan => {
+    expect(plan.actions.filter(({ reason }) => !/\d|drought/.test(reason.metric))).toEqual([]);
+  });
+});
+
 test('a stream beside cropland always gets a buffer', () => {
   const overrides = flowTypeSchema.options.map(flowType => ({
     landcover: buildLandcover({ crop: 0.1, pasture: 0.9 }),

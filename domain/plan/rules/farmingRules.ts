@@ -12,7 +12,7 @@ export const FARMING_RULES: ActionRule[] = [
     practiceCode: 590,
     evidenceType: 'note',
     facts: ['ph', 'cleared'],
-    benefit: 'A lab test shows what it really needs, so less fertilizer washes away.',
+    benefit: 'A lab test shows what the soil really needs, so less fertilizer washes away.',
     steps: [
       'Take 15 cores, {15 cm|6 in} deep, from each part that is farmed differently, and mix them.',
       'Ask for pH, organic matter, phosphorus and potassium.',

@@ -143,7 +143,7 @@ export const FOREST_RULES: ActionRule[] = [
     practiceCode: 666,
     evidenceType: 'note',
     facts: ['treeCover', 'woodland'],
-    benefit: 'A satellite can’t see whether young trees are coming up beneath them.',
+    benefit: 'A satellite can’t see whether young trees are coming up under the canopy.',
     steps: [
       'Choose a public or independent forester who doesn’t buy timber.',
       'Ask about seedlings, browsing and invasive shrubs.',

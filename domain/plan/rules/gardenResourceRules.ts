@@ -104,7 +104,7 @@ export const GARDEN_RESOURCE_RULES: ActionRule[] = [
     timing: 'any_time',
     evidenceType: 'note',
     facts: ['sunlight'],
-    benefit: 'A roof collects it and leaves the ground for plants.',
+    benefit: 'Panels on a roof leave the ground for plants.',
     steps: [
       'Check that the roof is sound and unshaded from mid-morning to mid-afternoon.',
       'Get three quotes. Don’t fell a mature tree to make room.',

@@ -27,7 +27,7 @@ export const WATER_RULES: ActionRule[] = [
     isDeferredByDrought: true,
     practiceCode: 393,
     evidenceType: 'planting',
-    facts: ['nearbyStream'],
+    facts: ['streamLength', 'nearbyStream'],
     benefit: 'A strip of stiff grass catches soil and fertilizer before they reach it.',
     steps: [
       'Mark a strip at least {10 m|35 ft} wide on the cropped edge nearest the water, wider on slopes.',
@@ -61,7 +61,7 @@ export const WATER_RULES: ActionRule[] = [
     priority: 1,
     timing: 'now',
     evidenceType: 'photo',
-    facts: ['streamLength', 'bankStream'],
+    facts: ['bankStream'],
     benefit: 'A few bad spots usually shed most of the soil.',
     steps: [
       'Walk the banks when the water is low, keeping back from undercut edges.',

@@ -1,4 +1,5 @@
 import type { CallableInput } from '@domain/callable';
+import { buildPlan } from '@domain/plan/buildPlan';
 import { PLAN_REFUSALS, type generatePlanContract } from '@domain/plan/contracts';
 import { getPlanPath, planSchema, type Plan } from '@domain/plan/plan';
 import { computeScores, findBestUse } from '@domain/scores/computeScores';
@@ -15,8 +16,6 @@ export async function generatePlan(
   context: UserContext,
   { fieldId, goal: requestedGoal }: CallableInput<typeof generatePlanContract>,
 ): Promise<Plan> {
-  // No other function needs the plant catalog.
-  const { buildPlan } = await import('@domain/plan/buildPlan');
   const planReference = context.firestore.doc(getPlanPath(fieldId));
 
   return context.firestore.runTransaction(async transaction => {

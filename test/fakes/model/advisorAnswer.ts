@@ -56,7 +56,7 @@ export function buildAdvisorAnswer({ instructions, userText }: FakePrompt): stri
       ? `${SNAPSHOT_SENTENCES[kind](snapshot)} ${snapshot.tag}`
       : `${SNAPSHOT_KIND_LABELS[kind]} data is missing (${field.missing[kind]}).`;
   });
-  const { verdict, steps } = topic.buildAdvice(field);
+  const { verdict, steps } = topic.buildAdvice(field, question);
   return [
     `**${verdict}** ${evidence.join(' ')}`,
     '### What I would do',

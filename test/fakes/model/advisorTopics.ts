@@ -1,76 +1,27 @@
 import type { SnapshotKind } from '@domain/snapshots/payloads';
-import type { FieldDescription } from '@functions/advisors/buildAdvisorRequest';
 
-interface Advice {
-  verdict: string;
-  steps: string[];
-}
+import {
+  buildDroughtAdvice,
+  buildPlanAdvice,
+  buildPlantAdvice,
+  defineAdvice,
+  defineScoreAdvice,
+  defineSpeciesAdvice,
+  type AdviceBuilder,
+} from './adviceBuilders';
 
 interface AdvisorTopic {
   pattern: RegExp;
   /** The snapshots that the answer quotes. */
   kinds: SnapshotKind[];
-  buildAdvice: (field: FieldDescription) => Advice;
+  buildAdvice: AdviceBuilder;
 }
 
-function defineAdvice(verdict: string, ...steps: string[]): () => Advice {
-  return () => ({ verdict, steps });
-}
-
-function buildDroughtAdvice({ snapshots }: FieldDescription): Advice {
-  const rating = snapshots.find(({ tag }) => tag.includes('drought'))?.value;
-  const steps = [
-    '**Dig a test hole** before you plant. The soil should be damp a hand deep.',
-    '**Keep the soil covered** with stubble, litter or mulch.',
-    '**Water new plants deeply** once a week in dry spells.',
-  ];
-  if (!rating) return { verdict: 'I can only give general advice.', steps };
-  if (/^(No drought|Usual|Wetter)/.test(rating))
-    return { verdict: 'Water isn’t short right now.', steps };
-  if (/^(Abnormally|Drier)/.test(rating)) return { verdict: 'It is on the dry side.', steps };
-  return { verdict: 'It is too dry to plant for now.', steps };
-}
-
-function buildPlantAdvice({ plan }: FieldDescription): Advice {
-  const names = plan?.plants.filter((_, index) => index % 3 === 0) ?? [];
-  const firstStep =
-    names.length > 0
-      ? `**Start with these from your plan:** ${new Intl.ListFormat('en').format(names)}.`
-      : '**Get a list for your region** from the Plan screen or a local native plant nursery.';
-  return {
-    verdict: 'Match the plants to your soil and rain.',
-    steps: [
-      firstStep,
-      '**Clear the weeds first,** for a whole growing season.',
-      '**Buy regional seed,** and sow only on ground that is already disturbed.',
-    ],
-  };
-}
-
-function buildPlanAdvice({ plan, scoresOutOf100 }: FieldDescription): Advice {
-  const [landUse = '', score] = Object.entries(scoresOutOf100)[0] ?? [];
-  const tasks = plan?.openTasks.slice(0, 3) ?? [];
-  return {
-    verdict:
-      typeof score === 'number'
-        ? `${landUse} scores best here, at ${score} of 100.`
-        : 'There is too little data to rank this field’s uses.',
-    steps:
-      tasks.length > 0
-        ? tasks.map(task => task.replace(/^(.+) (\(.+\))$/, '**$1** $2.'))
-        : ['**Walk the field** and photograph what grows.', '**Make a plan** on the Plan screen.'],
-  };
-}
-
-function defineScoreAdvice(landUse: string, ...steps: string[]): AdvisorTopic['buildAdvice'] {
-  return ({ scoresOutOf100: { [landUse]: score } }) => ({
-    verdict:
-      typeof score === 'number'
-        ? `${landUse} scores ${score} of 100 here.`
-        : `${landUse} has no score here yet.`,
-    steps,
-  });
-}
+const POLLINATOR_STEPS = [
+  '**Keep three kinds in bloom** all season. The earliest and latest matter most.',
+  '**Leave bare soil, dead stems and grass tussocks** to nest and shelter in.',
+  '**Keep spray away,** and cut no more than a third of the habitat in any year.',
+];
 
 /** The first topic whose pattern matches the question answers it. */
 export const ADVISOR_TOPICS: AdvisorTopic[] = [
@@ -100,23 +51,32 @@ export const ADVISOR_TOPICS: AdvisorTopic[] = [
     ),
   },
   {
-    pattern: /\bbees?\b|butterfl|pollinat|monarch|insect|skipper|\bmoths?\b/i,
-    kinds: ['occurrences', 'landcover'],
+    pattern: /\bbees? nest/i,
+    kinds: ['soil', 'vegetation'],
     buildAdvice: defineAdvice(
-      'They need flowers, nest sites and no spray.',
-      '**Keep three kinds in bloom** all season. The earliest and latest matter most.',
-      '**Leave bare soil, dead stems and grass tussocks** to nest and shelter in.',
-      '**Cut no more than a third** of the habitat in any year.',
+      'Most wild bees nest in the ground.',
+      '**Leave sunny, dry patches** of bare soil untilled.',
+      '**Let dead stems stand** for a year or more.',
+      '**Keep grass tussocks and brush piles** for bumble bees.',
     ),
+  },
+  {
+    pattern: /help the .*(\bbee|bumblebee|butterfly|monarch|skipper|fritillary|moth\b)/i,
+    kinds: ['occurrences', 'landcover'],
+    buildAdvice: defineSpeciesAdvice(...POLLINATOR_STEPS),
+  },
+  {
+    pattern: /\bbees?\b|butterfl|pollinat|monarch|insect/i,
+    kinds: ['landcover', 'vegetation'],
+    buildAdvice: defineScoreAdvice('Pollinator habitat', ...POLLINATOR_STEPS),
   },
   {
     pattern: /at.risk|wildlife|endangered|\bbirds?\b|habitat|help the/i,
     kinds: ['occurrences', 'landcover'],
-    buildAdvice: defineAdvice(
-      'Start by finding out what uses your land.',
-      '**Survey in the breeding season.** A record nearby is a lead, not proof.',
+    buildAdvice: defineSpeciesAdvice(
+      '**Survey in the growing season.** A record nearby is a lead, not proof.',
       '**Keep natural cover connected,** above all beside water.',
-      '**Hold off mowing and clearing** until the young have left their nests.',
+      '**Hold off mowing and clearing** until nesting and flowering are over.',
     ),
   },
   {

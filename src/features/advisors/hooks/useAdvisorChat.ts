@@ -1,3 +1,4 @@
+import { useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -31,7 +32,9 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
     return messagesQuery.data?.some(message => message.requestId === requestId) ?? false;
   }
 
-  const { mutate, variables, error } = useCallable(askAdvisorContract, {
+  const mutationKey = [askAdvisorContract.name, fieldId, agent];
+  const { mutate } = useCallable(askAdvisorContract, {
+    mutationKey,
     onSuccess({ remainingCount, answer }) {
       void quota.setRemainingCount(remainingCount);
       if (!isAnswered(answer.requestId)) void messagesQuery.refetch();
@@ -41,8 +44,16 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
       if (!isAnswered(requestId)) setDraft(currentDraft => currentDraft || question);
     },
   });
-  const openRequest = variables && !isAnswered(variables.requestId) ? variables : null;
-  const isWaiting = openRequest !== null && error === null;
+  // The mutation cache outlives the screen, so a question survives leaving and coming back.
+  const lastRequest = useMutationState({
+    filters: { mutationKey, predicate: mutation => mutation.state.status !== 'idle' },
+    select: ({ state }) => ({
+      ...askAdvisorContract.input.parse(state.variables),
+      error: state.error,
+    }),
+  }).at(-1);
+  const openRequest = lastRequest && !isAnswered(lastRequest.requestId) ? lastRequest : null;
+  const isWaiting = openRequest?.error === null;
 
   function sendQuestion(text: string) {
     const question = text.trim();
@@ -56,7 +67,7 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
   return {
     messagesQuery,
     loadEarlierMessages,
-    openQuestion: openRequest && { text: openRequest.question, error },
+    openQuestion: openRequest && { text: openRequest.question, error: openRequest.error },
     canSend: isOnline && !quota.isUsedUp && !isWaiting && messagesQuery.data !== undefined,
     draft,
     setDraft,

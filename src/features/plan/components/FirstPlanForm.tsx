@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   ActionButton,
@@ -13,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useScores } from '@/hooks/useScores';
+import { spacing } from '@/theme';
 import type { Field } from '@domain/fields/field';
 import type { LandUse } from '@domain/scores/landUse';
 
@@ -36,7 +38,7 @@ export function FirstPlanForm({ field }: { field: Field }) {
           We’ll turn this field’s data into tasks in order, with native plants that suit it.
         </AppText>
       </Column>
-      <Card>
+      <Card style={styles.goals}>
         <GoalPicker scores={scores} goal={goal} onChange={setChosenGoal} />
       </Card>
       <ErrorNotice title="Couldn’t make the plan" error={generation.error} />
@@ -58,3 +60,7 @@ export function FirstPlanForm({ field }: { field: Field }) {
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({
+  goals: { padding: spacing.sm },
+});

@@ -34,7 +34,7 @@ export function GoalPicker({ scores, goal, onChange }: GoalPickerProps) {
             <Column flex={1}>
               <AppText variant="smallStrong">{LAND_USE_LABELS[landUse]}</AppText>
               <AppText variant="caption" color="textSecondary">
-                {score === null ? 'Not enough data to score' : `Scores ${score} of 100`}
+                {score === null ? 'Not enough data to score' : `Scores ${score}`}
                 {landUse === bestUse && ' · Best use'}
               </AppText>
             </Column>

@@ -1,3 +1,4 @@
+import Bird from 'lucide-react-native/icons/bird';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -29,10 +30,16 @@ export function PlantCard({ plant, onPress }: { plant: PlantSuggestion; onPress:
             {plant.scientificName}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {`${plant.reason[unitSystem]}. ${plant.wildlifeValue}.`}
+            {plant.reason[unitSystem]}
           </AppText>
         </Column>
         <ChevronRight size={20} color={colors.textMuted} />
+      </Row>
+      <Row gap="sm">
+        <Bird size={16} color={colors.primary} />
+        <AppText variant="captionMedium" style={styles.wildlifeValue}>
+          {plant.wildlifeValue}
+        </AppText>
       </Row>
       {(plant.isRecordedNearby || isToxic) && (
         <Row wrap gap="xs">
@@ -47,5 +54,6 @@ export function PlantCard({ plant, onPress }: { plant: PlantSuggestion; onPress:
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  wildlifeValue: { flex: 1 },
   picture: { width: 72, height: 72, alignSelf: 'flex-start', borderRadius: radii.control },
 });
