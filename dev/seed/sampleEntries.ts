@@ -1,6 +1,6 @@
 import type { Quantity } from '@domain/journal/record';
 
-import type { SceneName } from '../samples/pictures/scenes';
+import type { SceneName } from '../samples/pictures';
 import type { Offset } from '../samples/samplePolygons';
 import { SEED_FIELDS, type SeedField } from './sampleFields';
 

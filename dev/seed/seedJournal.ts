@@ -1,18 +1,16 @@
 import { createLocalProjection } from '@domain/geo/localProjection';
 import type { EntryContent } from '@domain/journal/record';
-import { DAY_MS, getUtcDay } from '@domain/time';
 
 import { saveRecords, uploadRecordPhoto } from '../functions/saveRecords';
 import { uploadMedia } from '../functions/uploadMedia';
 import { renderScenePicture, renderSpeciesPicture } from '../samples/pictures';
 import { buildSampleWav, buildSampleWaveform } from '../samples/sampleAudio';
 import { SAMPLE_ENTRIES, type SampleEntry } from './sampleEntries';
+import { getSampleTime } from './sampleTime';
 import { SEED_USERS, type SeedUser } from './seedUsers';
 
-const IOWA_UTC_OFFSET = '-06:00';
-
 function buildCommonContent({ ageDays, time, text, place }: SampleEntry) {
-  const takenAt = `${getUtcDay(Date.now() - ageDays * DAY_MS)}T${time}:00${IOWA_UTC_OFFSET}`;
+  const takenAt = getSampleTime(ageDays, time);
   if (!place) return { takenAt, text, fieldId: null, location: null };
 
   const [field, x, y] = place;

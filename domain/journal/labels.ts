@@ -22,6 +22,11 @@ export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
   sighting: 'Sighting',
 };
 
+const DEFAULT_TITLES: Partial<Record<RecordType, string>> = {
+  photo: 'Field photo',
+  audio: 'Field recording',
+};
+
 export const QUANTITY_UNIT_LABELS: Record<QuantityUnit, string> = {
   plants: 'plants',
   kg: 'kg',
@@ -57,7 +62,8 @@ export function getSpeciesName(content: RecordContent): string | null {
 /** The title is the species or else the first line of the note; the excerpt is the other text. */
 export function summarizeRecord(content: RecordContent): { title: string; excerpt: string } {
   const lines = content.text.split('\n').filter(line => line.trim() !== '');
-  const title = getSpeciesName(content) ?? lines.shift() ?? RECORD_TYPE_LABELS[content.type];
+  const title =
+    getSpeciesName(content) ?? lines.shift() ?? DEFAULT_TITLES[content.type] ?? 'Untitled';
   return { title, excerpt: lines.join(' ') };
 }
 

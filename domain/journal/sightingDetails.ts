@@ -9,7 +9,7 @@ export function getSightingDetails(
     species,
     regionalStatus,
     confidence,
-    health,
+    health: species.group === 'plants' ? health : null,
     // A user who confirms the first result after all has corrected nothing.
     correctedFrom: correctedFrom === species.scientificName ? null : correctedFrom,
   };

@@ -6,6 +6,8 @@ import { buildEdit, createRecord, syncMutations } from '../support/testRecords';
 import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
 
+const LOADED_MAP_SELECTOR = '.maplibregl-map[aria-busy=false]';
+
 async function openEditor(app: AppDriver, typeLabel: string) {
   await app.pressButton('Add entry');
   await app.page.getByRole('dialog').getByText(typeLabel, { exact: true }).click();
@@ -28,7 +30,13 @@ test('browses and filters the history', async ({ app }) => {
 
   await app.pressButton(/^Cardinal flower.*Planting/);
   await app.expectText('GPS, within 4 m');
+  await app.page.locator(LOADED_MAP_SELECTOR).waitFor();
   await app.saveScreenshot('journal-planting');
+  await app.pressButton('Back');
+
+  await app.pressButton(/^Monarch.*Sighting/);
+  await app.expectText('Danaus plexippus');
+  await app.saveScreenshot('journal-sighting');
   await app.pressButton('Back');
 
   await app.pressButton('All fields');
@@ -76,6 +84,9 @@ test('adds entries offline and syncs them', async ({ app }) => {
   await openNewJournal(app);
   await app.expectText('Start your field journal');
   await app.saveScreenshot('journal-empty');
+  await app.pressButton('Add the first entry');
+  await app.saveScreenshot('journal-add');
+  await app.pressButton('Close');
   await app.setSwitches({ online: false });
 
   await openEditor(app, 'Cover crop');
@@ -121,7 +132,7 @@ test('chooses a location on the map and continues the draft after a restart', as
   await app.pressButton(/^No location/);
   await app.saveScreenshot('journal-location-options');
   await app.pressButton('Choose on the map');
-  await page.locator('.maplibregl-map[aria-busy=false]').click();
+  await page.locator(LOADED_MAP_SELECTOR).click();
   await app.saveScreenshot('journal-location-picker');
   await app.pressButton('Use this location');
   await app.expectText('Suggested by location');

@@ -15,6 +15,7 @@ import { getLocalDate } from '@domain/journal/zonedTime';
 import type { AccountContext } from '../core/context';
 import { parseDocument } from '../core/documents';
 import { RefusalError } from '../core/RefusalError';
+import { listSightingAwards } from '../identification/sightingAwards';
 import type { Award } from '../points/grantReward';
 
 interface ResolvedContent {
@@ -49,10 +50,7 @@ async function resolveSighting(
   }
   return {
     content: { ...sighting, ...getSightingDetails(identification, candidate) },
-    awards: [
-      { reason: 'sighting', idempotencyKey: identification.mediaHash },
-      { reason: 'new_species', idempotencyKey: scientificName },
-    ],
+    awards: listSightingAwards(identification, scientificName),
   };
 }
 

@@ -17,7 +17,7 @@ import { useDraftStore } from './useDrafts';
 import { useJournalOutbox, useUnsyncedItems } from './useJournalOutbox';
 
 /** The editor's form. It stores each change as a draft until the user saves or discards it. */
-export function useRecordEditor(initialDraft: Draft) {
+export function useRecordEditor(initialDraft: Draft, isRecording: boolean) {
   const { recordId, base } = initialDraft;
   const navigation = useAppNavigation();
   const { crashReporter } = useDevice();
@@ -47,7 +47,7 @@ export function useRecordEditor(initialDraft: Draft) {
   }
 
   const { allowLeaving } = useDiscardGuard({
-    hasUnsavedWork,
+    hasUnsavedWork: hasUnsavedWork || isRecording,
     title: draft.original ? 'Discard your changes?' : 'Discard this entry?',
     message: 'What you added here hasn’t been saved to your journal.',
     onDiscard: closeDraft,

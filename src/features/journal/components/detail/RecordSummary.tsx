@@ -21,9 +21,10 @@ interface SpeciesLinkProps {
 
 function SpeciesLink({ record, scientificName, children }: SpeciesLinkProps) {
   const navigation = useAppNavigation();
+  const position = record.location?.position;
   return (
     <Touchable
-      onPress={() => navigation.push('SpeciesProfile', { scientificName })}
+      onPress={() => navigation.push('SpeciesProfile', { scientificName, position })}
       style={styles.link}
     >
       {!record.media && <IconTile {...RECORD_TYPE_APPEARANCES[record.type]} size={52} />}

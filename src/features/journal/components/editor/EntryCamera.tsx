@@ -1,5 +1,6 @@
 import { CameraViewfinder } from '@/components/capture/CameraViewfinder';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { LibraryPhoto, Photo } from '@/platform/photos';
 import { getCaptureValues, type Draft } from '@domain/journal/draft';
 
@@ -15,6 +16,8 @@ export function EntryCamera({
 }) {
   const navigation = useAppNavigation();
   const isPhotoEntry = editor.draft.type === 'photo';
+  const handleClose = isPhotoEntry && !editor.draft.media ? () => navigation.goBack() : onClose;
+  useBackButton(handleClose);
 
   // A planting keeps its own time and position, whenever its photo was taken.
   function attachPhoto(photo: Photo, captureValues: Partial<Draft>) {
@@ -35,7 +38,7 @@ export function EntryCamera({
   return (
     <CameraViewfinder
       rationale="Wildacre needs the camera to add photos to your journal."
-      onClose={isPhotoEntry && !editor.draft.media ? () => navigation.goBack() : onClose}
+      onClose={handleClose}
       onCapture={handleCapture}
       onPick={handlePick}
     />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { CaptureLayout } from '@/components/capture/CaptureLayout';
 import { ActionButton, AppText, Column } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useField, useFields } from '@/hooks/useFields';
 import { radii } from '@/theme';
 import { wrapPosition } from '@domain/geo/polygon';
@@ -22,6 +23,7 @@ export function LocationPicker({
   const fields = useFields();
   const field = useField(getDraftFieldId(draft, fields) ?? fields[0]?.id);
   const [position, setPosition] = useState<Position | null>(null);
+  useBackButton(onClose);
 
   function handleConfirm() {
     updateDraft({

@@ -35,12 +35,12 @@ const NOTE_PLACEHOLDERS: Record<RecordType, string> = {
 };
 
 export function RecordEditor({ initialDraft }: { initialDraft: Draft }) {
-  const editor = useRecordEditor(initialDraft);
+  const [isRecording, setIsRecording] = useState(false);
+  const editor = useRecordEditor(initialDraft, isRecording);
   const { type, original, media } = editor.draft;
   const [step, setStep] = useState<'form' | 'camera' | 'map'>(
     type === 'photo' && !media ? 'camera' : 'form',
   );
-  const [isRecording, setIsRecording] = useState(false);
   const locationStatus = useDraftLocation(editor, step === 'camera');
   const isAudio = media ? !isPhoto(media) : type === 'audio';
   const hasSpeciesTitle = type === 'sighting' || isPlantingType(type);
@@ -82,17 +82,20 @@ export function RecordEditor({ initialDraft }: { initialDraft: Draft }) {
           autoFocus={type === 'note' && editor.draft.text === ''}
           multiline
         />
-        <Card padding="rows">
-          <FieldRow editor={editor} />
-          <Divider />
-          <LocationRow
-            editor={editor}
-            deviceStatus={locationStatus}
-            onOpenMap={() => setStep('map')}
-          />
-          <Divider />
-          <TimeRow editor={editor} />
-        </Card>
+        {/* Opening the map would unmount the recorder. */}
+        {!isRecording && (
+          <Card padding="rows">
+            <FieldRow editor={editor} />
+            <Divider />
+            <LocationRow
+              editor={editor}
+              deviceStatus={locationStatus}
+              onOpenMap={() => setStep('map')}
+            />
+            <Divider />
+            <TimeRow editor={editor} />
+          </Card>
+        )}
       </ScreenScroll>
     </ScreenLayout>
   );

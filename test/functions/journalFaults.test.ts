@@ -1,0 +1,169 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+
+import { invokeCallable } from '@dev/functions/invokeCallable';
+import { deleteFieldContract } from '@domain/fields/fieldContracts';
+
+import { buildNote, buildPhoto } from '../fixtures/records';
+import {
+  createSimulatedPhone,
+  type NetworkFault,
+  type SimulatedPhone,
+} from '../support/simulatedPhone';
+import { createTestField } from '../support/testFields';
+import { readRecords, syncMutations } from '../support/testRecords';
+import { createTestUser, readUser } from '../support/testUsers';
+
+const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 12);
+
+/** Below the daily cap of five awards, so that the cap cannot hide a second award. */
+const MAX_RECORD_COUNT = 4;
+
+const stepArbitrary = fc.record({
+  phoneIndex: fc.constantFrom(0, 1),
+  recordIndex: fc.nat(MAX_RECORD_COUNT - 1),
+  action: fc.oneof(
+    { weight: 3, arbitrary: fc.constant('edit') },
+    { weight: 3, arbitrary: fc.constantFrom('createNote', 'createPhoto') },
+    { weight: 3, arbitrary: fc.constantFrom('delete', 'restart', 'deliverLate', 'deleteField') },
+  ),
+  /** Null keeps the phone offline after the action. */
+  fault: fc.option(
+    fc.constantFrom<NetworkFault>(
+      'none',
+      'delayed_request',
+      'lost_response',
+      'expired_token',
+      'failed_upload',
+    ),
+  ),
+  interruption: fc.option(fc.constantFrom('edit', 'delete', 'restart', 'switchUser'), { freq: 2 }),
+});
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** What the user did to one record. Each save adds a unique word to its text. */
+interface RecordHistory {
+  words: string[];
+  phones: Set<SimulatedPhone>;
+  isDeleted: boolean;
+}
+
+async function runSchedule(steps: Step[]) {
+  const [user, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
+  const { id: fieldId } = await createTestField(user);
+  const phones = [createSimulatedPhone(user), createSimulatedPhone(user)] as const;
+  const histories = new Map<string, RecordHistory>();
+  let fieldDeletion: Promise<unknown> | undefined;
+
+  function recordChange(recordId: string, phone: SimulatedPhone, word: string | null) {
+    const {
+      words = [],
+      phones: earlierPhones = [],
+      isDeleted = false,
+    } = histories.get(recordId) ?? {};
+    histories.set(recordId, {
+      words: word ? [...words, word] : words,
+      phones: new Set([...earlierPhones, phone]),
+      isDeleted: isDeleted || word === null,
+    });
+  }
+
+  async function deliverLateRequests(phone: SimulatedPhone) {
+    for (const mutations of phone.delayedRequests.splice(0))
+      await syncMutations(user, ...mutations);
+  }
+
+  async function runAction(
+    action: Step['action'] | 'switchUser',
+    { phoneIndex, recordIndex }: Step,
+  ) {
+    const phone = phones[phoneIndex];
+    const outbox = phone.getOutbox();
+    const items = phone.listItems();
+    const item = items[recordIndex % items.length];
+    const word = randomUUID();
+
+    if (action.startsWith('create') && histories.size < MAX_RECORD_COUNT) {
+      const recordId = `${histories.size}-${word}`;
+      const isPhoto = action === 'createPhoto';
+      const content = (isPhoto ? buildPhoto : buildNote)({ text: word, fieldId });
+      const mediaUri = isPhoto ? phone.files.writeTemporaryFile(randomBytes(64)) : undefined;
+      await outbox.saveRecord({ recordId, content, mediaUri });
+      recordChange(recordId, phone, word);
+    } else if (action === 'edit' && item) {
+      const content = { ...item.record, text: `${item.record.text} ${word}` };
+      await outbox.saveRecord({ recordId: item.record.id, content, base: item.editBase });
+      recordChange(item.record.id, phone, word);
+    } else if (action === 'delete' && item) {
+      await outbox.deleteRecord(item.record.id);
+      recordChange(item.record.id, phone, null);
+    } else if (action === 'restart') {
+      phone.files.simulateAppUpdate();
+      await phone.restartAs(user);
+    } else if (action === 'switchUser') {
+      await phone.restartAs(otherUser);
+    } else if (action === 'deliverLate') {
+      await deliverLateRequests(phone);
+    } else if (action === 'deleteField') {
+      await (fieldDeletion ??= invokeCallable(user, deleteFieldContract, { fieldId }));
+    }
+  }
+
+  for (const step of steps) {
+    const { fault, interruption } = step;
+    const phone = phones[step.phoneIndex];
+    await runAction(step.action, step);
+    if (fault === null) continue;
+    await phone.connect(fault, interruption ? () => runAction(interruption, step) : undefined);
+    if (interruption === 'switchUser') {
+      await phone.connect('none');
+      await phone.restartAs(user);
+    }
+    phone.setKnownRecords(await readRecords(user));
+  }
+  for (const phone of phones) await phone.connect('none');
+  for (const phone of phones) await deliverLateRequests(phone);
+  phones.forEach(phone => phone.stop());
+
+  const remainingItems = phones.flatMap(phone => phone.getOutbox().getItems());
+  return { user, otherUser, histories, remainingItems };
+}
+
+test(
+  'no fault schedule loses or duplicates a record, or awards it twice',
+  async () => {
+    const schedules = fc.array(stepArbitrary, { minLength: 12, maxLength: 18 });
+
+    const property = fc.asyncProperty(schedules, async steps => {
+      const { user, otherUser, histories, remainingItems } = await runSchedule(steps);
+
+      const records = await readRecords(user);
+      const expectedIds = [...histories]
+        .filter(([, { isDeleted }]) => !isDeleted)
+        .map(([id]) => id);
+      expect(records.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
+
+      // Only a true conflict may stay on a phone, and each saved word is there or on the server.
+      for (const { id, rejection } of remainingItems) {
+        expect(rejection?.reason).toMatch(/^record_(conflict|deleted)$/);
+        expect(histories.get(id)?.phones.size).toBe(2);
+      }
+      for (const { id, text } of records) {
+        const versions = remainingItems
+          .filter(item => item.id === id)
+          .map(({ payload }) => payload.content?.text);
+        const survivingWords = new Set([text, ...versions].join(' ').split(' '));
+        expect(survivingWords).toEqual(new Set(histories.get(id)?.words));
+      }
+
+      const { points } = await readUser(user);
+      expect(points).toBeGreaterThanOrEqual(2 * records.length);
+      expect(points).toBeLessThanOrEqual(2 * histories.size);
+      expect(await readRecords(otherUser)).toEqual([]);
+    });
+
+    await fc.assert(property, { seed: 20270108, numRuns: RUN_COUNT, endOnFailure: true });
+  },
+  RUN_COUNT * 10_000,
+);
