@@ -21,3 +21,4 @@ export function useJournalItems(filter: RecordFilter) {
     updatedAtMs: query.dataUpdatedAt || offlineQuery.dataUpdatedAt,
   };
 }
+export type JournalItems = ReturnType<typeof useJournalItems>;

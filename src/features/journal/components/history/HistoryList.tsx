@@ -16,13 +16,11 @@ import { colors, radii, SCREEN_MARGIN, spacing } from '@/theme';
 import { formatDayHeading } from '@domain/journal/dateRanges';
 import { getLocalDate } from '@domain/journal/zonedTime';
 
-import type { useJournalItems } from '../../hooks/useJournalItems';
+import type { JournalItems } from '../../hooks/useJournalItems';
 import { useJournalOutbox } from '../../hooks/useJournalOutbox';
 import type { JournalItem } from '../../services/journalItems';
 import { RecordRow } from '../RecordRow';
 import { HistoryNotices } from './HistoryNotices';
-
-type History = ReturnType<typeof useJournalItems>;
 
 // Otherwise the list holds its scroll position, and a new entry stays out of sight above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -50,7 +48,7 @@ function DayHeading({ takenAt }: { takenAt: string }) {
   );
 }
 
-function HistoryFooter({ query }: Pick<History, 'query'>) {
+function HistoryFooter({ query }: Pick<JournalItems, 'query'>) {
   const isOnline = useIsOnline();
   if (query.data && !query.hasNextPage) return null;
   return (
@@ -76,10 +74,10 @@ export function HistoryList({
   history,
   isAuthorShown,
 }: {
-  history: History;
+  history: JournalItems;
   isAuthorShown: boolean;
 }) {
-  const { items, query, updatedAtMs } = history;
+  const { items, query } = history;
   const outbox = useJournalOutbox();
   const refreshControl = usePullToRefresh(() => {
     void outbox.flush();
@@ -106,7 +104,7 @@ export function HistoryList({
           </View>
         </View>
       )}
-      ListHeaderComponent={<HistoryNotices updatedAtMs={updatedAtMs} />}
+      ListHeaderComponent={<HistoryNotices history={history} />}
       ListFooterComponent={<HistoryFooter query={query} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={handleEndReached}

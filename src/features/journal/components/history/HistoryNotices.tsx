@@ -4,6 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { classifyError } from '@/api/errors';
 import { Card, IconTile, ListRow, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -14,6 +15,7 @@ import { formatCount } from '@domain/format/numbers';
 import { RECORD_TYPE_LABELS } from '@domain/journal/labels';
 
 import { useDrafts } from '../../hooks/useDrafts';
+import type { JournalItems } from '../../hooks/useJournalItems';
 import { useUnsyncedItems } from '../../hooks/useJournalOutbox';
 
 function PromptCard(props: ComponentProps<typeof ListRow>) {
@@ -25,9 +27,10 @@ function PromptCard(props: ComponentProps<typeof ListRow>) {
 }
 
 /** What needs saying above the history: no connection, rejected changes and unsaved drafts. */
-export function HistoryNotices({ updatedAtMs }: { updatedAtMs: number }) {
+export function HistoryNotices({ history: { query, updatedAtMs } }: { history: JournalItems }) {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  // On a weak signal the device reports a connection while every request fails.
+  const isOffline = !useIsOnline() || classifyError(query.error) === 'connection';
   const nowMs = useNowMs();
   const drafts = useDrafts().data ?? [];
   const rejectedItems = [...useUnsyncedItems().values()].filter(
@@ -37,7 +40,7 @@ export function HistoryNotices({ updatedAtMs }: { updatedAtMs: number }) {
 
   return (
     <View>
-      {!isOnline && (
+      {isOffline && (
         <View style={styles.notice}>
           <Notice
             tone="amber"

@@ -42,7 +42,7 @@ export function JournalHistory({ field, selection, ...handlers }: JournalHistory
   const loadedReason = isFiltered ? 'filtered' : 'no_entries';
   return (
     <ScreenScroll>
-      <HistoryNotices updatedAtMs={history.updatedAtMs} />
+      <HistoryNotices history={history} />
       <EmptyHistory reason={data ? loadedReason : 'unavailable'} {...handlers} />
     </ScreenScroll>
   );
