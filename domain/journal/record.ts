@@ -11,6 +11,7 @@ import { zonedTimeSchema } from './zonedTime';
 
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_QUANTITY = 10_000_000;
+const EARTH_CIRCUMFERENCE_METERS = 40_075_000;
 
 export const entryTypeSchema = z.enum(['note', 'photo', 'audio', 'planting', 'cover_crop']);
 export type EntryType = z.infer<typeof entryTypeSchema>;
@@ -21,7 +22,7 @@ export type RecordType = z.infer<typeof recordTypeSchema>;
 export const recordLocationSchema = z.object({
   position: positionSchema,
   /** Null for a position from EXIF data or from the map. */
-  accuracyMeters: z.number().nonnegative().nullable(),
+  accuracyMeters: z.number().nonnegative().max(EARTH_CIRCUMFERENCE_METERS).nullable(),
 });
 export type RecordLocation = z.infer<typeof recordLocationSchema>;
 

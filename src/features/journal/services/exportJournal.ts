@@ -10,7 +10,7 @@ import { getLocalDate, toZonedTime } from '@domain/journal/zonedTime';
 import { mergeItems, type UnsyncedItems } from './journalItems';
 import { fetchRecordPage } from './recordQueries';
 
-const EXPORT_PAGE_SIZE = 500;
+const EXPORT_PAGE_SIZE = 2000;
 
 interface ExportRequest {
   userId: string;

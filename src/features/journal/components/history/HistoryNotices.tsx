@@ -18,6 +18,14 @@ import { useDrafts } from '../../hooks/useDrafts';
 import type { JournalItems } from '../../hooks/useJournalItems';
 import { useUnsyncedItems } from '../../hooks/useJournalOutbox';
 
+const DRAFT_PREVIEW_LENGTH = 32;
+
+function formatDraftPreview(text: string): string {
+  const characters = [...(text.trim().split('\n')[0] || 'not saved yet')];
+  const ellipsis = characters.length > DRAFT_PREVIEW_LENGTH ? '…' : '';
+  return characters.slice(0, DRAFT_PREVIEW_LENGTH).join('') + ellipsis;
+}
+
 function PromptCard(props: ComponentProps<typeof ListRow>) {
   return (
     <Card padding="rows" style={styles.notice}>
@@ -62,11 +70,11 @@ export function HistoryNotices({ history: { query, updatedAtMs } }: { history: J
           }
         />
       )}
-      {drafts.map(({ recordId, type }) => (
+      {drafts.map(({ recordId, type, speciesName, text }) => (
         <PromptCard
           key={recordId}
           title="Continue your draft"
-          subtitle={`${RECORD_TYPE_LABELS[type]} · not saved yet`}
+          subtitle={`${RECORD_TYPE_LABELS[type]} · ${formatDraftPreview(speciesName || text)}`}
           leading={<IconTile icon={PencilLine} tone="blue" />}
           onPress={() => navigation.navigate('JournalRecordEditor', { recordId })}
         />
