@@ -96,10 +96,12 @@ const SITE_FACTS = {
       : undefined,
   ph: ({ soil }) =>
     soil?.ph ? `The soil survey puts the pH near ${formatNumber(soil.ph, 1)}.` : undefined,
-  drainage: ({ soil }) =>
-    soil?.drainageClass
-      ? `The soil ${DRAINAGE_CLASS_LABELS[soil.drainageClass].toLowerCase()}.`
-      : undefined,
+  cropDrainage(site) {
+    const drainageClass = site.soil?.drainageClass;
+    if (!drainageClass) return undefined;
+    const drainage = DRAINAGE_CLASS_LABELS[drainageClass].toLowerCase();
+    return describeShare(sumCover(site, 'crop'), `cropland, on soil that ${drainage}`);
+  },
   nearbyStream: createStreamFact(findNearbyStream),
   bankStream: createStreamFact(findBankStream),
   streamLength: ({ water }, unitSystem) =>

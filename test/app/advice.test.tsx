@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Image, Linking } from 'react-native';
 
+import { AnswerMarkdown } from '@/features/advisors/components/AnswerMarkdown';
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { generatePlanContract } from '@domain/plan/contracts';
 
@@ -25,19 +27,6 @@ async function openChat() {
   await pressButton('Advisors');
   await pressButton(/^Soil and water scientist/);
   return { device };
-}
-
-/** Sends `question` while the model answers with `response`, until `expectedText` is shown. */
-async function sendWithResponse(
-  question: string,
-  response: { status: number; body?: string },
-  expectedText: RegExp,
-) {
-  await runWithFault({ pathPrefix: '/model', match: question, response }, async () => {
-    await typeText('Your question', question);
-    await pressButton('Send');
-    await screen.findByText(expectedText);
-  });
 }
 
 test('a task checked offline survives a restart and earns its points on reconnect', async () => {
@@ -72,22 +61,32 @@ test('a failed question keeps its typed text', async () => {
   const question = createUniqueName();
   await openChat();
 
-  await sendWithResponse(question, { status: 400 }, /The advisor couldn’t answer/);
+  await runWithFault(
+    { pathPrefix: '/model', match: question, response: { status: 400 } },
+    async () => {
+      await typeText('Your question', question);
+      await pressButton('Send');
+      await screen.findByText('The advisor couldn’t answer');
+    },
+  );
 
   expect(screen.getByLabelText('Your question')).toHaveDisplayValue(question);
 });
 
-test('an answer renders no image or link address', async () => {
-  const content = 'See ![map](https://images.example/a.png) [this guide](https://links.example).';
-  const body = JSON.stringify({ choices: [{ finish_reason: 'stop', message: { content } }] });
-  await openChat();
+test('an answer renders its text without its image', () => {
+  render(<AnswerMarkdown markdown="See ![map](https://images.example/a.png) **this**." />);
 
-  await sendWithResponse(createUniqueName(), { status: 200, body }, /this guide/);
+  expect(screen.getByText('this')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+});
 
-  expect(screen.queryByLabelText('map')).toBeNull();
-  expect(
-    screen.UNSAFE_queryAllByProps({ source: { uri: 'https://images.example/a.png' } }),
-  ).toEqual([]);
+test('pressing a link in an answer opens nothing', () => {
+  const openUrl = jest.spyOn(Linking, 'openURL');
+  render(<AnswerMarkdown markdown="Read [this guide](https://links.example)." />);
+
+  fireEvent.press(screen.getByText('this guide'));
+
+  expect(openUrl).not.toHaveBeenCalled();
 });
 
 test('offline, the thread is readable and sending is disabled', async () => {

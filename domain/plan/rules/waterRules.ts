@@ -131,7 +131,7 @@ export const WATER_RULES: ActionRule[] = [
     timing: 'any_time',
     practiceCode: 657,
     evidenceType: 'note',
-    facts: ['drainage'],
+    facts: ['cropDrainage'],
     benefit: 'Hollows that drown a crop can filter its runoff instead.',
     steps: [
       'Map the spots that pond or lose the crop in wet years.',
