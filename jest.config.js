@@ -15,6 +15,7 @@ const ESM_PACKAGES = [
   'robust-predicates',
   'yocto-queue',
 ];
+const PDFKIT_PACKAGES = ['@noble', 'brotli', 'dfa', 'fontkit', 'linebreak', 'unicode-'];
 const REACT_NATIVE_PACKAGES = [
   '@?firebase/',
   '@?react-native',
@@ -34,7 +35,7 @@ const buildIgnorePatterns = packages => [`node_modules/(?!(${packages.join('|')}
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: buildIgnorePatterns(ESM_PACKAGES),
+  transformIgnorePatterns: buildIgnorePatterns([...ESM_PACKAGES, ...PDFKIT_PACKAGES]),
   moduleNameMapper: Object.fromEntries(
     Object.entries(DIRECTORY_BY_ALIAS).map(([alias, directory]) => [
       `^${alias}/(.*)$`,

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -28,6 +29,9 @@ const logError = console.error;
 console.error = (...args: unknown[]) => {
   if (!/not (wrapped in|configured to support) act\(/.test(String(args[0]))) logError(...args);
 };
+
+// Firestore logs a connection error whenever a test closes the app or takes it offline.
+setLogLevel('silent');
 
 // The first call of a function starts an emulator process.
 configure({ asyncUtilTimeout: 45_000 });
