@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { MODEL_REFUSALS } from '@domain/model/model';
 import { getSpeciesName } from '@domain/journal/labels';
+import { MODEL_REFUSALS } from '@domain/model/model';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
 import { runWithFault } from '../support/fakeServices';

@@ -4,9 +4,9 @@ import { rankByConfidence } from '@domain/identification/ranking';
 import type { RegionalStatus, SpeciesGroup } from '@domain/species/species';
 import { speciesNameSchema } from '@domain/species/speciesNames';
 
+import { ignoreProviderError } from '../providers/optionalLookup';
 import type { ProviderContext } from '../providers/providerContext';
 import { runWithGbifDeadline } from '../species/gbifDeadline';
-import { ignoreProviderError } from '../providers/optionalLookup';
 import { createStatusResolver } from '../species/regionalStatus';
 import { resolveSpeciesNames } from '../species/resolveSpecies';
 
