@@ -4,7 +4,7 @@ import { regionalStatusSchema, speciesSummarySchema } from '../species/species';
 
 const MIN_CERTAIN_CONFIDENCE = 0.5;
 
-export const identificationKindSchema = z.enum(['photo', 'audio']);
+const identificationKindSchema = z.enum(['photo', 'audio']);
 export type IdentificationKind = z.infer<typeof identificationKindSchema>;
 
 export const plantHealthSchema = z.enum(['healthy', 'stressed', 'unknown']);
@@ -20,7 +20,7 @@ export const scoredNameSchema = z.object({
 });
 export type ScoredName = z.infer<typeof scoredNameSchema>;
 
-export const candidateSchema = z.object({
+const candidateSchema = z.object({
   species: speciesSummarySchema,
   confidence: confidenceSchema,
   regionalStatus: regionalStatusSchema,
@@ -36,7 +36,7 @@ export const identificationSchema = z.object({
   /** SHA-256 of the media's bytes, so that the same photo or recording earns points once. */
   mediaHash: z.string(),
   /**
-   * `no_organism`: the media holds none. `no_match`: it holds one, but no name resolved.
+   * `no_organism`: the media holds none. `no_match`: its name did not resolve.
    * `hint_mismatch`: `nameHint` does not fit the photo; `candidates` are the model's own.
    */
   outcome: z.enum(['identified', 'no_organism', 'no_match', 'hint_mismatch']),

@@ -121,6 +121,10 @@ test('identifies a gallery photo when every permission is denied', async ({ app 
   await app.pressButton('Willow Slough');
   await app.saveScreenshot('identify/gallery-origin');
 
+  await app.pressButton(/This photo has no date/);
+  await app.typeText('Selected date', '2026-05-20');
+  await app.pressButton('Done');
+  await app.expectText('20 May 2026');
   await app.pressButton('Identify this photo');
   await app.expectText('Looks stressed');
   await app.saveScreenshot('identify/stressed');

@@ -32,6 +32,7 @@ import { createTestUser, type TestUser } from '../support/testUsers';
 
 const MONARCH = { scientificName: 'Danaus plexippus', confidence: 0.9 };
 const ROBIN = { scientificName: 'Turdus migratorius', confidence: 0.4 };
+const INVENTED_NAME = { scientificName: 'Fictus imaginarius', confidence: 0.99 };
 
 let user: TestUser;
 
@@ -102,9 +103,8 @@ describe('identifyPhoto', () => {
 
   test('drops a name that GBIF does not resolve', async () => {
     const { identifyPhoto } = await uploadTestPhoto(user);
-    const inventedName = { scientificName: 'Fictus imaginarius', confidence: 0.99 };
 
-    const result = await identifyPhoto({}, createFixedModels([inventedName, ROBIN]));
+    const result = await identifyPhoto({}, createFixedModels([INVENTED_NAME, ROBIN]));
 
     expect(listNames(result)).toEqual(['Turdus migratorius']);
   });
@@ -184,6 +184,16 @@ describe('a correction', () => {
     });
 
     expect(result.outcome).toBe('hint_mismatch');
+  });
+
+  test('reports no match when GBIF lacks the hinted species', async () => {
+    const { identifyPhoto } = await uploadTestPhoto(user);
+    const { id } = await identifyPhoto();
+    const correction = { identificationId: id, nameHint: INVENTED_NAME.scientificName };
+
+    const result = await identifyPhoto({ correction }, createFixedModels([INVENTED_NAME, ROBIN]));
+
+    expect(result.outcome).toBe('no_match');
   });
 
   test('is refused for the identification of another photo', async () => {

@@ -49,12 +49,17 @@ async function readOriginalName(
 
 function getOutcome(
   analysis: PhotoAnalysis,
-  candidates: Candidate[],
+  topCandidate: Candidate | undefined,
   nameHint: string | null,
 ): Identification['outcome'] {
   if (nameHint !== null && !analysis.matchesHint) return 'hint_mismatch';
   if (!analysis.hasOrganism) return 'no_organism';
-  return candidates.length > 0 ? 'identified' : 'no_match';
+  if (!topCandidate) return 'no_match';
+  // The model's best name is the hinted one. If GBIF lacks it, a runner-up would ignore the hint.
+  const isBestNameDropped = analysis.candidates.some(
+    ({ confidence }) => confidence > topCandidate.confidence,
+  );
+  return nameHint !== null && isBestNameDropped ? 'no_match' : 'identified';
 }
 
 export function identifyPhoto(
@@ -75,7 +80,7 @@ export function identifyPhoto(
     const isPlant = candidates[0]?.species.group === 'plants';
     const healthNote = analysis.healthNote.trim().slice(0, MAX_HEALTH_NOTE_LENGTH);
     return {
-      outcome: getOutcome(analysis, candidates, nameHint),
+      outcome: getOutcome(analysis, candidates[0], nameHint),
       candidates,
       health: isPlant ? analysis.health : null,
       healthNote: isPlant && healthNote !== '' ? healthNote : null,

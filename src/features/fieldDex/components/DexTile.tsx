@@ -1,17 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
-import { MediaImage } from '@/components/MediaImage';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { SpeciesPlaceholder } from '@/components/species/SpeciesPlaceholder';
 import { AppText, Card, Column, Row } from '@/components/ui';
-import { getCachedPhotoQuery } from '@/features/journal/services/photoCache';
+import { RecordPhoto } from '@/features/journal/components/RecordPhoto';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDevice } from '@/hooks/useDependencies';
 import { spacing, type ColorName } from '@/theme';
 import type { DexEntry } from '@domain/dex/dexEntry';
 import { formatLocalDate } from '@domain/journal/zonedTime';
-import { isAtRisk, type SpeciesGroup } from '@domain/species/species';
+import { isAtRisk } from '@domain/species/species';
 import { getDisplayName } from '@domain/species/speciesNames';
 import { DAY_MS } from '@domain/time';
 
@@ -25,19 +22,6 @@ function findFlag(entry: DexEntry, ageMs: number): { label: string; color: Color
     return { label: 'Invasive', color: 'amberText' };
   }
   return ageMs < NEW_ENTRY_MAX_AGE_MS ? { label: 'New', color: 'goldText' } : null;
-}
-
-/** The user's own photo, from the journal's offline copy when that has it. */
-function OwnPhoto({ mediaId, group }: { mediaId: string; group: SpeciesGroup }) {
-  const { files } = useDevice();
-  const { data: cachedPath } = useQuery(getCachedPhotoQuery(mediaId));
-  return (
-    <MediaImage
-      locator={cachedPath ? { uri: files.getDocumentUri(cachedPath) } : { mediaId }}
-      placeholder={<SpeciesPlaceholder group={group} />}
-      style={styles.picture}
-    />
-  );
 }
 
 export function DexTile({ entry, nowMs }: { entry: DexEntry; nowMs: number }) {
@@ -59,7 +43,12 @@ export function DexTile({ entry, nowMs }: { entry: DexEntry; nowMs: number }) {
         <SpeciesPicture scientificName={scientificName} group={group} style={styles.picture} />
       ) : (
         // Without the key, a recycled cell keeps its previous photo until the next one loads.
-        <OwnPhoto key={photoMediaId} mediaId={photoMediaId} group={group} />
+        <RecordPhoto
+          key={photoMediaId}
+          locator={{ mediaId: photoMediaId }}
+          placeholder={<SpeciesPlaceholder group={group} />}
+          style={styles.picture}
+        />
       )}
       <Column justify="space-between" style={styles.caption}>
         <AppText variant="captionStrong" numberOfLines={2}>

@@ -28,23 +28,24 @@ export function IdentifyCaptureScreen({
   });
 
   const entrySave = useMutation({
-    mutationFn: () => saveEntry(capture),
+    mutationFn: saveEntry,
     onError: showErrorToast,
-    onSuccess() {
-      showToast('Saved to your journal. Identify it there any time.');
-      allowLeaving();
-      navigation.goBack();
-    },
+    onSuccess: () => showToast('Saved to your journal. Identify it there any time.'),
   });
 
+  function returnToCamera() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
   function saveToJournal() {
-    if (entrySave.isIdle || entrySave.isError) entrySave.mutate();
+    if (entrySave.isIdle || entrySave.isError)
+      entrySave.mutate(capture, { onSuccess: returnToCamera });
   }
 
   function retake() {
     deleteUpload.mutate();
-    allowLeaving();
-    navigation.goBack();
+    returnToCamera();
   }
 
   return (
