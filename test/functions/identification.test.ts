@@ -28,7 +28,7 @@ import { collectSpecies, IOWA_CAPTURE, uploadTestPhoto } from '../support/identi
 import { runWithLocalServer } from '../support/localServer';
 import { runWithModelServer } from '../support/modelServer';
 import { expectRefusal } from '../support/refusals';
-import { createTestUser, type TestUser } from '../support/testUsers';
+import { createTestUser, readUser, type TestUser } from '../support/testUsers';
 
 const MONARCH = { scientificName: 'Danaus plexippus', confidence: 0.9 };
 const ROBIN = { scientificName: 'Turdus migratorius', confidence: 0.4 };
@@ -133,9 +133,18 @@ describe('identifyPhoto', () => {
     await collectSpecies(user, MONARCH.scientificName, bytes);
     const { identifyPhoto } = await uploadTestPhoto(user, bytes);
 
-    const result = await identifyPhoto({}, createFixedModels([MONARCH]));
+    const result = await identifyPhoto({}, createFixedModels([ROBIN]));
 
-    expect(result.pointsByScientificName).toEqual({ 'Danaus plexippus': 0 });
+    expect(result.pointsByScientificName).toEqual({ 'Turdus migratorius': 0 });
+  });
+
+  test('a photo saved as two species earns points once', async () => {
+    const bytes = randomBytes(64);
+
+    await collectSpecies(user, MONARCH.scientificName, bytes);
+    await collectSpecies(user, ROBIN.scientificName, bytes);
+
+    expect((await readUser(user)).points).toBe(25);
   });
 
   test('refuses the photo of another user', async () => {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SpeciesStatusTags } from '@/components/species/SpeciesStatusTags';
 import { AppText, Column, Row, Tag, Touchable } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
+import { getDisplayName } from '@domain/species/speciesNames';
 
 import { CandidateRow } from './CandidateRow';
 import { ConfirmButton } from './ConfirmButton';
@@ -27,18 +28,23 @@ export function BirdCallResult({
   onReject,
 }: ResultProps) {
   const selectionTags = (
-    <Row wrap gap="sm">
+    <Column gap="sm">
       <SpeciesStatusTags
         conservationStatus={selectedCandidate.species.conservationStatus}
         regionalStatus={selectedCandidate.regionalStatus}
       />
-      {isNewSpecies && <Tag label="New to your Field Dex" tone="gold" icon={Sparkles} />}
-    </Row>
+      {isNewSpecies && (
+        <Row>
+          <Tag label="New to your Field Dex" tone="gold" icon={Sparkles} />
+        </Row>
+      )}
+    </Column>
   );
 
   return (
     <ResultLayout
       subject={subject}
+      title={getDisplayName(selectedCandidate.species)}
       footer={
         <>
           <FooterButton label="None of these" variant="outline" onPress={onReject} />

@@ -43,6 +43,7 @@ export function PhotoResult({
       // A newly selected candidate starts at the top of the page.
       key={scientificName}
       subject={subject}
+      title={getDisplayName(species)}
       heroOverlay={
         isNewSpecies && (
           <Tag label="New to your Field Dex" tone="gold" icon={Sparkles} style={styles.newTag} />
