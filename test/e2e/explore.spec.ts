@@ -38,7 +38,7 @@ test('browses nearby species and opens a profile', async ({ app }) => {
   await app.expectText('Written by AI');
   await app.getText('Most often seen in').scrollIntoViewIfNeeded();
   await app.saveScreenshot('explore/profile-sightings');
-  await app.getText('Commelinaceae').scrollIntoViewIfNeeded();
+  await app.getText('Lythraceae').scrollIntoViewIfNeeded();
   await app.saveScreenshot('explore/profile-classification');
 });
 

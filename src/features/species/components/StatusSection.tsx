@@ -13,7 +13,7 @@ const NATIVE_STATUS_EXPLANATIONS: Record<NativeStatus, string> = {
   likely_native: 'It’s recorded nearby and isn’t on the country’s list of introduced species.',
   introduced: 'People brought it here. It isn’t listed as invasive.',
   invasive:
-    'The country’s register lists it as harmful where it spreads. Ask locally before you plant or remove it.',
+    'The country’s register lists it as harmful in the wild. Some common crops are listed too, so ask locally before you remove it.',
   unknown: 'The checklists don’t cover it here, or they disagree.',
 };
 
