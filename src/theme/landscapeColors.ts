@@ -15,7 +15,7 @@ export const LANDSCAPE_PALETTES = [
     skyTop: '#8EC3E6',
     skyBottom: '#E2F1F4',
     sun: '#FFF3C2',
-    sunY: 176,
+    sunY: 208,
     farHill: '#A9CDB4',
     field: '#8DBB68',
     fieldDetail: '#F0DC94',

@@ -85,6 +85,11 @@ test('records, publishes and deletes a story', async ({ app }) => {
   await app.pressButton('Delete story');
   await app.pressButton('Delete');
   await expect(app.getButton(/^Ruth Olsen/)).toBeInViewport();
+
+  await app.pressTab('Leaderboard');
+  await app.pressTab('Friends');
+  await expect(app.getButton('Rank 1, Robin Fields, 10 points')).toBeVisible();
+  await app.saveScreenshot('community/leaderboard-no-friends');
 });
 
 test('reports a story and blocks its author', async ({ app }) => {
@@ -123,4 +128,11 @@ test('reports a story and blocks its author', async ({ app }) => {
   await app.pressButton('Back');
   await app.expectText('Better with neighbors');
   await app.saveScreenshot('community/friends-empty');
+
+  await app.pressTab('Profile');
+  await app.pressButton('Blocked people');
+  await app.expectText('1 person');
+  await app.saveScreenshot('community/blocked-people');
+  await app.pressButton(`Unblock ${displayName}`);
+  await app.expectText('No one is blocked');
 });

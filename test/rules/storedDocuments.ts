@@ -10,6 +10,7 @@ export const SERVER_WRITTEN_DOCUMENTS = [
   defineDocument('users/owner/dexEntries/monarch', {}, ['owner']),
   defineDocument('users/owner/identifications/photo', {}, ['owner']),
   defineDocument('users/owner/pointEvents/award', {}, ['owner']),
+  defineDocument('users/owner/recordTombstones/record', {}, []),
   defineDocument('users/owner/unlisted/document', { userId: 'owner' }, []),
   defineDocument('users/invitee/invitations/meadow', { inviterId: 'owner' }, ['invitee']),
 
@@ -45,6 +46,7 @@ export const SERVER_WRITTEN_DOCUMENTS = [
   defineDocument('consultationRequests/request', { userId: 'owner', fieldId: 'meadow' }, ['owner']),
   defineDocument('media/photo', { ownerId: 'owner' }, ['owner']),
 
+  defineDocument('accountDeletions/owner', {}, []),
   defineDocument('contentReports/report', { userIds: ['owner', 'editor'] }, []),
   defineDocument('handles/robin', { userId: 'owner' }, []),
   defineDocument('providerCache/response', {}, []),

@@ -60,7 +60,7 @@ function PodiumStep({ entry, step }: { entry: RankedUser; step: StepAppearance }
 /** Shows the first `PODIUM_SIZE` of `entries`. */
 export function Podium({ entries }: { entries: readonly RankedUser[] }) {
   return (
-    <Row align="flex-end" gap="sm" style={styles.podium}>
+    <Row align="flex-end" gap="xs" style={styles.podium}>
       {STEPS.map(step => {
         const entry = entries[step.entryIndex];
         return (
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     borderRadius: radii.pill,
   },
-  leaderRing: { borderColor: colors.gold },
+  leaderRing: { padding: spacing.xxs, backgroundColor: colors.card, borderColor: colors.gold },
   name: { alignSelf: 'stretch' },
   step: {
     alignSelf: 'stretch',

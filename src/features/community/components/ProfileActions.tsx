@@ -1,5 +1,5 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { ActionButton, Column, Row, SkeletonBlock } from '@/components/ui';
@@ -22,7 +22,7 @@ export function ProfileActions({ user: { id: userId, displayName } }: { user: Us
     confirm({
       title: `Remove ${displayName}?`,
       message: 'They leave your friends and your leaderboard. Fields that you share stay shared.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Remove friend',
       isDestructive: true,
       onConfirm: remove.onPress,
     });
@@ -33,8 +33,10 @@ export function ProfileActions({ user: { id: userId, displayName } }: { user: Us
     case 'friend':
       return (
         <ActionButton
-          label="Remove friend"
-          icon={UserMinus}
+          label="Friends"
+          accessibilityLabel="Friends. Remove friend"
+          icon={UserCheck}
+          trailingIcon={ChevronDown}
           variant="tint"
           isLoading={remove.isLoading}
           onPress={handleRemoveFriend}

@@ -45,7 +45,7 @@ export function PublicProfileCard({ user, children }: { user: User; children: Re
         <Row>
           <Statistic label="Points" value={user.lifetimePoints} />
           <Statistic label="Species" value={user.speciesCount} />
-          <Statistic label="Stories" value={user.storyCount} />
+          <Statistic label={user.storyCount === 1 ? 'Story' : 'Stories'} value={user.storyCount} />
         </Row>
         {children}
       </Column>
@@ -54,7 +54,7 @@ export function PublicProfileCard({ user, children }: { user: User; children: Re
 }
 
 const styles = StyleSheet.create({
-  banner: { aspectRatio: 1.9 },
+  banner: { aspectRatio: 1.8 },
   body: { padding: spacing.lg, paddingTop: 0 },
   avatarRing: {
     marginTop: -AVATAR_SIZE * 0.6,

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, ListRow, Row } from '@/components/ui';
 import { UserAvatar } from '@/components/UserAvatar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { spacing } from '@/theme';
 import type { User } from '@domain/accounts/user';
 
 interface UserRowProps {
@@ -26,7 +28,11 @@ export function UserRow({ user, subtitle = `@${user.handle}`, trailing }: UserRo
           onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}
         />
       </Column>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { paddingVertical: spacing.md },
+});
