@@ -1,0 +1,58 @@
+import type { z } from 'zod';
+
+import { addEditor, inviteEditor, removeEditor } from '@dev/functions/memberships';
+import type { CallableContract } from '@domain/callable';
+import type { Refusal } from '@domain/refusal';
+import type { FunctionDependencies } from '@functions/core/context';
+
+import type { Role } from '../../support/accessRoles';
+import { createTestField } from '../../support/testFields';
+import { createTestUser, type TestUser } from '../../support/testUsers';
+
+/** One field and a user in each role. */
+export type Scenario = Record<Role, TestUser> & { fieldId: string };
+
+/** A valid request to a callable, and the roles that it must succeed for. */
+export interface AccessCase<
+  Input extends z.ZodType = z.ZodType,
+  Output extends z.ZodType = z.ZodType,
+> {
+  contract: CallableContract<Input, Output>;
+  /** Distinguishes the cases of one callable. */
+  variant?: string;
+  allowedRoles: readonly Role[];
+  buildInput(scenario: Scenario, caller: TestUser): z.input<Input> | Promise<z.input<Input>>;
+  /** A refusal that denies access although its status is not `permission-denied`. */
+  denial?: Refusal;
+  /** For a callable that reports a denial in its output. */
+  isGranted?(output: z.output<Output>): boolean;
+  overrides?: Partial<FunctionDependencies>;
+  /** True when the request changes the roles or the field, so that it needs its own scenario. */
+  isDestructive?: boolean;
+}
+
+export function defineCase<Input extends z.ZodType, Output extends z.ZodType>(
+  contract: CallableContract<Input, Output>,
+  definition: NoInfer<Omit<AccessCase<Input, Output>, 'contract'>>,
+): AccessCase {
+  return { contract, ...definition };
+}
+
+export async function createScenario(): Promise<Scenario> {
+  const [owner, editor, removedEditor, invitee, stranger] = await Promise.all([
+    createTestUser(),
+    createTestUser(),
+    createTestUser(),
+    createTestUser(),
+    createTestUser(),
+  ]);
+  const fieldId = (await createTestField(owner)).id;
+  await addEditor(owner, fieldId, editor);
+  await addEditor(owner, fieldId, removedEditor);
+  await removeEditor(owner, fieldId, removedEditor);
+  await inviteEditor(owner, fieldId, invitee);
+
+  // These two send the owner's request, so only their token can be the reason for a denial.
+  const unauthenticatedUsers = { signedOut: owner, unverified: owner };
+  return { ...unauthenticatedUsers, owner, editor, removedEditor, invitee, stranger, fieldId };
+}
