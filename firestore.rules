@@ -11,6 +11,10 @@ service cloud.firestore {
       return isVerified() && request.auth.uid == userId;
     }
 
+    function hasProfile(userId) {
+      return exists(/databases/$(database)/documents/users/$(userId));
+    }
+
     function isListedIn(userIds) {
       return isVerified() && request.auth.uid in userIds;
     }
@@ -30,7 +34,7 @@ service cloud.firestore {
       match /settings/preferences {
         allow read: if isUser(userId);
         allow create, update: if isUser(userId)
-          && exists(/databases/$(database)/documents/users/$(userId))
+          && hasProfile(userId)
           && request.resource.data.keys().hasOnly(['unitSystem'])
           && request.resource.data.unitSystem in ['metric', 'imperial'];
       }
@@ -38,7 +42,8 @@ service cloud.firestore {
       match /blockedUsers/{blockedUserId} {
         allow read, delete: if isUser(userId);
         allow create, update: if isUser(userId)
-          && exists(/databases/$(database)/documents/users/$(userId))
+          && hasProfile(userId)
+          && hasProfile(blockedUserId)
           && blockedUserId != userId
           && request.resource.data.keys().hasOnly(['blockedUserId'])
           && request.resource.data.blockedUserId == blockedUserId;

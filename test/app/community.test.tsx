@@ -83,6 +83,16 @@ describe('the story stream', () => {
     );
   });
 
+  test('hides the stories of an author once they are blocked', async () => {
+    await openStream();
+
+    await pressButton('Story options');
+    await pressButton('Block Robin Fields');
+    await pressButton('Block');
+
+    expect(await screen.findByText('No stories yet')).toBeOnTheScreen();
+  });
+
   test('stops when it loses focus', async () => {
     const device = await openStream();
     await pressButton('Play story');

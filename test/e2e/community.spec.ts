@@ -18,6 +18,10 @@ test('plays the story stream to its end', async ({ app, page }) => {
     await expect(app.getButton('Pause story')).toBeVisible();
     await app.saveScreenshot(`community/story-${name.toLowerCase()}`);
   }
+  await app.pressButton(/^Grace Walker/);
+  await app.pressButton('Back');
+  await expect(app.getButton('Play story')).toBeInViewport();
+
   await app.pressButton('Next story');
   await expect(app.getButton('Record your story')).toBeInViewport();
   await app.saveScreenshot('community/stories-end');

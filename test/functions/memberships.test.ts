@@ -116,6 +116,14 @@ test('a user who blocked the owner cannot be invited', async () => {
   await expectRefusal(inviteEditor(owner, fieldId, blocker), USER_UNAVAILABLE_REFUSAL);
 });
 
+test('an invitee whom the owner has since blocked cannot accept', async () => {
+  const invitee = await createTestUser();
+  await inviteEditor(owner, fieldId, invitee);
+  await blockUser(owner, invitee);
+
+  await expectRefusal(sendAction(invitee, 'accept'), USER_UNAVAILABLE_REFUSAL);
+});
+
 test('refuses an invitation beyond the member limit', async () => {
   const batch = firestore.batch();
   for (let index = 1; index < MAX_MEMBER_COUNT; index++) {

@@ -160,8 +160,9 @@ describe('client writes', () => {
     ['users/owner/settings/preferences', { unitSystem: 'metric', points: 500 }, []],
     ['users/owner/settings/other', { unitSystem: 'metric' }, []],
     ['users/owner/blockedUsers/editor', { blockedUserId: 'editor' }, ['owner']],
-    ['users/owner/blockedUsers/invitee', { blockedUserId: 'editor' }, []],
-    ['users/owner/blockedUsers/invitee', { blockedUserId: 'invitee', note: 'extra' }, []],
+    ['users/owner/blockedUsers/editor', { blockedUserId: 'invitee' }, []],
+    ['users/owner/blockedUsers/editor', { blockedUserId: 'editor', note: 'extra' }, []],
+    ['users/owner/blockedUsers/absent', { blockedUserId: 'absent' }, []],
     ['users/owner/blockedUsers/owner', { blockedUserId: 'owner' }, []],
     // The stranger has no profile, like a deleted account whose token is still valid.
     ['users/stranger/settings/preferences', { unitSystem: 'metric' }, []],

@@ -7,6 +7,7 @@ function defineDocument(path: string, data: object, readers: Role[]) {
 /** One or more documents of every collection, with only the fields that the rules inspect. */
 export const SERVER_WRITTEN_DOCUMENTS = [
   defineDocument('users/owner', { points: 0 }, VERIFIED_USERS),
+  defineDocument('users/editor', { points: 0 }, VERIFIED_USERS),
   defineDocument('users/owner/dexEntries/monarch', {}, ['owner']),
   defineDocument('users/owner/identifications/photo', {}, ['owner']),
   defineDocument('users/owner/pointEvents/award', {}, ['owner']),

@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import {
   DAILY_INVITATION_LIMIT,
+  invitationSchema,
   MAX_MEMBER_COUNT,
   MEMBER_REFUSALS,
   type Invitation,
@@ -11,6 +12,7 @@ import {
 import { requireContactableUser } from '../community/requireContactableUser';
 import type { AccountContext } from '../core/context';
 import { runWithinDailyQuota, type DailyQuota } from '../core/dailyQuota';
+import { parseDocument } from '../core/documents';
 import { RefusalError } from '../core/RefusalError';
 import { requireFieldOwner } from '../fields/fieldAccess';
 import { getMembershipReferences } from './membershipReferences';
@@ -56,11 +58,13 @@ export function inviteEditor(
   );
 }
 
-export async function acceptInvitation(
-  { firestore, userId }: AccountContext,
-  fieldId: string,
-): Promise<void> {
+export async function acceptInvitation(context: AccountContext, fieldId: string): Promise<void> {
+  const { firestore, userId } = context;
   const references = getMembershipReferences(firestore, fieldId, userId);
+  const invitation = parseDocument(invitationSchema, await references.invitation.get());
+  // The owner may have blocked the invitee since sending the invitation.
+  if (invitation) await requireContactableUser(context, invitation.inviterId);
+
   const isAccepted = await firestore.runTransaction(async transaction => {
     const documents = await transaction.getAll(references.field, references.member);
     // Committed even for a refusal, so that an invitation to a deleted field does not persist.

@@ -22,6 +22,8 @@ export interface AccessCase<
   variant?: string;
   allowedRoles: readonly Role[];
   buildInput(scenario: Scenario, caller: TestUser): z.input<Input> | Promise<z.input<Input>>;
+  /** By default every role sends the one input that is built for the owner. */
+  hasInputPerCaller?: boolean;
   /** A refusal that denies access although its status is not `permission-denied`. */
   denial?: Refusal;
   /** For a callable that reports a denial in its output. */

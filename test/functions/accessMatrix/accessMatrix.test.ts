@@ -19,11 +19,8 @@ const DENIAL_STATUSES = ['unauthenticated', 'permission-denied'];
 let sharedScenario: Scenario;
 
 /** Any failure other than a denial is thrown, so a broken request cannot count as either outcome. */
-async function isAllowed(accessCase: AccessCase, scenario: Scenario, role: Role): Promise<boolean> {
+async function isAllowed(accessCase: AccessCase, caller: Caller | null, input: unknown) {
   const { contract, denial, overrides } = accessCase;
-  const user = scenario[role];
-  const caller = role === 'signedOut' ? null : { ...user, isEmailVerified: role !== 'unverified' };
-  const input: unknown = await accessCase.buildInput(scenario, user);
   try {
     const output = await invokeCallable(caller, contract, input, overrides);
     return accessCase.isGranted?.(output) ?? true;
@@ -32,6 +29,20 @@ async function isAllowed(accessCase: AccessCase, scenario: Scenario, role: Role)
     if (DENIAL_STATUSES.includes(error.refusal.status) || error.refusal === denial) return false;
     throw error;
   }
+}
+
+async function listAllowedRoles(accessCase: AccessCase, scenario: Scenario): Promise<Role[]> {
+  const allowedRoles: Role[] = [];
+  let input: unknown = await accessCase.buildInput(scenario, scenario.owner);
+  // In sequence with the owner last, so a deletion cannot be the reason for another denial.
+  for (const role of ROLES) {
+    const user = scenario[role];
+    const caller =
+      role === 'signedOut' ? null : { ...user, isEmailVerified: role !== 'unverified' };
+    if (accessCase.hasInputPerCaller) input = await accessCase.buildInput(scenario, user);
+    if (await isAllowed(accessCase, caller, input)) allowedRoles.push(role);
+  }
+  return allowedRoles;
 }
 
 function isRefusedWith(
@@ -80,14 +91,8 @@ describe.each(ACCESS_CASES)('$title', accessCase => {
 
   test(`is allowed only for ${expectedRoles.join(', ')}`, async () => {
     const scenario = isDestructive ? await createScenario() : sharedScenario;
-    const allowedRoles = [];
 
-    // In sequence with the owner last, so a deletion cannot be the reason for another denial.
-    for (const role of ROLES) {
-      if (await isAllowed(accessCase, scenario, role)) allowedRoles.push(role);
-    }
-
-    expect(allowedRoles).toEqual(expectedRoles);
+    expect(await listAllowedRoles(accessCase, scenario)).toEqual(expectedRoles);
   });
 
   test('refuses each malformed or oversized value', async () => {

@@ -32,10 +32,12 @@ const createUniqueEmail = () => `${createUniqueName()}@wildacre.example`;
 export const ACCOUNT_CASES = [
   defineCase(requestSignInCodeContract, {
     allowedRoles: ROLES,
+    hasInputPerCaller: true,
     buildInput: () => ({ email: createUniqueEmail() }),
   }),
   defineCase(verifySignInCodeContract, {
     allowedRoles: ROLES,
+    hasInputPerCaller: true,
     async buildInput() {
       const email = createUniqueEmail();
       await invokeCallable(null, requestSignInCodeContract, { email });
@@ -44,6 +46,7 @@ export const ACCOUNT_CASES = [
   }),
   defineCase(saveProfileContract, {
     allowedRoles: VERIFIED_USERS,
+    hasInputPerCaller: true,
     buildInput: (_, { handle }) => ({ handle, displayName: 'Robin', region: 'Iowa' }),
   }),
   defineCase(deleteAccountContract, {
@@ -54,6 +57,7 @@ export const ACCOUNT_CASES = [
   defineCase(createFieldContract, {
     variant: 'with a new id',
     allowedRoles: VERIFIED_USERS,
+    hasInputPerCaller: true,
     buildInput: () => ({
       fieldId: createUniqueName(),
       name: 'Bog',

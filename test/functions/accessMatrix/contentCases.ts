@@ -44,6 +44,7 @@ export const CONTENT_CASES = [
   defineCase(syncJournalContract, {
     variant: 'adding an entry to the field',
     allowedRoles: MEMBERS,
+    hasInputPerCaller: true,
     buildInput: ({ fieldId }, caller) =>
       buildSyncInput(caller, { recordId: createUniqueName(), content: buildNote({ fieldId }) }),
     isGranted: ({ results }) => results.some(result => result.record?.fieldId),
@@ -51,6 +52,7 @@ export const CONTENT_CASES = [
   defineCase(syncJournalContract, {
     variant: 'deleting an entry of the owner',
     allowedRoles: ['owner'],
+    hasInputPerCaller: true,
     buildInput: async (scenario, caller) =>
       buildSyncInput(caller, { recordId: await saveFieldPhoto(scenario), content: null }),
     // A rejection that returned the record would disclose its coordinates.

@@ -64,6 +64,7 @@ export const FIELD_CASES = [
   }),
   defineCase(requestConsultationContract, {
     allowedRoles: MEMBERS,
+    hasInputPerCaller: true,
     async buildInput({ fieldId }, { userId }) {
       await createDevDependencies().firestore.doc(`users/${userId}`).update({ points: 500 });
       const field = { id: fieldId, summary: 'North Meadow' };

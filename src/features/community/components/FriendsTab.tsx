@@ -1,10 +1,9 @@
-import Star from 'lucide-react-native/icons/star';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
 import { MessagePanel, QueryBoundary, ScreenScroll, SkeletonRows, Tag } from '@/components/ui';
 import type { User } from '@domain/accounts/user';
 import type { Relation, UserIdsByRelation } from '@domain/community/friendship';
-import { formatNumber } from '@domain/format/numbers';
+import { formatCount } from '@domain/format/numbers';
 
 import { useRelations } from '../hooks/useRelations';
 import { useUsers } from '../hooks/useUsers';
@@ -22,7 +21,7 @@ const SECTIONS: { relation: Relation; title: string }[] = [
 
 function RowAccessory({ user, relation }: { user: User; relation: Relation }) {
   if (relation !== 'friend') return <FriendshipControl user={user} relation={relation} />;
-  return <Tag label={formatNumber(user.lifetimePoints)} tone="gold" icon={Star} />;
+  return <Tag label={formatCount(user.lifetimePoints, 'point')} tone="gold" />;
 }
 
 function FriendList({ relations }: { relations: UserIdsByRelation }) {

@@ -3,6 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { getUserMessage } from '@/api/errors';
 import { PermissionGate } from '@/components/PermissionGate';
 import { ActionButton, MessagePanel, ScreenLayout, ScreenScroll } from '@/components/ui';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { RecorderCard } from '../components/RecorderCard';
 import { StoryPrompts } from '../components/StoryPrompts';
@@ -11,6 +12,11 @@ import { useStoryDraft } from '../hooks/useStoryDraft';
 
 export function RecordStoryScreen() {
   const { draftQuery, creation, deletion } = useStoryDraft();
+  useDiscardGuard({
+    hasUnsavedWork: creation.isError,
+    title: 'Discard this recording?',
+    message: 'It isn’t saved on your phone yet.',
+  });
 
   if (draftQuery.data) {
     return <StoryReview draft={draftQuery.data} onDiscard={() => deletion.mutate()} />;
