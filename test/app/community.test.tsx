@@ -18,6 +18,7 @@ import {
 } from '../support/renderApp';
 import { layOutStoryStream, startStoryRecording, swipeToStory } from '../support/storyStream';
 import { createTestField } from '../support/testFields';
+import { ingestTestField } from '../support/testSnapshots';
 import { createTestUser, createUniqueName, type TestUser } from '../support/testUsers';
 
 async function openCommunity(user?: TestUser) {
@@ -191,20 +192,40 @@ describe('people', () => {
   });
 });
 
-test('a removed editor loses the cached field on reconnecting', async () => {
-  const [owner, editor] = await Promise.all([createTestUser(), createTestUser()]);
-  const field = await createTestField(owner, { name: 'Oak Ridge' });
-  await addEditor(owner, field.id, editor);
-  const { device } = await renderApp({ user: editor });
-  await screen.findByText('Oak Ridge');
-  await closeApp();
-  await removeEditor(owner, field.id, editor);
+describe('a removed editor', () => {
+  async function openSharedField() {
+    const [owner, editor] = await Promise.all([createTestUser(), createTestUser()]);
+    const fieldId = (await createTestField(owner, { name: 'Oak Ridge' })).id;
+    await addEditor(owner, fieldId, editor);
+    await ingestTestField(owner, fieldId);
+    const { device } = await renderApp({ user: editor });
+    await pressButton(/Oak Ridge/);
+    await pressButton('Members');
+    await screen.findByText(`@${owner.handle}`);
+    return { device, fieldId, revokeAccess: () => removeEditor(owner, fieldId, editor) };
+  }
 
-  device.network.setOnline(false);
-  await renderApp({ device });
-  setOnline(device, true);
+  test('loses the field while it is open', async () => {
+    const { revokeAccess } = await openSharedField();
 
-  await screen.findByText('Map your first field');
-  const storedValues = await device.storage.getMany(await device.storage.getAllKeys());
-  expect(JSON.stringify(storedValues)).not.toContain(field.id);
+    await revokeAccess();
+
+    expect(await screen.findByText('This field is gone')).toBeOnTheScreen();
+  });
+
+  test('loses the cached field on reconnecting', async () => {
+    const { device, fieldId, revokeAccess } = await openSharedField();
+    await closeApp();
+    await revokeAccess();
+    device.network.setOnline(false);
+    await renderApp({ device });
+
+    setOnline(device, true);
+
+    await screen.findByText('Map your first field');
+    await waitFor(async () => {
+      const storedValues = await device.storage.getMany(await device.storage.getAllKeys());
+      expect(JSON.stringify(storedValues)).not.toContain(fieldId);
+    });
+  });
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, ListRow, Row } from '@/components/ui';
 import { UserAvatar } from '@/components/UserAvatar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { User } from '@domain/accounts/user';
 
 interface UserRowProps {
@@ -34,5 +34,5 @@ export function UserRow({ user, subtitle = `@${user.handle}`, trailing }: UserRo
 }
 
 const styles = StyleSheet.create({
-  trailing: { paddingVertical: spacing.md },
+  trailing: { minHeight: MIN_TOUCH_SIZE + spacing.xl, justifyContent: 'center' },
 });
