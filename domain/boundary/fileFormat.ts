@@ -1,13 +1,12 @@
 import type { Position } from '../geo/position';
 import type { BoundaryErrorCode } from './boundary';
 
-/** A polygon as a file states it, before validation. */
+/** A polygon that is not empty. Its coordinates are parsed only if it is the one that is needed. */
 export interface FilePolygon {
-  rings: Position[][];
   name: string | null;
+  parseRings: () => Position[][];
 }
 
-/** A fault of the whole file, as opposed to one of its polygons. */
 export class BoundaryFileError extends Error {
   constructor(
     readonly errorCode: BoundaryErrorCode,
@@ -15,4 +14,11 @@ export class BoundaryFileError extends Error {
   ) {
     super(message);
   }
+}
+
+/** Parses one coordinate, which KML and some GeoJSON exporters write as text. */
+export function parseDegrees(value: unknown): number {
+  const degrees = typeof value === 'string' && value !== '' ? Number(value) : value;
+  if (typeof degrees === 'number' && Number.isFinite(degrees)) return degrees;
+  throw new BoundaryFileError('malformed_file', `Coordinate ${String(value)} is not a number`);
 }

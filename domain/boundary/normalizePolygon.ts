@@ -1,8 +1,8 @@
-import { MIN_VERTEX_COUNT } from './boundary';
 import { toDegrees, toGridUnits } from '../geo/coordinateGrid';
 import { mapEdges, wrapPosition, type Polygon, type Ring } from '../geo/polygon';
 import type { Position } from '../geo/position';
 import { sumValues } from '../math';
+import { MIN_VERTEX_COUNT } from './boundary';
 
 /** Snaps `positions` to the grid, removes repeats and jumps of a whole turn, and closes the ring. */
 function cleanRing(positions: Position[], startLongitude: number): Ring {

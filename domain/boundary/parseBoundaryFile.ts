@@ -19,32 +19,36 @@ function* readPolygons(bytes: Uint8Array): Generator<FilePolygon> {
   }
 }
 
-/** Returns up to `count` polygons from the start of the file, without those that are empty. */
-function readFirstPolygons(bytes: Uint8Array, count: number): FilePolygon[] {
+function readFirstPolygons(bytes: Uint8Array, maxCount: number): FilePolygon[] {
   const polygons: FilePolygon[] = [];
   for (const polygon of readPolygons(bytes)) {
-    if (polygon.rings[0]?.length) polygons.push(polygon);
-    if (polygons.length === count) break;
+    polygons.push(polygon);
+    if (polygons.length === maxCount) break;
   }
   return polygons;
+}
+
+/** The JSON, XML and ZIP parsers report a damaged file with errors of their own. */
+function catchFileError<Value>(read: () => Value) {
+  try {
+    return { ok: true, value: read() } as const;
+  } catch (error) {
+    const errorCode = error instanceof BoundaryFileError ? error.errorCode : 'malformed_file';
+    return { ok: false, errorCode } as const;
+  }
 }
 
 /** Reads and validates one polygon of a GeoJSON, KML or KMZ file, by default the first. */
 export function parseBoundaryFile(bytes: Uint8Array, polygonIndex = 0): BoundaryFileResult {
   if (bytes.length > MAX_BOUNDARY_FILE_BYTES) return { ok: false, errorCode: 'file_too_large' };
 
-  let polygons: FilePolygon[];
-  try {
-    polygons = readFirstPolygons(bytes, polygonIndex + 2);
-  } catch (error) {
-    const errorCode = error instanceof BoundaryFileError ? error.errorCode : 'malformed_file';
-    return { ok: false, errorCode };
-  }
-
-  const [polygon, nextPolygon] = polygons.slice(polygonIndex);
+  const polygons = catchFileError(() => readFirstPolygons(bytes, polygonIndex + 2));
+  if (!polygons.ok) return polygons;
+  const [polygon, nextPolygon] = polygons.value.slice(polygonIndex);
   if (!polygon) return { ok: false, errorCode: 'no_boundary' };
 
-  const result = validateBoundary({ type: 'Polygon', coordinates: polygon.rings });
+  const rings = catchFileError(polygon.parseRings);
+  const result = rings.ok ? validateBoundary({ type: 'Polygon', coordinates: rings.value }) : rings;
   const hasMorePolygons = nextPolygon !== undefined;
   if (result.ok) return { ...result, name: polygon.name, hasMorePolygons };
   return hasMorePolygons ? { ...result, hasMorePolygons } : result;

@@ -1,34 +1,22 @@
 import { z } from 'zod';
 
 import type { Position } from '../geo/position';
-import { BoundaryFileError, type FilePolygon } from './fileFormat';
+import { BoundaryFileError, parseDegrees, type FilePolygon } from './fileFormat';
 
 const NAME_PROPERTY_PATTERN = /^(field[_ ]?)?(name|title)$/i;
 
 /** Members stay unparsed until the walk reaches them, so the rest of a large file costs nothing. */
-const nodeSchema = z.object({
-  type: z.string().optional(),
-  features: z.custom<unknown[]>(Array.isArray).nullish(),
-  geometries: z.custom<unknown[]>(Array.isArray).nullish(),
-  coordinates: z.custom<unknown[]>(Array.isArray).nullish(),
-  geometry: z.unknown().optional(),
-  properties: z.record(z.string(), z.unknown()).catch({}),
-});
-
-const arraySchema = z.custom<unknown[]>(Array.isArray);
+const nodeSchema = z.looseObject({ properties: z.record(z.string(), z.unknown()).catch({}) });
 
 // A schema for each position would dominate the time that a large boundary takes to read.
-function parsePosition(value: unknown): Position {
-  if (Array.isArray(value) && typeof value[0] === 'number' && typeof value[1] === 'number') {
-    return [value[0], value[1]];
-  }
-  throw new BoundaryFileError('malformed_file', 'A GeoJSON position must start with two numbers');
+function requireArray(value: unknown): unknown[] {
+  if (Array.isArray(value)) return value;
+  throw new BoundaryFileError('malformed_file', `Expected a coordinate array, got ${typeof value}`);
 }
 
-function parseRings(coordinates: unknown): Position[][] {
-  return arraySchema
-    .parse(coordinates ?? [])
-    .map(ring => arraySchema.parse(ring).map(parsePosition));
+function parsePosition(value: unknown): Position {
+  const values = requireArray(value);
+  return [parseDegrees(values[0]), parseDegrees(values[1])];
 }
 
 function findName(properties: Record<string, unknown>): string | undefined {
@@ -47,12 +35,16 @@ function* walkNode(value: unknown, parentName: string | null): Generator<FilePol
 
   const node = nodeSchema.parse(value);
   const name = findName(node.properties) ?? parentName;
-  if (node.type === 'Polygon') {
-    yield { rings: parseRings(node.coordinates), name };
-  } else if (node.type === 'MultiPolygon') {
-    for (const part of node.coordinates ?? []) yield { rings: parseRings(part), name };
-  } else {
+  if (node.type !== 'Polygon' && node.type !== 'MultiPolygon') {
     yield* walkNode(node.features ?? node.geometries ?? node.geometry, name);
+    return;
+  }
+
+  const coordinates = requireArray(node.coordinates ?? []);
+  for (const part of node.type === 'Polygon' ? [coordinates] : coordinates) {
+    const rings = requireArray(part).map(requireArray);
+    if (rings[0]?.length)
+      yield { name, parseRings: () => rings.map(ring => ring.map(parsePosition)) };
   }
 }
 

@@ -1,7 +1,7 @@
 import { SaxesParser } from 'saxes';
 
 import type { Position } from '../geo/position';
-import { BoundaryFileError, type FilePolygon } from './fileFormat';
+import { BoundaryFileError, parseDegrees, type FilePolygon } from './fileFormat';
 
 const CHUNK_LENGTH = 16_384;
 
@@ -10,7 +10,7 @@ function getLocalName(qualifiedName: string): string {
 }
 
 /** Parses `longitude,latitude[,altitude]` tuples. Google Earth also accepts spaces around commas. */
-function parseCoordinates(text: string): Position[] {
+function parseTuples(text: string): Position[] {
   const tuples = text
     .replace(/\s+/g, ' ')
     .replace(/ , ?|, /g, ',')
@@ -18,11 +18,10 @@ function parseCoordinates(text: string): Position[] {
     .filter(Boolean);
   return tuples.map(tuple => {
     const values = tuple.split(',');
-    const position: Position = [Number(values[0] || NaN), Number(values[1] || NaN)];
-    if (values.length > 3 || !Number.isFinite(position[0] + position[1])) {
-      throw new BoundaryFileError('malformed_file', `Invalid KML tuple ${tuple.slice(0, 60)}`);
+    if (values.length > 3) {
+      throw new BoundaryFileError('malformed_file', `KML tuple has ${values.length} values`);
     }
-    return position;
+    return [parseDegrees(values[0]), parseDegrees(values[1])];
   });
 }
 
@@ -39,8 +38,15 @@ function createPolygonParser(document: string, onPolygon: (polygon: FilePolygon)
   const ancestors: string[] = [];
   let text = '';
   let name: string | null = null;
-  let outerRing: Position[] = [];
-  let holes: Position[][] = [];
+  let outerRingText = '';
+  let holeTexts: string[] = [];
+
+  function closePolygon() {
+    const ringTexts = [outerRingText, ...holeTexts];
+    if (outerRingText) onPolygon({ name, parseRings: () => ringTexts.map(parseTuples) });
+    outerRingText = '';
+    holeTexts = [];
+  }
 
   parser.on('text', value => (text += value));
   parser.on('cdata', value => (text += value));
@@ -55,13 +61,11 @@ function createPolygonParser(document: string, onPolygon: (polygon: FilePolygon)
         if (ancestors.at(-1) === 'Placemark') name = text;
         break;
       case 'coordinates':
-        if (ancestors.at(-2) === 'outerBoundaryIs') outerRing = parseCoordinates(text);
-        if (ancestors.at(-2) === 'innerBoundaryIs') holes.push(parseCoordinates(text));
+        if (ancestors.at(-2) === 'outerBoundaryIs') outerRingText = text.trim();
+        if (ancestors.at(-2) === 'innerBoundaryIs') holeTexts.push(text);
         break;
       case 'Polygon':
-        onPolygon({ rings: [outerRing, ...holes], name });
-        outerRing = [];
-        holes = [];
+        closePolygon();
         break;
       case 'Placemark':
         name = null;

@@ -1,12 +1,5 @@
-import {
-  MAX_AREA_HA,
-  MAX_VERTEX_COUNT,
-  MIN_AREA_HA,
-  type BoundaryErrorCode,
-  type BoundaryResult,
-} from './boundary';
-import { normalizePolygon } from './normalizePolygon';
 import { toDegrees } from '../geo/coordinateGrid';
+import { buildEdgeIndex } from '../geo/edgeIndex';
 import { measurePolygon } from '../geo/measurePolygon';
 import {
   computeBounds,
@@ -15,9 +8,16 @@ import {
   type Polygon,
   type Ring,
 } from '../geo/polygon';
-import { buildEdgeIndex } from '../geo/edgeIndex';
 import { findHoleIndexes, findIntersectingEdges } from '../geo/polygonTopology';
 import type { Position } from '../geo/position';
+import {
+  MAX_AREA_HA,
+  MAX_VERTEX_COUNT,
+  MIN_AREA_HA,
+  type BoundaryErrorCode,
+  type BoundaryResult,
+} from './boundary';
+import { normalizePolygon } from './normalizePolygon';
 
 /** The tangent plane and the polygon encoding hold only within this extent. */
 const MAX_EXTENT_DEGREES = 5;

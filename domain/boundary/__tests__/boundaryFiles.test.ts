@@ -44,6 +44,8 @@ describe('parseBoundaryFile', () => {
       formatCollection(null, { type: 'Polygon', coordinates: [] }, SQUARE),
     ],
     ['a UTF-8 byte order mark', `\uFEFF${formatCollection(SQUARE)}`],
+    ['coordinates as text', formatCollection(SQUARE).replace(/-?\d+\.\d+/g, '"$&"')],
+    ['a damaged second polygon', formatKmlDocument([PLACEMARK, PLACEMARK.replace(',42.', ',x.')])],
     ['UTF-16 KML', Buffer.from(`\uFEFF${KML}`, 'utf16le')],
     ['a blank line before the XML declaration', `\r\n${KML}`],
     ['namespace prefixes', KML.replace(/<(\/?)(\w)/g, '<$1kml:$2')],

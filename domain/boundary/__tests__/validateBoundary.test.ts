@@ -156,3 +156,11 @@ test('refuses UTM coordinates', () => {
 test('refuses 100,001 vertices', () => {
   expect(getOutcome(validateRings(buildShorelineOffsets(100_001, 1000)))).toBe('too_many_vertices');
 });
+
+test('refuses a zigzag that is too dense to check', () => {
+  const offsets = buildShorelineOffsets(30_000, 3000).map(([x, y], index): Offset =>
+    index % 2 === 0 ? [x, y] : [x / 4, y / 4],
+  );
+
+  expect(getOutcome(validateRings(offsets))).toBe('too_many_vertices');
+});
