@@ -104,7 +104,7 @@ describe('Map Editor', () => {
       await screen.findByText(caption);
       await pressButton('Continue');
       await pressButton('Save field');
-      await pressButton('Show the next boundary');
+      await pressButton('Show the next one');
     }
 
     expect(await listOwnedFields(user)).toMatchObject([{ name: 'North' }, { name: 'South' }]);
@@ -134,6 +134,14 @@ describe('Walk', () => {
 
     expect(screen.getByRole('tab', { name: 'Draw' })).toBeSelected();
     expect(screen.getByText('4.0 ha')).toBeOnTheScreen();
+  });
+
+  test('leaving the editor keeps the walk as a draft', async () => {
+    walkAroundSquare(await startWalk());
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Draft')).toBeOnTheScreen();
   });
 
   test('keeps the screen on only while recording', async () => {

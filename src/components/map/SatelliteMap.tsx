@@ -43,6 +43,7 @@ interface SatelliteMapProps {
   /** Receives null for a press beside every pin. */
   onSelectPin?: (pinId: string | null) => void;
   onPress?: (position: Position, zoom: number) => void;
+  onMoveEnd?: (camera: Camera) => void;
   /** Renders views over the map for the viewport at which it last came to rest. */
   renderControls?: (viewport: Viewport) => ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -69,6 +70,7 @@ export function SatelliteMap({
   bottomInset = 0,
   onSelectPin,
   onPress,
+  onMoveEnd,
   renderControls,
   style,
 }: SatelliteMapProps) {
@@ -96,6 +98,11 @@ export function SatelliteMap({
   );
   const viewport = { ...(reportedCamera ?? camera), width, height };
 
+  function handleMoveEnd(nextCamera: Camera) {
+    setReportedCamera(nextCamera);
+    onMoveEnd?.(nextCamera);
+  }
+
   function handlePress(position: Position) {
     onSelectPin?.(findPressedPin(pins, position, viewport.zoom)?.id ?? null);
     onPress?.(position, viewport.zoom);
@@ -111,7 +118,7 @@ export function SatelliteMap({
             overlays={[outlineOverlay, ...overlays, ...markerOverlays]}
             camera={camera}
             onPress={handlePress}
-            onMoveEnd={setReportedCamera}
+            onMoveEnd={handleMoveEnd}
           />
         )}
       </View>

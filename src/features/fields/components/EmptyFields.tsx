@@ -9,6 +9,8 @@ import { spacing } from '@/theme';
 import EmptyFieldsIllustration from '@assets/images/empty-fields.svg';
 import type { EditorMode } from '@domain/fields/fieldDraft';
 
+import { useFieldDrafts } from '../hooks/useFieldDrafts';
+
 interface EmptyFieldsProps {
   /** Shrinks the illustration, so that the main button is visible without scrolling. */
   isCompact: boolean;
@@ -16,6 +18,7 @@ interface EmptyFieldsProps {
 }
 
 export function EmptyFields({ isCompact, onStart }: EmptyFieldsProps) {
+  const hasDrafts = useFieldDrafts().length > 0;
   return (
     <Column gap="md">
       <View aria-hidden style={isCompact ? styles.compactIllustration : styles.illustration}>
@@ -23,7 +26,7 @@ export function EmptyFields({ isCompact, onStart }: EmptyFieldsProps) {
       </View>
       <Column gap="xs" style={styles.introduction}>
         <AppText variant="title" role="heading" align="center">
-          Map your first field
+          {hasDrafts ? 'Map another field' : 'Map your first field'}
         </AppText>
         <AppText variant="body" color="textSecondary" align="center">
           Outline your land to see its soil, water and wildlife, and what it is best suited to.

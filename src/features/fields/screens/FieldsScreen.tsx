@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
+import { ImageryCredit } from '@/components/map/ImageryAttribution';
 import { Column, IconButton, QueryBoundary, ScreenLayout, usePullToRefresh } from '@/components/ui';
 import { InvitationList } from '@/features/members/components/InvitationList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -14,7 +15,6 @@ import { DraftList } from '../components/DraftList';
 import { EmptyFields } from '../components/EmptyFields';
 import { FieldCard, FieldListSkeleton } from '../components/FieldCard';
 import { IdentifyCard } from '../components/IdentifyCard';
-import { ImageryCredit } from '@/components/map/ImageryAttribution';
 
 const COMPACT_LIST_HEIGHT = 560;
 /** A new field is added at the top, where it must come into view. */

@@ -12,7 +12,7 @@ import { ShapeFigures } from './ShapeFigures';
 
 const DRAWING_ERROR_MESSAGES = {
   ...BOUNDARY_ERROR_MESSAGES,
-  self_intersection: 'The red edges cross. Move a corner, or undo.',
+  self_intersection: 'The red edges cross. Move a corner.',
 };
 
 interface DrawPanelProps {

@@ -17,8 +17,6 @@ import { DragHandle } from './DragHandle';
 
 /** Clears the controls above and the panel below. It is fixed so that neither moves the map. */
 const CAMERA_PADDING = { top: 176, bottom: 256, side: 40 };
-/** Below this zoom a fingertip covers kilometers, so a press zooms in instead of drawing. */
-const MIN_EDITING_ZOOM = 9;
 const ZOOM_STEP = 3;
 
 interface EditorMapProps {
@@ -57,7 +55,7 @@ export function EditorMap({ editor, drawing, camera, bottomInset }: EditorMapPro
     camera.cancelLocating();
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
-    } else if (zoom < MIN_EDITING_ZOOM) {
+    } else if (camera.isZoomedOut) {
       camera.moveCamera({ center: position, zoom: zoom + ZOOM_STEP });
     } else if (draft.mode === 'draw') {
       drawing.addVertex(position, zoom);
@@ -103,6 +101,7 @@ export function EditorMap({ editor, drawing, camera, bottomInset }: EditorMapPro
       overlays={overlays}
       bottomInset={bottomInset}
       onPress={handlePress}
+      onMoveEnd={camera.handleMoveEnd}
       renderControls={renderHandles}
       style={StyleSheet.absoluteFill}
     />

@@ -47,7 +47,7 @@ export function MapEditor({ initialDraft }: { initialDraft: FieldDraft }) {
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <Column flex={1} gap="md" justify="space-between" style={styles.mapControls}>
         <EditorHeader onLocationFound={camera.moveCamera}>
-          <ModeSwitch draft={draft} onChange={mode => editor.updateDraft({ mode })} />
+          <ModeSwitch draft={draft} isZoomedOut={camera.isZoomedOut} onChange={editor.selectMode} />
         </EditorHeader>
         <Row gap="sm" style={styles.mapButtons}>
           {draft.mode === 'draw' && draft.vertices.length > 0 && (

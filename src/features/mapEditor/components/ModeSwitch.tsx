@@ -24,7 +24,12 @@ function getDrawingHint(vertexCount: number): string {
   return `Add ${formatCount(MIN_VERTEX_COUNT - vertexCount, 'more corner')} to continue.`;
 }
 
-function getHint({ mode, vertices, pinCenter, track }: FieldDraft): string | null {
+function getHint(
+  { mode, vertices, pinCenter, track }: FieldDraft,
+  isZoomedOut: boolean,
+): string | null {
+  if (isZoomedOut && (mode === 'draw' || mode === 'pin'))
+    return 'Search for your land, or tap to zoom in.';
   switch (mode) {
     case 'draw':
       return getDrawingHint(vertices.length);
@@ -41,13 +46,14 @@ function getHint({ mode, vertices, pinCenter, track }: FieldDraft): string | nul
 
 interface ModeSwitchProps {
   draft: FieldDraft;
+  isZoomedOut: boolean;
   onChange: (mode: EditorMode) => void;
 }
 
 /** The four modes, and a hint that says what to do next in the current one. */
-export function ModeSwitch({ draft, onChange }: ModeSwitchProps) {
+export function ModeSwitch({ draft, isZoomedOut, onChange }: ModeSwitchProps) {
   const offlineHint = useIsOnline() ? null : 'Offline: imagery may be missing.';
-  const hint = [getHint(draft), offlineHint].filter(Boolean).join('\n');
+  const hint = [getHint(draft, isZoomedOut), offlineHint].filter(Boolean).join('\n');
   return (
     <>
       <SegmentedControl

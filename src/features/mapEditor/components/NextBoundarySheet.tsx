@@ -1,4 +1,4 @@
-import { ActionButton, AppText, Sheet } from '@/components/ui';
+import { ActionButton, AppText, Column, Row, Sheet } from '@/components/ui';
 
 import type { SaveOutcome } from '../hooks/useSaveDraft';
 
@@ -15,8 +15,12 @@ export function NextBoundarySheet({ outcome, onNext, onDone }: NextBoundarySheet
       <AppText variant="body" color="textSecondary">
         {outcome.draft.name} {status}. The file holds another boundary.
       </AppText>
-      <ActionButton label="Show the next boundary" onPress={onNext} />
-      <ActionButton label="Done" variant="outline" onPress={onDone} />
+      <Row gap="md">
+        <ActionButton label="Done" variant="outline" onPress={onDone} />
+        <Column flex={1}>
+          <ActionButton label="Show the next one" onPress={onNext} />
+        </Column>
+      </Row>
     </Sheet>
   );
 }

@@ -77,7 +77,7 @@ export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
   const { isDenied, isRecording, accuracyMeters, toggleRecording } = useWalkRecorder(handleFix);
 
   function handleFix(fix: LocationFix) {
-    editor.setDraft(current => ({ ...current, track: appendFix(current.track, fix) }));
+    editor.transformDraft(current => ({ ...current, track: appendFix(current.track, fix) }));
 
     const center = track.at(-1)?.position ?? fix.position;
     const previousCenter = cameraCenterRef.current;

@@ -5,7 +5,7 @@ import { useDraftOutbox } from '@/features/fields/hooks/useFieldDrafts';
 import { removeDraft, storeUnfinishedDraft } from '@/features/fields/services/fieldDrafts';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { evaluateDraft } from '@domain/fields/draftShape';
-import { isDraftEmpty, type FieldDraft } from '@domain/fields/fieldDraft';
+import { isDraftEmpty, type EditorMode, type FieldDraft } from '@domain/fields/fieldDraft';
 
 function showStorageError() {
   showToast('This draft couldn’t be stored on your phone. Free up some space.', 'error');
@@ -16,7 +16,10 @@ export function useDraft(initialDraft: FieldDraft) {
   const outbox = useDraftOutbox();
   const [draft, setDraft] = useState(initialDraft);
   const [preview, setPreview] = useState<Partial<FieldDraft> | null>(null);
-  const isModified = draft !== initialDraft;
+  const [isModified, setIsModified] = useState(false);
+  const [isResumed] = useState(() => outbox.getItem(initialDraft.fieldId) !== null);
+  // A walk or an earlier draft is too costly to lose on the way out, so it stays listed in Fields.
+  const isKeptOnLeaving = isResumed || draft.track.length > 0;
 
   useEffect(() => {
     if (!isModified) return;
@@ -27,7 +30,7 @@ export function useDraft(initialDraft: FieldDraft) {
   }, [outbox, draft, isModified]);
 
   const { allowLeaving } = useDiscardGuard({
-    hasUnsavedWork: isModified && !isDraftEmpty(draft),
+    hasUnsavedWork: isModified && !isKeptOnLeaving && !isDraftEmpty(draft),
     title: draft.isNewField ? 'Discard this boundary?' : 'Discard your changes?',
     message: 'What you mapped here hasn’t been saved.',
     onDiscard: () => void removeDraft(outbox, draft.fieldId).catch(showStorageError),
@@ -36,9 +39,10 @@ export function useDraft(initialDraft: FieldDraft) {
   const visibleDraft = useMemo(() => ({ ...draft, ...preview }), [draft, preview]);
   const shape = useMemo(() => evaluateDraft(visibleDraft), [visibleDraft]);
 
-  function updateDraft(changes: Partial<FieldDraft>) {
+  function transformDraft(transform: (current: FieldDraft) => FieldDraft) {
     setPreview(null);
-    setDraft(current => ({ ...current, ...changes }));
+    setIsModified(true);
+    setDraft(transform);
   }
 
   return {
@@ -47,8 +51,11 @@ export function useDraft(initialDraft: FieldDraft) {
     visibleDraft,
     shape,
     allowLeaving,
-    setDraft,
-    updateDraft,
+    transformDraft,
+    updateDraft: (changes: Partial<FieldDraft>) =>
+      transformDraft(current => ({ ...current, ...changes })),
+    /** Looking at another mode is not a modification. */
+    selectMode: (mode: EditorMode) => setDraft({ ...draft, mode }),
     /** Shows `changes` without storing them, until the next `updateDraft`. */
     previewChanges: setPreview,
   };

@@ -5,12 +5,15 @@ import { useDeviceLocation } from '@/hooks/useDeviceLocation';
 import { useFields } from '@/hooks/useFields';
 import { buildDraftPolygon, type FieldDraft } from '@domain/fields/fieldDraft';
 import { computeBounds, getOuterRing, type Polygon } from '@domain/geo/polygon';
+import type { Camera } from '@domain/geo/webMercator';
 
 /** Shows about 700 m across a phone. */
 export const PARCEL_ZOOM = 15;
 
+/** Below this zoom a fingertip covers kilometers, so a press zooms in instead of drawing. */
+const MIN_EDITING_ZOOM = 8;
 const NEIGHBORHOOD_ZOOM = 13;
-const WORLD_CAMERA: CameraTarget = { center: [-60, 30], zoom: 1 };
+const WORLD_CAMERA: CameraTarget = { center: [-75, 32], zoom: 1 };
 
 function framePolygon(polygon: Polygon): CameraTarget {
   return { bounds: computeBounds(getOuterRing(polygon)) };
@@ -28,6 +31,7 @@ export function useEditorCamera(initialDraft: FieldDraft) {
     initialPolygon || initialDraft.mode === 'upload' ? null : 'automatic',
   );
   const [isLocationEnabled, setIsLocationEnabled] = useState(locateRequest !== null);
+  const [isZoomedOut, setIsZoomedOut] = useState(target === WORLD_CAMERA);
   const location = useDeviceLocation(isLocationEnabled);
 
   function moveCamera(nextTarget: CameraTarget) {
@@ -44,6 +48,8 @@ export function useEditorCamera(initialDraft: FieldDraft) {
     userPosition: location.fix?.position ?? null,
     /** The progress of a press on "my location"; null when none is in progress. */
     locateStatus: locateRequest === 'manual' ? location.status : null,
+    isZoomedOut,
+    handleMoveEnd: ({ zoom }: Camera) => setIsZoomedOut(zoom < MIN_EDITING_ZOOM),
     moveCamera,
     showPolygon: (polygon: Polygon | null) => {
       if (polygon) moveCamera(framePolygon(polygon));

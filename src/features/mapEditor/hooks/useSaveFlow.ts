@@ -19,7 +19,7 @@ export function useSaveFlow(editor: DraftController, fileImport: ImportControlle
   function closeEditor({ draft, isQueued }: SaveOutcome) {
     setLastOutcome(null);
     editor.allowLeaving();
-    if (isQueued) showToast('Kept on this phone until you’re back online');
+    if (isQueued) showToast('Saved on this phone for now');
     if (isQueued || !draft.isNewField) return navigation.goBack();
 
     // Field Detail opens inside the Fields tab, so that the tab bar stays visible.
@@ -48,7 +48,7 @@ export function useSaveFlow(editor: DraftController, fileImport: ImportControlle
     },
     startNextField: () => {
       setLastOutcome(null);
-      editor.setDraft(createEmptyDraft(createUuid(), 'upload'));
+      editor.updateDraft(createEmptyDraft(createUuid(), 'upload'));
       fileImport.readNextPolygon();
     },
   };
