@@ -1,7 +1,7 @@
 import type { Position } from '@domain/geo/position';
 
-import { SEED_USERS, type SeedUser } from './seedUsers';
 import { buildPolygon, type Offset } from '../samples/samplePolygons';
+import { SEED_USERS, type SeedUser } from './seedUsers';
 
 function defineSeedField(
   id: string,

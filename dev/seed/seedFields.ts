@@ -2,8 +2,8 @@ import { createFieldContract } from '@domain/fields/fieldContracts';
 import { encodePolygon } from '@domain/geo/polygonEncoding';
 import { DAY_MS } from '@domain/time';
 
-import { SEED_FIELDS } from './sampleFields';
 import { invokeCallable } from '../functions/invokeCallable';
+import { SEED_FIELDS } from './sampleFields';
 
 const NEWEST_FIELD_AGE_DAYS = 400;
 

@@ -1,9 +1,9 @@
 import { MIN_VERTEX_COUNT, type BoundaryErrorCode } from '../boundary/boundary';
 import { normalizePolygon } from '../boundary/normalizePolygon';
 import { validateBoundary } from '../boundary/validateBoundary';
+import { buildEdgeIndex } from '../geo/edgeIndex';
 import { measurePolygon, type PolygonMeasurements } from '../geo/measurePolygon';
 import { getOuterRing, type Polygon } from '../geo/polygon';
-import { buildEdgeIndex } from '../geo/edgeIndex';
 import { findIntersectingEdges } from '../geo/polygonTopology';
 import type { Position } from '../geo/position';
 import { buildDraftPolygon, type FieldDraft } from './fieldDraft';
@@ -28,5 +28,6 @@ export function evaluateDraft(draft: FieldDraft): DraftShape | null {
   const result = draft.mode === 'draw' || draft.mode === 'pin' ? validateBoundary(polygon) : null;
   const errorCode = result?.ok === false ? result.errorCode : null;
   const crossingEdges = errorCode === 'self_intersection' ? listCrossingEdges(polygon) : [];
-  return { ...measurePolygon(polygon), polygon, errorCode, crossingEdges };
+  const shownPolygon = result?.ok ? result.boundary.polygon : polygon;
+  return { ...measurePolygon(shownPolygon), polygon: shownPolygon, errorCode, crossingEdges };
 }

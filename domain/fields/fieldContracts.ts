@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
-import { fieldSchema } from './field';
 import { defineContract, idSchema } from '../callable';
 import { ENCODED_POLYGON_PATTERN } from '../geo/polygonEncoding';
 import { rewardSchema } from '../points/points';
 import { defineRefusal } from '../refusal';
 import { singleLineTextSchema } from '../text';
+import { fieldSchema } from './field';
 
 export const MAX_FIELD_NAME_LENGTH = 60;
 export const DAILY_FIELD_LIMIT = 50;
 
+/** On a weak signal, the editor waits this long before it leaves the field to the outbox. */
+const SAVE_TIMEOUT_SECONDS = 30;
 /** Fits a Firestore document of 1 MiB, and 100,000 vertices that are up to 0.16 degrees apart. */
 const MAX_ENCODED_POLYGON_LENGTH = 1_040_000;
 
@@ -31,6 +33,7 @@ export const createFieldContract = defineContract({
     encodedPolygon: encodedPolygonSchema,
   }),
   output: z.object({ field: fieldSchema, reward: rewardSchema }),
+  timeoutSeconds: SAVE_TIMEOUT_SECONDS,
 });
 
 /** A null `name` or `encodedPolygon` keeps the stored value. */
@@ -42,6 +45,7 @@ export const updateFieldContract = defineContract({
     encodedPolygon: encodedPolygonSchema.nullable(),
   }),
   output: fieldSchema,
+  timeoutSeconds: SAVE_TIMEOUT_SECONDS,
 });
 
 export const deleteFieldContract = defineContract({

@@ -1,7 +1,7 @@
+import { sumValues } from '../math';
 import { createLocalProjection, type PlanePoint } from './localProjection';
 import { getOuterRing, wrapPosition, type Polygon } from './polygon';
 import type { Position } from './position';
-import { sumValues } from '../math';
 
 export interface PolygonMeasurements {
   areaHa: number;

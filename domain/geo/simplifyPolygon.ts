@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 
+import { buildEdgeIndex } from './edgeIndex';
 import { createLocalProjection, type PlanePoint } from './localProjection';
 import { measurePolygon } from './measurePolygon';
 import {
@@ -11,7 +12,6 @@ import {
   type Polygon,
   type Ring,
 } from './polygon';
-import { buildEdgeIndex } from './edgeIndex';
 import { findHoleIndexes, findIntersectingEdges } from './polygonTopology';
 import type { Position } from './position';
 

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { searchSamplePlaces } from './nominatim';
 import { getStateDirectory } from '../../stack/paths';
 import type { FakeService } from '../fakeService';
+import { searchSamplePlaces } from './nominatim';
 
 /** Shared by every stack. Delete it after changing the landscape. */
 const TILE_CACHE_DIRECTORY = getStateDirectory('tiles');

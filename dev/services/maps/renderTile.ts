@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import { paintLandscape, WORLD_SIZE_METERS } from './landscape/landscape';
 import { Pixel } from './landscape/pixel';
+import { buildOceanMask, MAX_OCEAN_ZOOM } from './oceanMask';
 
 const TILE_PIXELS = 256;
 const ROWS_PER_YIELD = 64;
@@ -31,5 +32,7 @@ export async function renderTile(zoom: number, column: number, row: number): Pro
     paintRow(y);
   }
   const raw = { width: TILE_PIXELS, height: TILE_PIXELS, channels: 3 } as const;
-  return sharp(channels, { raw }).jpeg({ quality: 88 }).toBuffer();
+  const overlays =
+    zoom > MAX_OCEAN_ZOOM ? [] : [{ input: buildOceanMask(zoom, column, row, TILE_PIXELS) }];
+  return sharp(channels, { raw }).composite(overlays).jpeg({ quality: 88 }).toBuffer();
 }

@@ -7,12 +7,12 @@ import {
 } from '@domain/fields/fieldContracts';
 import type { Reward } from '@domain/points/points';
 
-import { buildFieldGeometry } from './buildFieldGeometry';
-import { requireFieldOwner } from './fieldAccess';
-import { updateField } from './updateField';
 import type { AccountContext } from '../core/context';
 import { runWithinDailyQuota, type DailyQuota } from '../core/dailyQuota';
 import { grantReward } from '../points/grantReward';
+import { buildFieldGeometry } from './buildFieldGeometry';
+import { requireFieldOwner } from './fieldAccess';
+import { updateField } from './updateField';
 
 type CreateFieldInput = CallableInput<typeof createFieldContract>;
 type CreateFieldOutput = CallableOutput<typeof createFieldContract>;

@@ -4,8 +4,8 @@ import type { CallableInput } from '@domain/callable';
 import type { Field } from '@domain/fields/field';
 import type { deleteFieldContract } from '@domain/fields/fieldContracts';
 
-import { requireFieldOwner } from './fieldAccess';
 import type { AccountContext, FunctionDependencies } from '../core/context';
+import { requireFieldOwner } from './fieldAccess';
 
 const RECORD_BATCH_SIZE = 400;
 

@@ -5,11 +5,11 @@ import {
 } from '@domain/fields/fieldContracts';
 import { searchPlacesContract } from '@domain/fields/placeSearch';
 
+import { defineCallable, type FunctionDefinition } from '../core/callable';
 import { createField } from './createField';
 import { deleteField } from './deleteField';
 import { searchPlaces } from './searchPlaces';
 import { updateField } from './updateField';
-import { defineCallable, type FunctionDefinition } from '../core/callable';
 
 /** Validating 100,000 vertices needs more than the default 256 MiB. */
 const GEOMETRY_OPTIONS = { memory: '512MiB' } as const;

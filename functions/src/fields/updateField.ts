@@ -2,10 +2,10 @@ import type { CallableInput } from '@domain/callable';
 import { fieldBoundarySchema, getFieldBoundaryPath, type Field } from '@domain/fields/field';
 import type { updateFieldContract } from '@domain/fields/fieldContracts';
 
-import { buildFieldGeometry } from './buildFieldGeometry';
-import { requireFieldOwner } from './fieldAccess';
 import type { AccountContext } from '../core/context';
 import { parseDocument } from '../core/documents';
+import { buildFieldGeometry } from './buildFieldGeometry';
+import { requireFieldOwner } from './fieldAccess';
 
 /** Subcollections that describe one version of the boundary. */
 const DERIVED_COLLECTIONS = ['snapshots', 'scores'];

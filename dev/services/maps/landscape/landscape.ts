@@ -2,12 +2,12 @@ import { getOuterRing, mapEdges } from '@domain/geo/polygon';
 import type { Position } from '@domain/geo/position';
 import { computeViewOffset } from '@domain/geo/webMercator';
 
+import { SEED_FIELDS, type SeedField } from '../../../seed/sampleFields';
 import { paintFenceLine, paintParcels, paintRoads } from './farmland';
 import { paintCrop, paintGrassland, paintTrees, paintWater } from './groundCover';
 import { sampleNoise } from './noise';
 import { getGridOffset, ramp, type Pixel } from './pixel';
 import { paintSuburb } from './settlement';
-import { SEED_FIELDS, type SeedField } from '../../../seed/sampleFields';
 
 /** The landscape is painted on the Web Mercator plane, at true scale at 42 degrees of latitude. */
 export const WORLD_SIZE_METERS = 29_735_000;
@@ -49,7 +49,6 @@ const SITES = [
 
 /** Returns the distance from the edge of `site`, which is negative inside it. */
 function getSiteDistance(site: Site, { x, y }: Pixel): number {
-  if (Math.abs(x - site.x) + Math.abs(y - site.y) > 2 * SITE_RADIUS_METERS) return Infinity;
   let distance = -Infinity;
   for (const edge of site.edges) {
     distance = Math.max(distance, (x - edge.x) * edge.normalX + (y - edge.y) * edge.normalY);
@@ -81,7 +80,7 @@ function getSloughShoreDistance({ x, y }: Pixel): number {
   );
 }
 
-export function paintLandscape(pixel: Pixel): void {
+function paintCountryside(pixel: Pixel): void {
   const { x, y } = pixel;
   paintParcels(pixel);
   const woodland = sampleNoise(x, y, 2700) + 0.12 * sampleNoise(x, y, 160);
@@ -91,6 +90,7 @@ export function paintLandscape(pixel: Pixel): void {
 
   let nearestSiteMeters = Infinity;
   for (const site of SITES) {
+    if (Math.abs(x - site.x) + Math.abs(y - site.y) > 2 * SITE_RADIUS_METERS) continue;
     const distance = getSiteDistance(site, pixel);
     if (distance < 0) site.paintCover(pixel);
     paintFenceLine(pixel, Math.abs(distance));
@@ -107,9 +107,22 @@ export function paintLandscape(pixel: Pixel): void {
   paintSuburb(pixel, x - GARDEN.x, y - GARDEN.y);
   paintTrees(pixel);
   pixel.brighten(0.05 * sampleNoise(x, y, 2.3));
+}
 
-  // Parcels smaller than a few pixels would alias, so they fade into a regional color.
-  const distantShare = ramp(pixel.sizeMeters, 40, 400);
-  pixel.paint(0x4a683e, 0.88 * distantShare);
-  pixel.paint(0x96916a, distantShare && distantShare * ramp(sampleNoise(x, y, 310_000), -0.3, 1.3));
+/** Paints deserts near the tropics, ice near the poles and green elsewhere. */
+function paintClimate(pixel: Pixel, opacity: number): void {
+  const { x, y } = pixel;
+  const variation = sampleNoise(x, y, 2_300_000) + 0.3 * sampleNoise(x, y, 190_000);
+  const poleward = Math.abs((2 * y) / WORLD_SIZE_METERS) + 0.05 * variation;
+  const aridity = ramp(Math.abs(poleward - 0.16), 0.12, 0) + 0.6 * variation;
+  pixel.paint(0x42633a, opacity);
+  pixel.paint(0xb5a377, opacity * ramp(aridity, -0.2, 1.2));
+  pixel.paint(0xdfe5e3, opacity * ramp(poleward, 0.46, 0.62));
+}
+
+export function paintLandscape(pixel: Pixel): void {
+  // Parcels smaller than a few pixels would alias, so they fade into the color of the climate.
+  const climateOpacity = ramp(pixel.sizeMeters, 40, 500);
+  if (climateOpacity < 1) paintCountryside(pixel);
+  if (climateOpacity > 0) paintClimate(pixel, climateOpacity);
 }
