@@ -10,6 +10,7 @@ import {
 } from '@domain/fields/fieldContracts';
 import { countVertices } from '@domain/geo/polygon';
 import { encodePolygon } from '@domain/geo/polygonEncoding';
+import { updateMembershipContract } from '@domain/members/member';
 import { COMMON_REFUSALS } from '@domain/refusal';
 import { getUtcDay } from '@domain/time';
 import { readFieldBoundary } from '@functions/fields/readFieldBoundary';
@@ -40,6 +41,17 @@ async function createSharedField() {
   const field = await createTestField(owner);
   await firestore.doc(`fields/${field.id}`).update({ memberIds: [owner.userId, editor.userId] });
   return { owner, editor, field };
+}
+
+/** Returns the path of the invitation. */
+async function inviteNewUser(owner: Caller, field: Field): Promise<string> {
+  const { userId } = await createTestUser();
+  await invokeCallable(owner, updateMembershipContract, {
+    action: 'invite',
+    fieldId: field.id,
+    userId,
+  });
+  return `users/${userId}/invitations/${field.id}`;
 }
 
 async function hasDocument(path: string): Promise<boolean> {
@@ -123,6 +135,15 @@ describe('updateField', () => {
     expect(await listOwnedFields(owner)).toMatchObject([{ name: 'Río Verde', boundaryVersion: 1 }]);
   });
 
+  test('renames the field in a pending invitation', async () => {
+    const { owner, field } = await createSharedField();
+    const invitationPath = await inviteNewUser(owner, field);
+
+    await updateField(owner, field, { name: 'Orchard' });
+
+    expect((await firestore.doc(invitationPath).get()).get('fieldName')).toBe('Orchard');
+  });
+
   test('a new boundary gets a new area and version', async () => {
     const { owner, field } = await createSharedField();
 
@@ -175,10 +196,7 @@ describe('deleteField', () => {
 
   test('deletes a pending invitation', async () => {
     const { owner, field } = await createSharedField();
-    const inviteeId = createUniqueName();
-    const invitationPath = `users/${inviteeId}/invitations/${field.id}`;
-    await firestore.doc(`fields/${field.id}/members/${inviteeId}`).set({ status: 'invited' });
-    await firestore.doc(invitationPath).set({ fieldId: field.id });
+    const invitationPath = await inviteNewUser(owner, field);
 
     await deleteField(owner, field);
 

@@ -5,6 +5,7 @@ import {
   FIELD_REFUSALS,
   type createFieldContract,
 } from '@domain/fields/fieldContracts';
+import type { Member } from '@domain/members/member';
 import type { Reward } from '@domain/points/points';
 
 import type { AccountContext } from '../core/context';
@@ -56,7 +57,7 @@ function insertField(
       role: 'owner',
       status: 'active',
       createdAtMs,
-    });
+    } satisfies Member);
     return { field, reward };
   });
 }

@@ -5,6 +5,7 @@ import type { Field } from '@domain/fields/field';
 import type { deleteFieldContract } from '@domain/fields/fieldContracts';
 
 import type { AccountContext, FunctionDependencies } from '../core/context';
+import { getMembershipReferences } from '../members/membershipReferences';
 import { requireFieldOwner } from './fieldAccess';
 
 const RECORD_BATCH_SIZE = 400;
@@ -24,11 +25,14 @@ async function deleteDependentData(fieldReference: DocumentReference): Promise<v
   const { firestore, id: fieldId } = fieldReference;
   await detachJournalRecords(firestore, fieldId);
 
-  // The member documents are the only index of the invitations, so those are deleted first.
-  const members = await fieldReference.collection('members').listDocuments();
-  await Promise.all(
-    members.map(member => firestore.doc(`users/${member.id}/invitations/${fieldId}`).delete()),
-  );
+  // A member document is the only index of its invitation, so the two are deleted together.
+  const batch = firestore.batch();
+  for (const { id: userId } of await fieldReference.collection('members').listDocuments()) {
+    const { member, invitation } = getMembershipReferences(firestore, fieldId, userId);
+    batch.delete(member).delete(invitation);
+  }
+  await batch.commit();
+
   for (const collection of await fieldReference.listCollections()) {
     await firestore.recursiveDelete(collection);
   }

@@ -1,14 +1,30 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+
 import type { CallableInput } from '@domain/callable';
 import { fieldBoundarySchema, getFieldBoundaryPath, type Field } from '@domain/fields/field';
 import type { updateFieldContract } from '@domain/fields/fieldContracts';
 
 import type { AccountContext } from '../core/context';
 import { parseDocument } from '../core/documents';
+import { getMembershipReferences } from '../members/membershipReferences';
 import { buildFieldGeometry } from './buildFieldGeometry';
 import { requireFieldOwner } from './fieldAccess';
 
 /** Subcollections that describe one version of the boundary. */
 const DERIVED_COLLECTIONS = ['snapshots', 'scores'];
+
+/** Returns the pending invitations to a field, each of which holds a copy of its name. */
+async function listInvitations(
+  transaction: Transaction,
+  field: DocumentReference,
+): Promise<DocumentReference[]> {
+  const invitees = await transaction.get(
+    field.collection('members').where('status', '==', 'invited'),
+  );
+  return invitees.docs.map(
+    ({ id }) => getMembershipReferences(field.firestore, field.id, id).invitation,
+  );
+}
 
 /** Renames a field or replaces its boundary. An identical boundary keeps its version and data. */
 export function updateField(
@@ -23,6 +39,7 @@ export function updateField(
   return firestore.runTransaction(async transaction => {
     const field = await requireFieldOwner(context, fieldId, transaction);
     const boundary = parseDocument(fieldBoundarySchema, await transaction.get(boundaryReference));
+    const invitations = name === null ? [] : await listInvitations(transaction, fieldReference);
     let changes: Partial<Field> = { name: name ?? field.name };
 
     if (geometry && geometry.boundary.encodedPolygon !== boundary?.encodedPolygon) {
@@ -39,6 +56,7 @@ export function updateField(
         lastIngestAtMs: null,
       };
     }
+    for (const invitation of invitations) transaction.update(invitation, { fieldName: name });
     transaction.update(fieldReference, changes);
     return { ...field, ...changes };
   });
