@@ -7,7 +7,19 @@ import { MAP_IMAGE_PIXEL_RATIO } from '@/platform/map';
 import { colors } from '@/theme';
 import fontModules from '@assets/fonts.json';
 
-const PIN_ICON_NAMES = ['flame', 'footprints', 'map-pin', 'sprout', 'tractor', 'trees', 'wheat'];
+const PIN_ICON_NAMES = [
+  'factory',
+  'flame',
+  'flame-kindling',
+  'footprints',
+  'map-pin',
+  'satellite',
+  'shield-check',
+  'sprout',
+  'tractor',
+  'trees',
+  'wheat',
+];
 const PIN_ICON_SIZE = 16;
 const DIGIT_SIZE = 12;
 const LOGO_WIDTH = 80;

@@ -1,3 +1,4 @@
+import { toFileBaseName } from '../format/fileNames';
 import { wrapPosition, type Polygon, type Ring } from '../geo/polygon';
 
 export type BoundaryFormat = 'geojson' | 'kml';
@@ -48,6 +49,9 @@ const FORMATS = {
 /** Returns the boundary of the field called `name` as a UTF-8 text file. */
 export function exportBoundary(name: string, polygon: Polygon, format: BoundaryFormat) {
   const { mimeType, formatContent } = FORMATS[format];
-  const baseName = name.match(/[\w\u00C0-\uFFFF]+/g)?.join('-') ?? 'boundary';
-  return { fileName: `${baseName}.${format}`, mimeType, content: formatContent(name, polygon) };
+  return {
+    fileName: `${toFileBaseName(name)}.${format}`,
+    mimeType,
+    content: formatContent(name, polygon),
+  };
 }

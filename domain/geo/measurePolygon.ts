@@ -10,7 +10,7 @@ export interface PolygonMeasurements {
   centroid: Position;
 }
 
-const SQUARE_METERS_PER_HECTARE = 10_000;
+export const SQUARE_METERS_PER_HECTARE = 10_000;
 
 /** Applies the shoelace formula. The area and first moments of a hole are negative. */
 function measureRing(points: PlanePoint[], isHole: boolean) {

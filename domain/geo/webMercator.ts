@@ -35,7 +35,7 @@ const MAX_LATITUDE = 85.051129;
 const MIN_FITTED_SIZE = 40;
 
 /** Returns `position` as a fraction of the world's width and height. */
-function toWorldPoint([longitude, latitude]: Position): ViewPoint {
+export function toWorldPoint([longitude, latitude]: Position): ViewPoint {
   const radians = (clamp(latitude, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return { x: 0.5 + longitude / 360, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -24,6 +24,8 @@ interface FieldThumbnailProps {
   field: Pick<Field, 'bounds' | 'encodedOutline'>;
   padding?: ViewPadding;
   style?: StyleProp<ViewStyle>;
+  /** Drawn over the outline and under the Mapbox logo. */
+  children?: ReactNode;
 }
 
 function ImageryTiles({ viewport }: { viewport: Viewport }) {
@@ -70,6 +72,7 @@ export const FieldThumbnail = memo(function FieldThumbnail({
   field,
   padding = DEFAULT_MAP_PADDING,
   style,
+  children,
 }: FieldThumbnailProps) {
   const isOnline = useIsOnline();
   const { handleLayout, ...size } = useLayoutSize();
@@ -84,6 +87,7 @@ export const FieldThumbnail = memo(function FieldThumbnail({
           <Outline viewport={viewport} encodedOutline={field.encodedOutline} />
         </>
       )}
+      {children}
       <View style={styles.logo}>
         <MapboxLogo />
       </View>

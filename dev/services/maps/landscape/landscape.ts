@@ -80,10 +80,16 @@ function getSloughShoreDistance({ x, y }: Pixel): number {
   );
 }
 
+/** Returns 1 along the middle of a wooded valley. Valleys give a distant view its structure. */
+function getValleyDepth({ x, y }: Pixel): number {
+  return ramp(Math.abs(sampleNoise(x, y, 150_000) + 0.05 * sampleNoise(x, y, 9000)), 0.06, 0);
+}
+
 function paintCountryside(pixel: Pixel): void {
   const { x, y } = pixel;
   paintParcels(pixel);
-  const woodland = sampleNoise(x, y, 2700) + 0.12 * sampleNoise(x, y, 160);
+  const woodland =
+    sampleNoise(x, y, 2700) + 0.12 * sampleNoise(x, y, 160) + 1.2 * getValleyDepth(pixel);
   pixel.paint(0x4d6b3b, ramp(woodland, 0.52, 0.54));
   pixel.treeDensity = Math.max(pixel.treeDensity, ramp(woodland, 0.52, 0.6));
   paintRoads(pixel);
@@ -117,6 +123,8 @@ function paintClimate(pixel: Pixel, opacity: number): void {
   const aridity = ramp(Math.abs(poleward - 0.16), 0.12, 0) + 0.6 * variation;
   pixel.paint(0x42633a, opacity);
   pixel.paint(0xb5a377, opacity * ramp(aridity, -0.2, 1.2));
+  pixel.paint(0x2b482b, 0.6 * opacity * getValleyDepth(pixel) * ramp(pixel.sizeMeters, 9000, 0));
+  pixel.brighten(0.14 * opacity * sampleNoise(x, y, 70_000));
   pixel.paint(0xdfe5e3, opacity * ramp(poleward, 0.46, 0.62));
 }
 
