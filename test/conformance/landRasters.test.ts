@@ -1,3 +1,4 @@
+import type { RequestHandler } from 'express';
 import { fromArrayBuffer } from 'geotiff';
 import proj4 from 'proj4';
 
@@ -13,7 +14,6 @@ import { computeTerrainStatistics } from '@functions/providers/raster/terrainSta
 import { fetchTerrain } from '@functions/providers/terrainTiles/fetchTerrain';
 import { fetchWorldCover } from '@functions/providers/worldCover/fetchWorldCover';
 import { buildParcel, respondByPath, runAdapter } from '@test/support/landProviders';
-import type { RequestHandler } from 'express';
 
 import { readSample, SITE_PARCELS } from './landSamples';
 

@@ -8,9 +8,9 @@ import type { Parcel } from '@functions/providers/parcel';
 import type { ProviderContext } from '@functions/providers/providerContext';
 import { createSourceSignal } from '@functions/providers/timeouts';
 
-import { runWithLocalServer } from './localServer';
 import { buildParcel, KONZA_PARCEL, NJORO_PARCEL } from '../../scripts/providers/knownParcels';
 import { createUncachedContext } from '../../scripts/providers/uncachedContext';
+import { runWithLocalServer } from './localServer';
 
 export { buildParcel, KONZA_PARCEL, NJORO_PARCEL };
 

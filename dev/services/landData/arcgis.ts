@@ -49,7 +49,7 @@ function buildWaterLayers(envelope: Bounds) {
       '3',
       stream && {
         properties: { fcode: stream.fcode, gnis_name: stream.name },
-        geometry: { type: 'LineString', coordinates } as object,
+        geometry: { type: 'LineString', coordinates },
       },
     ],
     [

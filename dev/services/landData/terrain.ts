@@ -1,6 +1,8 @@
 import type { Router } from 'express';
 import { PNG } from 'pngjs';
 
+import { applyViewOffset } from '@domain/geo/webMercator';
+
 import { findLandscape } from './landscapes';
 
 const TILE_SIZE = 256;
@@ -22,20 +24,28 @@ function computeHillHeight(x: number, y: number): number {
   return Math.sin(x / 260) * Math.cos(y / 220) + 0.5 * Math.sin((x + 2 * y) / 260) ** 5;
 }
 
+function renderTile(zoom: number, column: number, row: number): Buffer {
+  const tileCount = 2 ** zoom;
+  const offset = { x: (column - tileCount / 2) * TILE_SIZE, y: (row - tileCount / 2) * TILE_SIZE };
+  const { elevationMeters, reliefMeters } = findLandscape(
+    applyViewOffset([0, 0], offset, zoom - 1),
+  );
+  const toMeters = (tileIndex: number, pixel: number) =>
+    ((tileIndex + pixel / TILE_SIZE) * EQUATOR_LENGTH_METERS) / tileCount;
+  return encodeTerrainTile(
+    (x, y) =>
+      elevationMeters + reliefMeters * computeHillHeight(toMeters(column, x), toMeters(row, y)),
+  );
+}
+
 export function addTerrainRoutes(router: Router): void {
-  router.get('/terrain/:zoom/:column/:row.png', ({ params }, response) => {
-    const [column, row] = [Number(params.column), Number(params.row)];
-    const tileCount = 2 ** Number(params.zoom);
-    const { elevationMeters, reliefMeters } = findLandscape([
-      (360 * column) / tileCount - 180,
-      (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / tileCount))) * 180) / Math.PI,
-    ]);
-    const toMeters = (tileIndex: number, pixel: number) =>
-      ((tileIndex + pixel / TILE_SIZE) * EQUATOR_LENGTH_METERS) / tileCount;
-    const tile = encodeTerrainTile(
-      (x, y) =>
-        elevationMeters + reliefMeters * computeHillHeight(toMeters(column, x), toMeters(row, y)),
-    );
-    response.type('png').send(tile);
-  });
+  const tileByPath = new Map<string, Buffer>();
+  router.get(
+    '/terrain/:zoom/:column/:row.png',
+    ({ path, params: { zoom, column, row } }, response) => {
+      const tile = tileByPath.get(path) ?? renderTile(Number(zoom), Number(column), Number(row));
+      tileByPath.set(path, tile);
+      response.type('png').send(tile);
+    },
+  );
 }

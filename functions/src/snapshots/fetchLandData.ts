@@ -1,10 +1,12 @@
+import * as logger from 'firebase-functions/logger';
+
 import type { SnapshotKind } from '@domain/snapshots/payloads';
 
 import { ProviderError } from '../providers/http';
 import type { Observation, Parcel } from '../providers/parcel';
-import { createPrimarySignal } from '../providers/timeouts';
 import type { ProviderContext } from '../providers/providerContext';
 import { findTerritory } from '../providers/region/territory';
+import { createPrimarySignal } from '../providers/timeouts';
 import { DATA_SOURCES, type DataSource } from './sources/dataSources';
 
 export type SourceResult = { source: string } & (
@@ -27,8 +29,9 @@ async function querySource(
       ? { source, status: 'ok', ...observation }
       : { source, status: 'unavailable' };
   } catch (error) {
-    if (error instanceof ProviderError) return { source, status: 'failed', error };
-    throw error;
+    if (!(error instanceof ProviderError)) throw error;
+    logger.warn(error.message);
+    return { source, status: 'failed', error };
   }
 }
 

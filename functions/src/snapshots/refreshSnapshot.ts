@@ -1,5 +1,3 @@
-import * as logger from 'firebase-functions/logger';
-
 import type { CallableOutput } from '@domain/callable';
 import type { Field } from '@domain/fields/field';
 import type { RefreshSnapshotContract } from '@domain/snapshots/contracts';
@@ -15,8 +13,8 @@ import { buildSnapshot } from './buildSnapshot';
 import { fetchLandData, type SourceResult } from './fetchLandData';
 import { readParcel } from './readParcel';
 
-function getSnapshotReference({ firestore }: AccountContext, field: Field, kind: SnapshotKind) {
-  return firestore.doc(`fields/${field.id}/snapshots/${kind}`);
+function getSnapshotReference({ firestore }: AccountContext, fieldId: string, kind: SnapshotKind) {
+  return firestore.doc(`fields/${fieldId}/snapshots/${kind}`);
 }
 
 /** Stores `result`, unless the field was deleted or its boundary was edited during the fetch. */
@@ -26,7 +24,7 @@ function commitResult(
   kind: SnapshotKind,
   result: SourceResult,
 ): Promise<void> {
-  const reference = getSnapshotReference(context, field, kind);
+  const reference = getSnapshotReference(context, field.id, kind);
   return context.firestore.runTransaction(async transaction => {
     const { boundaryVersion } = await requireFieldMember(context, field.id, transaction);
     if (boundaryVersion !== field.boundaryVersion) return;
@@ -49,8 +47,6 @@ export async function ingestSnapshot(
 ): Promise<Snapshot['status']> {
   const parcel = await readParcel(context, field, kind);
   const result = await fetchLandData(context, kind, parcel, createSourceSignal());
-  if (result.status === 'failed') logger.warn(result.error.message, { fieldId: field.id, kind });
-
   await commitResult(context, field, kind, result);
   return result.status;
 }
@@ -60,8 +56,10 @@ export async function refreshSnapshot(
   fieldId: string,
   kind: SnapshotKind,
 ): Promise<CallableOutput<RefreshSnapshotContract>> {
-  const field = await requireFieldMember(context, fieldId);
-  const document = await getSnapshotReference(context, field, kind).get();
+  const [field, document] = await Promise.all([
+    requireFieldMember(context, fieldId),
+    getSnapshotReference(context, fieldId, kind).get(),
+  ]);
   const stored = parseDocument(snapshotSchema, document);
   if (stored && !isRefreshDue(stored, field.boundaryVersion, context.getNowMs())) {
     return { isAlreadyCurrent: true, status: stored.status };

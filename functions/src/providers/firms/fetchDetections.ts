@@ -28,7 +28,7 @@ const SATELLITE_FILE_PREFIXES = [
 ];
 
 /** A global file can exceed Firestore's 1 MiB document limit, so it is cached by latitude band. */
-const BAND_DEGREES = 15;
+const BAND_DEGREES = 30;
 const BAND_COUNT = 180 / BAND_DEGREES;
 
 const detectionListSchema = z.object({

@@ -3,6 +3,7 @@ import { min, pairs, sort, sum } from 'd3-array';
 import Flatbush from 'flatbush';
 
 import { createLocalProjection, type PlanePoint } from '@domain/geo/localProjection';
+import { createPolygon } from '@domain/geo/polygon';
 
 import type { Parcel } from '../parcel';
 import {
@@ -34,10 +35,10 @@ function getSegmentBox({ start, end }: Segment, padding: number) {
 }
 
 function createContainmentTest(rings: PlanePoint[][]): (point: PlanePoint) => boolean {
-  const polygons = rings.map(ring => ({
-    type: 'Polygon' as const,
-    coordinates: [ring.map(({ x, y }) => [x, y])],
-  }));
+  // Turf throws on an empty or unclosed ring, which a provider's generalization can produce.
+  const polygons = rings
+    .filter(ring => ring.length > 0)
+    .map(ring => createPolygon([ring.map(({ x, y }) => [x, y])]));
   return ({ x, y }) =>
     polygons.filter(ring => booleanPointInPolygon([x, y], ring)).length % 2 === 1;
 }
