@@ -14,5 +14,8 @@ async function ingestSeedField({ id, owner }: SeedField): Promise<void> {
 }
 
 export async function seedSnapshots(): Promise<void> {
-  await Promise.all(Object.values(SEED_FIELDS).map(ingestSeedField));
+  // One field first, so that the others find the shared responses in the cache.
+  const { willowSlough, ...otherFields } = SEED_FIELDS;
+  await ingestSeedField(willowSlough);
+  await Promise.all(Object.values(otherFields).map(ingestSeedField));
 }

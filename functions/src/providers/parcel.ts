@@ -1,3 +1,4 @@
+import { SQUARE_METERS_PER_HECTARE } from '@domain/geo/measurePolygon';
 import type { Polygon } from '@domain/geo/polygon';
 import type { Bounds, Position } from '@domain/geo/position';
 import { clamp } from '@domain/math';
@@ -19,7 +20,6 @@ export interface Observation<Kind extends SnapshotKind> {
 }
 
 const METERS_PER_DEGREE = 111_000;
-const SQUARE_METERS_PER_HECTARE = 10_000;
 const MIN_PARCEL_PIXEL_COUNT = 10;
 
 /** Returns the approximate length of one degree of longitude and of latitude within `bounds`. */

@@ -2,6 +2,7 @@ import { cross, range } from 'd3-array';
 import { z } from 'zod';
 
 import type { Bounds, Position } from '@domain/geo/position';
+import { toWorldPoint } from '@domain/geo/webMercator';
 
 import { parseSettings } from '../../core/settings';
 import { fetchBytes, ProviderError } from '../http';
@@ -38,10 +39,10 @@ interface TileGrid {
   rowCount: number;
 }
 
-function toWorldPixel([longitude, latitude]: Position, zoom: number): [number, number] {
+function toWorldPixel(position: Position, zoom: number): [number, number] {
+  const { x, y } = toWorldPoint(position);
   const worldSize = TILE_SIZE * 2 ** zoom;
-  const mercatorY = Math.asinh(Math.tan((latitude * Math.PI) / 180));
-  return [(0.5 + longitude / 360) * worldSize, (0.5 - mercatorY / (2 * Math.PI)) * worldSize];
+  return [x * worldSize, y * worldSize];
 }
 
 /** Returns the tiles that cover `bounds`, at `zoom` or the highest one within the tile limit. */
