@@ -5,7 +5,7 @@ import { createFieldReport } from './createFieldReport';
 
 export const REPORT_FUNCTIONS: FunctionDefinition[] = [
   defineCallable(createFieldReportContract, createFieldReport, {
-    memory: '512MiB',
+    memory: '1GiB',
     concurrency: 1,
   }),
 ];

@@ -11,6 +11,7 @@ import { selectLandData, type LandData, type Snapshot } from '@domain/snapshots/
 import type { UserContext } from '../core/context';
 import { parseDocument } from '../core/documents';
 import { readSnapshots } from '../scores/readSnapshots';
+import { limitRecords } from './limitRecords';
 import { loadPhotoPairs, type PhotoPair } from './loadPhotoPairs';
 import { readReportRecords } from './readReportRecords';
 
@@ -42,7 +43,7 @@ export async function readReport(
   const [snapshots, planDocument, { records, isTruncated }] = await Promise.all([
     readSnapshots(context, field),
     context.firestore.doc(getPlanPath(field.id)).get(),
-    readReportRecords(context, field.id, period),
+    limitRecords(readReportRecords(context, field.id, period)),
   ]);
   const landData = selectLandData(snapshots, field.boundaryVersion);
   return {

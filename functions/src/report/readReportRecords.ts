@@ -6,23 +6,15 @@ import type { ReportPeriod } from '@domain/report/reportPeriod';
 import type { FunctionDependencies } from '../core/context';
 import { parseDocuments } from '../core/documents';
 
-export const MAX_REPORT_RECORD_COUNT = 3000;
-const MAX_NOTE_CHARACTER_COUNT = 300;
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 250;
 const REPORTED_TYPES: RecordType[] = ['planting', 'cover_crop', 'sighting', 'photo'];
 
-function truncateNote(record: JournalRecord): JournalRecord {
-  const characters = [...record.text];
-  if (characters.length <= MAX_NOTE_CHARACTER_COUNT) return record;
-  return { ...record, text: `${characters.slice(0, MAX_NOTE_CHARACTER_COUNT).join('')}…` };
-}
-
-/** Reads the newest records of `period` in pages, so that few full notes are in memory at once. */
-export async function readReportRecords(
+/** Yields the records of `period`, newest first, holding one page in memory at a time. */
+export async function* readReportRecords(
   { firestore }: FunctionDependencies,
   fieldId: string,
   { fromDate, toDate }: ReportPeriod,
-): Promise<{ records: JournalRecord[]; isTruncated: boolean }> {
+): AsyncGenerator<JournalRecord> {
   const query = firestore
     .collection('journalRecords')
     .where('fieldId', '==', fieldId)
@@ -32,16 +24,10 @@ export async function readReportRecords(
     .orderBy('takenAt', 'desc')
     .limit(PAGE_SIZE);
 
-  const records: JournalRecord[] = [];
   let cursor: QueryDocumentSnapshot | undefined;
   do {
     const page = await (cursor ? query.startAfter(cursor) : query).get();
-    records.push(...parseDocuments(journalRecordSchema, page).map(truncateNote));
+    yield* parseDocuments(journalRecordSchema, page);
     cursor = page.docs[PAGE_SIZE - 1];
-  } while (cursor && records.length <= MAX_REPORT_RECORD_COUNT);
-
-  return {
-    records: records.slice(0, MAX_REPORT_RECORD_COUNT).reverse(),
-    isTruncated: records.length > MAX_REPORT_RECORD_COUNT,
-  };
+  } while (cursor);
 }

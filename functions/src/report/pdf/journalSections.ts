@@ -9,8 +9,9 @@ import { formatRegionalStatus } from '@domain/species/statusLabels';
 
 import type { Report } from '../readReport';
 import { drawEmptySection, drawSectionHeading, drawTextBlock, type Pdf } from './layout';
+import { drawPhotoPairs } from './photoSection';
 import { drawTable, type TableColumn } from './table';
-import type { Paragraph } from './text';
+import { insertBreakOpportunities, type Paragraph } from './text';
 
 type Planting = Extract<JournalRecord, { speciesName: string }>;
 
@@ -29,8 +30,8 @@ function buildPlantingColumns({ formatLocation }: Report): TableColumn<Planting>
       title: 'Species',
       widthShare: 0.48,
       getCell: ({ speciesName, text }) => [
-        ['strong', speciesName],
-        ['caption', text],
+        ['strong', insertBreakOpportunities(speciesName)],
+        ['caption', insertBreakOpportunities(text)],
       ],
     },
     {
@@ -94,6 +95,14 @@ function buildSpeciesColumns({ formatLocation }: Report): TableColumn<RecordGrou
 }
 
 export function drawJournalSections(pdf: Pdf, report: Report): void {
+  if (report.records.length === 0) {
+    drawEmptySection(
+      pdf,
+      'Journal',
+      'No plantings, cover crops, sightings or photos in this period.',
+    );
+    return;
+  }
   const plantings = report.records.filter(record => 'speciesName' in record);
   const plantingColumns = buildPlantingColumns(report);
   const speciesSeen = listSpeciesSeen(report.records);
@@ -116,4 +125,5 @@ export function drawJournalSections(pdf: Pdf, report: Report): void {
       'Each species was suggested by AI and confirmed by the observer. Locations of at-risk species are withheld to protect them.';
     drawTextBlock(pdf, [['caption', note]]);
   }
+  drawPhotoPairs(pdf, report);
 }

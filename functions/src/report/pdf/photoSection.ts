@@ -21,8 +21,9 @@ import {
 import { drawParagraphs, measureParagraphs, type Paragraph } from './text';
 
 const TITLE = 'Before and after';
-const PHOTO_HEIGHT = 184;
+const PHOTO_HEIGHT = 220;
 const PAIR_TITLE_HEIGHT = 24;
+const MAX_PAIR_TEXT_HEIGHT = 160;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8]);
 
 /** Returns false when `photo` is missing or is not a readable JPEG. */
@@ -69,7 +70,7 @@ function drawPair(pdf: Pdf, { before, after }: PhotoPair, title: string, report:
   const interval = formatDistanceStrict(before.record.takenAtMs, after.record.takenAtMs);
 
   reserveHeight(pdf, PAIR_TITLE_HEIGHT + height);
-  drawTextBlock(pdf, [['subheading', `${title}, ${interval} apart`]]);
+  drawTextBlock(pdf, [['subheading', `${title} · ${interval} apart`]]);
   const top = pdf.y;
   for (const { photo, caption, column } of sides) {
     drawPhoto(pdf, photo, { ...column, y: top, height: PHOTO_HEIGHT });
@@ -84,7 +85,7 @@ export function drawPhotoPairs(pdf: Pdf, report: Report): void {
     drawEmptySection(pdf, TITLE, 'No photo point has two photos in this period.');
     return;
   }
-  drawSectionHeading(pdf, TITLE, 1.7 * PHOTO_HEIGHT);
+  drawSectionHeading(pdf, TITLE, PHOTO_HEIGHT + MAX_PAIR_TEXT_HEIGHT);
   const omittedCount = pairCount - report.photoPairs.length;
   if (omittedCount > 0) {
     const notice = `${formatCount(omittedCount, 'photo pair was', 'photo pairs were')} left out to keep this file small enough to send.`;

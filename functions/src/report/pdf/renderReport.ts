@@ -4,7 +4,6 @@ import { drawCoverPage } from './coverPage';
 import { drawJournalSections } from './journalSections';
 import { drawCredits, drawLandData } from './landDataSection';
 import { getContentWidth, PAGE_MARGIN, type Pdf } from './layout';
-import { drawPhotoPairs } from './photoSection';
 import { drawPlan } from './planSection';
 import { drawScoreFactors } from './scoreSections';
 import { drawSingleLine, registerFonts } from './text';
@@ -42,7 +41,6 @@ export async function renderReport(report: Report): Promise<Buffer> {
   drawScoreFactors(pdf, report);
   drawPlan(pdf, report);
   drawJournalSections(pdf, report);
-  drawPhotoPairs(pdf, report);
   drawCredits(pdf, report);
   drawPageFooters(pdf, title);
 

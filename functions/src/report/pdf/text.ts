@@ -46,6 +46,11 @@ function toPrintableText(text: string): string {
   return singleLineTextSchema.parse(text.replace(EMOJI_PATTERN, ''));
 }
 
+/** pdfkit splits an overlong word by trial layouts, which multiplies its time and memory. */
+export function insertBreakOpportunities(text: string): string {
+  return text.replace(/\S{20}(?=[^\s\p{Mark}])/gu, '$&\u200B');
+}
+
 function selectFont(pdf: Pdf, style: Paragraph[0]): Pdf {
   return pdf.font(TEXT_STYLES[style].font).fontSize(TEXT_STYLES[style].size);
 }
