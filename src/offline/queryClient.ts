@@ -1,20 +1,29 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
 import { classifyError } from '@/api/errors';
+import { FIELD_QUERY_KEY_ROOT } from '@/api/queryKeys';
 import type { CrashReporter } from '@/platform/system';
 import { MINUTE_MS } from '@domain/time';
+
+import { removeCachedField } from './removeCachedField';
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   function reportUnexpectedError(error: unknown) {
     if (classifyError(error) === 'unexpected') crashReporter.captureError(error);
   }
 
-  return new QueryClient({
+  /** Data that the rules now deny must leave the screen and the persisted cache. */
+  function discardDeniedData(query: Query<unknown, unknown>) {
+    query.setState({ data: undefined });
+    const [keyRoot, fieldId] = query.queryKey;
+    if (keyRoot === FIELD_QUERY_KEY_ROOT) removeCachedField(queryClient, String(fieldId));
+  }
+
+  const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error, query) {
         reportUnexpectedError(error);
-        // Data that the rules now deny must leave the screen and the persisted cache.
-        if (classifyError(error) === 'access_denied') query.setState({ data: undefined });
+        if (classifyError(error) === 'access_denied') discardDeniedData(query);
       },
     }),
     mutationCache: new MutationCache({ onError: reportUnexpectedError }),
@@ -28,4 +37,5 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
       hydrate: { queries: { gcTime: Infinity } },
     },
   });
+  return queryClient;
 }

@@ -1,7 +1,7 @@
 import Award from 'lucide-react-native/icons/award';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -19,9 +19,6 @@ const APPEARANCES = {
   reward: { icon: Award, color: colors.goldOnGreen, durationMs: 4000 },
 };
 type ToastType = keyof typeof APPEARANCES;
-
-/** Clears the tab bar and a screen's pinned footer. */
-const BOTTOM_OFFSET = 92;
 
 function ToastBody({ type, message }: { type: ToastType; message?: string }) {
   const { icon: Icon, color } = APPEARANCES[type];
@@ -41,9 +38,14 @@ const TOAST_CONFIG: ToastConfig = {
   reward: ({ text1 }) => <ToastBody type="reward" message={text1} />,
 };
 
+/** Toasts appear over the header, clear of a screen's main action, and let touches through. */
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} swipeable={false} />
+    </View>
+  );
 }
 
 export function showToast(message: string, type: ToastType = 'success') {
@@ -73,7 +75,9 @@ export function showRewardToast({ points, badges }: Reward) {
 }
 
 const styles = StyleSheet.create({
+  host: { pointerEvents: 'none' },
   toast: {
+    pointerEvents: 'none',
     maxWidth: '90%',
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.md,
