@@ -11,6 +11,11 @@ import { WATER_SEARCH_DISTANCE_METERS } from '@functions/providers/vector/waterF
 import { findLandscape } from './landscapes';
 import { findSite } from './sites';
 
+interface Feature {
+  properties: object;
+  geometry?: object;
+}
+
 const querySchema = z.object({ geometry: z.string().default('') });
 
 /** Returns the numbers of the `geometry` parameter, whatever its `geometryType`. */
@@ -23,7 +28,7 @@ function parseCoordinates(body: unknown): number[] {
   );
 }
 
-export function buildCollection(features: { properties: object; geometry?: object }[]) {
+export function buildCollection(features: Feature[]) {
   return {
     type: 'FeatureCollection',
     features: features.map(feature => ({ type: 'Feature', geometry: null, ...feature })),
@@ -44,7 +49,7 @@ function buildWaterLayers(envelope: Bounds) {
     longitude,
     padField(stream?.distanceMeters)[1],
   ]);
-  return new Map([
+  return new Map<string, Feature | undefined>([
     [
       '3',
       stream && {

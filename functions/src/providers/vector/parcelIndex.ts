@@ -15,7 +15,7 @@ import {
 } from './segment';
 import type { Shape } from './shape';
 
-export interface ParcelIndex {
+interface ParcelIndex {
   /** Returns 0 for a shape that reaches the parcel, and null for one beyond `maxMeters`. */
   measureDistance: (shape: Shape, maxMeters: number) => number | null;
   measureLengthInside: (shape: Shape) => number;
