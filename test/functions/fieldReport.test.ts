@@ -11,6 +11,7 @@ import type { ReportPeriod } from '@domain/report/reportPeriod';
 import { buildSnapshots, PARCELS } from '../fixtures/parcels';
 import {
   ABSENT_PHOTO,
+  AMERICAN_ROBIN,
   buildSeriesPhoto,
   buildPlanting,
   buildSighting,
@@ -35,10 +36,10 @@ async function createPdf(field: Field, period = ALL_TIME, caller = owner): Promi
   return (await invokeCallable(caller, createFieldReportContract, input)).pdfBase64;
 }
 
-async function createPdfOfRecords(records: JournalRecord[], period = ALL_TIME): Promise<string> {
+async function createPdfOfRecords(records: JournalRecord[]): Promise<string> {
   const field = await createTestField(owner);
   await storeFieldRecords(field, records);
-  return createPdf(field, period);
+  return createPdf(field);
 }
 
 function buildPhotoPair(seriesId: string, media: RecordMedia): JournalRecord[] {
@@ -59,7 +60,10 @@ test('refuses a user who is not a member', async () => {
 test('refuses a period that ends before it starts', async () => {
   const period = { fromDate: '2026-06-01', toDate: '2026-05-01' };
 
-  await expectRefusal(createPdfOfRecords([], period), COMMON_REFUSALS.invalidInput);
+  await expectRefusal(
+    createPdf(await createTestField(owner), period),
+    COMMON_REFUSALS.invalidInput,
+  );
 });
 
 test('reports the area of an empty field and says what is missing', async () => {

@@ -25,6 +25,7 @@ const COLUMN_COUNT = 2;
 const CARD_PADDING = 11;
 const BLOCK_GAP = 5;
 const FACT_VALUE_SHARE = 0.65;
+const CREDIT_ROW_HEIGHT = 34;
 
 interface Card {
   summary: Paragraph[];
@@ -111,7 +112,7 @@ export function drawLandData(pdf: Pdf, report: Report): void {
 export function drawCredits(pdf: Pdf, { snapshots }: Report): void {
   const credits = new Set(snapshots.filter(({ payload }) => payload).flatMap(listSnapshotCredits));
   if (credits.size === 0) return;
-  drawSectionHeading(pdf, 'Data credits');
+  drawSectionHeading(pdf, 'Data credits', CREDIT_ROW_HEIGHT * credits.size);
   drawTable(
     pdf,
     [

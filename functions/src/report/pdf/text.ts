@@ -43,7 +43,9 @@ export function registerFonts(pdf: Pdf): void {
 }
 
 function toPrintableText(text: string): string {
-  return singleLineTextSchema.parse(text.replace(EMOJI_PATTERN, ''));
+  return singleLineTextSchema.parse(
+    text.replace(EMOJI_PATTERN, '').trim().replace(/\n\s*/g, ' · '),
+  );
 }
 
 /** pdfkit splits an overlong word by trial layouts, which multiplies its time and memory. */

@@ -40,7 +40,7 @@ const CATEGORIES = {
     tone: 'blue',
   },
   heat: {
-    label: 'Unconfirmed',
+    label: 'Unconfirmed heat',
     icon: Satellite,
     pinIcon: 'satellite',
     color: colors.amber,
