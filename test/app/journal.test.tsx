@@ -4,6 +4,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
+import { HistoryList } from '@/features/journal/components/history/HistoryList';
 import { saveRecords, uploadRecordPhoto } from '@dev/functions/saveRecords';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
@@ -181,6 +182,26 @@ describe('history', () => {
     await waitFor(() => expect(screen.queryAllByText('Load older entries').length).toBe(0));
     expect(screen.getByText('23:30')).toBeOnTheScreen();
     expect(screen.queryByText('Early in Fiji')).not.toBeOnTheScreen();
+  });
+
+  test('loads the entries after the first page', async () => {
+    const notes = Array.from({ length: 25 }, () => buildNote());
+    await saveRecords(user, [
+      ...notes,
+      buildNote({ text: 'Oldest', takenAt: '2020-01-01T08:00:00Z' }),
+    ]);
+    await renderApp({ user, device });
+    await pressTab('Journal');
+
+    await pressButton('Load older entries');
+
+    // The list is virtualized, so its last row is not rendered.
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(HistoryList).props).toHaveProperty(
+        'history.items.25.record.text',
+        'Oldest',
+      ),
+    );
   });
 
   test('refuses an export offline, because it would be partial', async () => {

@@ -42,9 +42,9 @@ const stepArbitrary = fc.record({
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** What the user did to one record. Each save adds a unique word to its text. */
+/** What the user did to one record. Each save adds a unique token to its text. */
 interface RecordHistory {
-  words: string[];
+  tokens: string[];
   phones: Set<SimulatedPhone>;
   isDeleted: boolean;
 }
@@ -56,16 +56,16 @@ async function runSchedule(steps: Step[]) {
   const histories = new Map<string, RecordHistory>();
   let fieldDeletion: Promise<unknown> | undefined;
 
-  function recordChange(recordId: string, phone: SimulatedPhone, word: string | null) {
+  function recordChange(recordId: string, phone: SimulatedPhone, token: string | null) {
     const {
-      words = [],
+      tokens = [],
       phones: earlierPhones = [],
       isDeleted = false,
     } = histories.get(recordId) ?? {};
     histories.set(recordId, {
-      words: word ? [...words, word] : words,
+      tokens: token ? [...tokens, token] : tokens,
       phones: new Set([...earlierPhones, phone]),
-      isDeleted: isDeleted || word === null,
+      isDeleted: isDeleted || token === null,
     });
   }
 
@@ -82,19 +82,19 @@ async function runSchedule(steps: Step[]) {
     const outbox = phone.getOutbox();
     const items = phone.listItems();
     const item = items[recordIndex % items.length];
-    const word = randomUUID();
+    const token = randomUUID();
 
     if (action.startsWith('create') && histories.size < MAX_RECORD_COUNT) {
-      const recordId = `${histories.size}-${word}`;
+      const recordId = `${histories.size}-${token}`;
       const isPhoto = action === 'createPhoto';
-      const content = (isPhoto ? buildPhoto : buildNote)({ text: word, fieldId });
+      const content = (isPhoto ? buildPhoto : buildNote)({ text: token, fieldId });
       const mediaUri = isPhoto ? phone.files.writeTemporaryFile(randomBytes(64)) : undefined;
       await outbox.saveRecord({ recordId, content, mediaUri });
-      recordChange(recordId, phone, word);
+      recordChange(recordId, phone, token);
     } else if (action === 'edit' && item) {
-      const content = { ...item.record, text: `${item.record.text} ${word}` };
+      const content = { ...item.record, text: `${item.record.text} ${token}` };
       await outbox.saveRecord({ recordId: item.record.id, content, base: item.editBase });
-      recordChange(item.record.id, phone, word);
+      recordChange(item.record.id, phone, token);
     } else if (action === 'delete' && item) {
       await outbox.deleteRecord(item.record.id);
       recordChange(item.record.id, phone, null);
@@ -144,7 +144,7 @@ test(
         .map(([id]) => id);
       expect(records.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
 
-      // Only a true conflict may stay on a phone, and each saved word is there or on the server.
+      // Only a true conflict may stay on a phone, and each saved token is there or on the server.
       for (const { id, rejection } of remainingItems) {
         expect(rejection?.reason).toMatch(/^record_(conflict|deleted)$/);
         expect(histories.get(id)?.phones.size).toBe(2);
@@ -153,8 +153,8 @@ test(
         const versions = remainingItems
           .filter(item => item.id === id)
           .map(({ payload }) => payload.content?.text);
-        const survivingWords = new Set([text, ...versions].join(' ').split(' '));
-        expect(survivingWords).toEqual(new Set(histories.get(id)?.words));
+        const storedTokens = new Set([text, ...versions].join(' ').split(' '));
+        expect(storedTokens).toEqual(new Set(histories.get(id)?.tokens));
       }
 
       const { points } = await readUser(user);

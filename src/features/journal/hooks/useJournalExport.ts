@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { classifyError } from '@/api/errors';
 import { requireConnection } from '@/api/callFunction';
+import { classifyError } from '@/api/errors';
 import { showErrorToast, showToast } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useDependencies } from '@/hooks/useDependencies';

@@ -9,7 +9,8 @@ import { useDevice } from '@/hooks/useDependencies';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFields } from '@/hooks/useFields';
 import type { MediaLocator } from '@/hooks/useMediaUrl';
-import { hasUnsavedInput, type Draft } from '@domain/journal/draft';
+import type { LocationFix } from '@/platform/location';
+import { applyLocationFix, hasUnsavedInput, type Draft } from '@domain/journal/draft';
 import { buildDraftContent, completeDraftSchema } from '@domain/journal/draftContent';
 import type { RecordMedia } from '@domain/journal/record';
 
@@ -74,6 +75,11 @@ export function useRecordEditor(initialDraft: Draft, isRecording: boolean) {
     if (form.formState.isSubmitted) void form.trigger();
   }
 
+  // The rendered draft can lag behind, and a fix must not replace the position of a gallery photo.
+  function applyFix(fix: LocationFix) {
+    updateDraft(applyLocationFix(form.getValues(), fix));
+  }
+
   /** Applies `changes` with the media. On a full disk the temporary file stays in use. */
   async function attachMedia(media: RecordMedia, uri: string, changes: Partial<Draft> = {}) {
     try {
@@ -102,6 +108,7 @@ export function useRecordEditor(initialDraft: Draft, isRecording: boolean) {
     errors: form.formState.errors,
     mediaLocator: getMediaLocator(),
     updateDraft,
+    applyFix,
     attachMedia,
     saveDraft: () => void form.handleSubmit(values => save.mutate(values), handleInvalid)(),
     isSaving: save.isPending || save.isSuccess,

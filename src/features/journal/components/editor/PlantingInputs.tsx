@@ -1,8 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { ChoiceChip, Column, FormInput, Row, SegmentedControl } from '@/components/ui';
+import { spacing } from '@/theme';
 import { QUANTITY_UNIT_LABELS } from '@domain/journal/labels';
 import { quantityUnitSchema } from '@domain/journal/record';
-import { spacing } from '@/theme';
-import { StyleSheet } from 'react-native';
 
 import type { RecordEditorState } from '../../hooks/useRecordEditor';
 
