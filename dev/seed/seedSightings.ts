@@ -1,7 +1,7 @@
 import type { Position } from '@domain/geo/position';
 import { identifyBirdCallContract, identifyPhotoContract } from '@domain/identification/contracts';
 import type { RecordMedia, SubmittedSighting } from '@domain/journal/record';
-import { DAY_MS, getUtcDay, SECOND_MS } from '@domain/time';
+import { SECOND_MS } from '@domain/time';
 import { createFixedModels } from '@test/fakes/fixedModels';
 
 import { invokeCallable } from '../functions/invokeCallable';
@@ -11,11 +11,11 @@ import { createRandom } from '../random';
 import { renderSpeciesPicture } from '../samples/pictures';
 import { buildSampleWav, buildSampleWaveform } from '../samples/sampleAudio';
 import { SEED_FIELDS } from './sampleFields';
+import { getSampleTime } from './sampleTime';
 import { SEED_USERS } from './seedUsers';
 
 const CALL_DURATION_MS = 12 * SECOND_MS;
 const SCATTER_DEGREES = 0.003;
-const IOWA_UTC_OFFSET = '-06:00';
 
 interface SampleSighting {
   name: string;
@@ -51,8 +51,7 @@ async function identifySample(sample: SampleSighting): Promise<SubmittedSighting
   const scatterDegrees = (degrees: number) => degrees + (random() - 0.5) * SCATTER_DEGREES;
   const { id: fieldId, center } = SEED_FIELDS.willowSlough;
   const position: Position = [scatterDegrees(center[0]), scatterDegrees(center[1])];
-  const date = getUtcDay(Date.now() - sample.ageDays * DAY_MS);
-  const takenAt = `${date}T${sample.time}:00${IOWA_UTC_OFFSET}`;
+  const takenAt = getSampleTime(sample.ageDays, sample.time);
   const species = { scientificName: sample.name };
 
   const media = await uploadSampleMedia(sample);

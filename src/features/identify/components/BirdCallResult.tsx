@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SpeciesStatusTags } from '@/components/species/SpeciesStatusTags';
 import { AppText, Column, Row, Tag, Touchable } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
+import { MAX_BIRD_CALL_DURATION_MS } from '@domain/identification/contracts';
 import { getDisplayName } from '@domain/species/speciesNames';
 
 import { CandidateRow } from './CandidateRow';
@@ -27,6 +28,7 @@ export function BirdCallResult({
   onConfirm,
   onReject,
 }: ResultProps) {
+  const isTruncated = (subject.media.durationMs ?? 0) > MAX_BIRD_CALL_DURATION_MS;
   const selectionTags = (
     <Column gap="sm">
       <SpeciesStatusTags
@@ -62,7 +64,9 @@ export function BirdCallResult({
         <AppText variant="title" role="heading">
           Which bird did you hear?
         </AppText>
-        <AppText color="textSecondary">The closest matches from BirdNET.</AppText>
+        <AppText color="textSecondary">
+          The closest matches from BirdNET{isTruncated && ', in the first 30 seconds'}.
+        </AppText>
       </Column>
       <Column role="radiogroup" gap="sm">
         {result.candidates.map(candidate => {

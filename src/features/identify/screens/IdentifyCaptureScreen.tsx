@@ -30,7 +30,7 @@ export function IdentifyCaptureScreen({
   const entrySave = useMutation({
     mutationFn: saveEntry,
     onError: showErrorToast,
-    onSuccess: () => showToast('Saved to your journal. Identify it there any time.'),
+    onSuccess: () => showToast('Saved to your journal to identify later'),
   });
 
   function returnToCamera() {
