@@ -2,8 +2,8 @@ import { createFriendship, publishSampleStory } from '@dev/functions/community';
 import { SEED_USERS } from '@dev/seed/seedUsers';
 import { DAY_MS } from '@domain/time';
 
-import { expect, test } from './fixtures';
 import { createTestUser } from '../support/testUsers';
+import { expect, test } from './fixtures';
 
 test('plays the story stream to its end', async ({ app, page }) => {
   await app.signIn(SEED_USERS.maya);

@@ -1,10 +1,10 @@
 import { createFriendship } from '@dev/functions/community';
 import { addEditor, inviteEditor } from '@dev/functions/memberships';
 
-import { expect, test } from './fixtures';
 import { createTestField } from '../support/testFields';
 import { ingestTestField } from '../support/testSnapshots';
 import { createTestUser, type TestUser } from '../support/testUsers';
+import { expect, test } from './fixtures';
 
 let owner: TestUser;
 let fieldId: string;

@@ -3,12 +3,12 @@ import type { CallableContract } from '@domain/callable';
 import { COMMON_REFUSALS, type Refusal } from '@domain/refusal';
 import { RefusalError } from '@functions/core/RefusalError';
 
+import { ROLES, type Role } from '../../support/accessRoles';
 import { createScenario, type AccessCase, type Scenario } from './accessCase';
 import { ACCOUNT_CASES } from './accountCases';
 import { CONTENT_CASES } from './contentCases';
 import { FIELD_CASES } from './fieldCases';
 import { listInvalidInputs } from './invalidInputs';
-import { ROLES, type Role } from '../../support/accessRoles';
 
 const ACCESS_CASES = [...ACCOUNT_CASES, ...FIELD_CASES, ...CONTENT_CASES].map(accessCase => ({
   ...accessCase,

@@ -16,12 +16,12 @@ import {
   getSpeciesProfileContract,
 } from '@domain/species/speciesProfile';
 
-import { defineCase } from './accessCase';
 import { ROLES, VERIFIED_USERS } from '../../support/accessRoles';
 import { readSignInCode } from '../../support/fakeServices';
 import { IOWA_CAPTURE } from '../../support/identifications';
 import { encodeSquare } from '../../support/testFields';
 import { createUniqueName } from '../../support/testUsers';
+import { defineCase } from './accessCase';
 
 const { position } = IOWA_CAPTURE;
 const MONARCH = 'Danaus plexippus';

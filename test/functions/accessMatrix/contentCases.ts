@@ -14,12 +14,12 @@ import {
 } from '@domain/media/media';
 import { publishStoryContract, updateStoryContract } from '@domain/stories/story';
 
-import { defineCase, type Scenario } from './accessCase';
 import { createFixedModels } from '../../fakes/fixedModels';
 import { buildNote } from '../../fixtures/records';
 import { MEMBERS, VERIFIED_USERS } from '../../support/accessRoles';
 import { IOWA_CAPTURE } from '../../support/identifications';
 import { createUniqueName, type TestUser } from '../../support/testUsers';
+import { defineCase, type Scenario } from './accessCase';
 
 const uploadPhoto = (user: TestUser) => uploadMedia(user, randomBytes(8), 'image/jpeg');
 const uploadAudio = (user: TestUser) => uploadMedia(user, randomBytes(8), 'audio/mp4', 6000);

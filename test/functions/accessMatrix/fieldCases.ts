@@ -13,11 +13,11 @@ import { createFieldReportContract } from '@domain/report/reportContract';
 import { REFRESH_SNAPSHOT_CONTRACTS } from '@domain/snapshots/contracts';
 import { listNearbySpeciesContract } from '@domain/species/nearbySpecies';
 
-import { defineCase } from './accessCase';
 import { MEMBERS, VERIFIED_USERS } from '../../support/accessRoles';
 import { encodeSquare } from '../../support/testFields';
 import { ingestTestField } from '../../support/testSnapshots';
 import { createTestUser, createUniqueName } from '../../support/testUsers';
+import { defineCase } from './accessCase';
 
 /** Requests that name the field of the scenario. */
 export const FIELD_CASES = [
