@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineContract, idSchema } from '../callable';
 import { defineRefusal } from '../refusal';
 
-export const MAX_REPORT_DETAILS_LENGTH = 1000;
+const MAX_REPORT_DETAILS_LENGTH = 1000;
 export const DAILY_REPORT_LIMIT = 20;
 
 export const reportReasonSchema = z.enum(['abuse', 'explicit', 'spam', 'harmful_advice', 'other'], {

@@ -99,7 +99,8 @@ describe('the story stream', () => {
     await pressButton('Play story');
     await expectPlayingIds(device, [storyIds[0]]);
 
-    await pressTab('Fields');
+    await pressButton('Story options');
+    await pressButton('Report story');
 
     await expectPlayingIds(device, []);
   });
