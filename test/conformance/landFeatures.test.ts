@@ -24,7 +24,8 @@ import {
 
 import { readJsonSample, readSample, SITE_PARCELS } from './landSamples';
 
-// Expected distances and lengths were computed separately on a sphere, so they differ by up to 0.3%.
+// Expected distances and lengths were computed separately on a sphere, so they
+// differ by up to 0.3%.
 
 function buildParcelAround([longitude, latitude]: Position) {
   return buildParcel(
@@ -40,7 +41,10 @@ describe('USDM', () => {
     .object({ features: z.array(z.looseObject({ geometry: geometrySchema })) })
     .parse(readJsonSample('usdm/central_plains_rings.geojson'));
 
-  /** Performs the service's intersection on the recorded map, in which a hole is its own polygon. */
+  /**
+   * Performs the service's intersection on the recorded map, in which a hole is its own
+   * polygon.
+   */
   function serveMapAt(position: Position): RequestHandler {
     const matches = features.filter(({ geometry }) => {
       const containingRings = geometry.coordinates

@@ -17,7 +17,10 @@ import { buildParcel, respondByPath, runAdapter } from '@test/support/landProvid
 
 import { readSample, SITE_PARCELS } from './landSamples';
 
-/** Reads a recording in a projected system. The adapters request EPSG:4326 and need no projection. */
+/**
+ * Reads a recording in a projected system. The adapters request EPSG:4326 and need no
+ * projection.
+ */
 async function readProjectedRaster(relativePath: string, projection: string): Promise<Raster> {
   const tiff = await fromArrayBuffer(new Uint8Array(readSample(relativePath)).buffer);
   const image = await tiff.getImage();
@@ -152,7 +155,8 @@ describe('terrain', () => {
     });
   });
 
-  // GDAL's mean slopes of 7.30 and 2.34 degrees are 12.8% and 4.1%. A mean of percentages is higher.
+  // GDAL's mean slopes of 7.30 and 2.34 degrees are 12.8% and 4.1%. A mean of
+  // percentages is higher.
   test.each([
     ['konza', 14, 375.3, 407.2, 438.9, 12.9],
     ['kbs', 16, 264.5, 284.5, 290.5, 4.1],

@@ -2,7 +2,10 @@ import { invokeCallable, type Caller } from '@dev/functions/invokeCallable';
 import { REFRESH_SNAPSHOT_CONTRACTS } from '@domain/snapshots/contracts';
 import { snapshotKindSchema, type SnapshotKind } from '@domain/snapshots/payloads';
 
-/** Stores the snapshots of `kinds` from the fake providers, and the scores that follow from them. */
+/**
+ * Stores the snapshots of `kinds` from the fake providers, and the scores that follow from
+ * them.
+ */
 export async function ingestTestField(
   user: Caller,
   fieldId: string,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { createRectangle, getBoundsCenter } from '@domain/geo/polygon';
 import { boundsSchema, positionSchema, type Bounds } from '@domain/geo/position';
 import { DAY_MS } from '@domain/time';
+import { NHD_LAYER_IDS } from '@functions/providers/nhd/fetchNhdWater';
 import { padBounds } from '@functions/providers/parcel';
 import { findCountry } from '@functions/providers/region/territory';
 import { WATER_SEARCH_DISTANCE_METERS } from '@functions/providers/vector/waterFeatures';
@@ -20,12 +21,8 @@ const querySchema = z.object({ geometry: z.string().default('') });
 
 /** Returns the numbers of the `geometry` parameter, whatever its `geometryType`. */
 function parseCoordinates(body: unknown): number[] {
-  return (
-    querySchema
-      .parse(body)
-      .geometry.match(/-?[\d.]+(e-\d+)?/g)
-      ?.map(Number) ?? []
-  );
+  const { geometry } = querySchema.parse(body);
+  return geometry.match(/-?[\d.]+(e-\d+)?/g)?.map(Number) ?? [];
 }
 
 export function buildCollection(features: Feature[]) {
@@ -41,30 +38,22 @@ function getLatestMapDateMs(): number {
 }
 
 /** Places the site's stream south of the field in `envelope`, and its lake east of it. */
-function buildWaterLayers(envelope: Bounds) {
+function listWaterFeatures(layerId: number, envelope: Bounds): Feature[] {
   const { stream, lake } = findSite(getBoundsCenter(envelope));
   const [west, south, east, north] = envelope;
-  const padField = (meters = 0) => padBounds(envelope, meters - WATER_SEARCH_DISTANCE_METERS);
-  const coordinates = [west, east].map(longitude => [
-    longitude,
-    padField(stream?.distanceMeters)[1],
-  ]);
-  return new Map<string, Feature | undefined>([
-    [
-      '3',
-      stream && {
-        properties: { fcode: stream.fcode, gnis_name: stream.name },
-        geometry: { type: 'LineString', coordinates },
-      },
-    ],
-    [
-      '9',
-      lake && {
-        properties: { fcode: 39004, gnis_name: lake.name },
-        geometry: createRectangle([padField(lake.distanceMeters)[2], south, east, north]),
-      },
-    ],
-  ]);
+  const padField = (meters: number) => padBounds(envelope, meters - WATER_SEARCH_DISTANCE_METERS);
+  if (stream && layerId === NHD_LAYER_IDS.networkFlowlines) {
+    const [, latitude] = padField(stream.distanceMeters);
+    const coordinates = [west, east].map(longitude => [longitude, latitude]);
+    const properties = { fcode: stream.fcode, gnis_name: stream.name };
+    return [{ properties, geometry: { type: 'LineString', coordinates } }];
+  }
+  if (lake && layerId === NHD_LAYER_IDS.waterBodies) {
+    const [, , shoreLongitude] = padField(lake.distanceMeters);
+    const properties = { fcode: 39004, gnis_name: lake.name };
+    return [{ properties, geometry: createRectangle([shoreLongitude, south, east, north]) }];
+  }
+  return [];
 }
 
 export function addArcGisRoutes(router: Router): void {
@@ -77,8 +66,7 @@ export function addArcGisRoutes(router: Router): void {
 
   router.post('/nhd/:layerId/query', (request, response) => {
     const envelope = boundsSchema.parse(parseCoordinates(request.body));
-    const feature = buildWaterLayers(envelope).get(request.params.layerId);
-    response.json(buildCollection(feature ? [feature] : []));
+    response.json(buildCollection(listWaterFeatures(Number(request.params.layerId), envelope)));
   });
 
   router.post('/resolve/query', async (request, response) => {

@@ -36,8 +36,8 @@ function listFields({ bounds, width, height, tile }: RepeatingImage, tileByteCou
 }
 
 /**
- * Encodes a GeoTIFF whose tiles all point to the same bytes, so an image of WorldCover's 1.3 billion
- * pixels takes a few kilobytes. The `geotiff` package cannot write that.
+ * Encodes a GeoTIFF whose tiles all point to the same bytes, so an image of WorldCover's 1.3
+ * billion pixels takes a few kilobytes. The `geotiff` package cannot write that.
  */
 export function encodeGeoTiff(image: RepeatingImage): Buffer {
   const tileBytes = deflateSync(image.tile);

@@ -25,7 +25,10 @@ export function limitSignal(signal: AbortSignal, timeoutMs: number): AbortSignal
   return allowManyListeners(AbortSignal.any([signal, controller.signal]));
 }
 
-/** Returns a signal that aborts early enough to leave time for a fallback request under `signal`. */
+/**
+ * Returns a signal that aborts early enough to leave time for a fallback request under
+ * `signal`.
+ */
 export function createPrimarySignal(signal: AbortSignal): AbortSignal {
   return limitSignal(signal, PRIMARY_TIMEOUT_MS);
 }

@@ -6,6 +6,7 @@ import { encodeTerrainTile } from '@dev/services/landData/terrain';
 import type { SnapshotKind } from '@domain/snapshots/payloads';
 import type { Parcel } from '@functions/providers/parcel';
 import { MONTHS } from '@functions/providers/power/climatology';
+import { soilRowSchema } from '@functions/providers/soilDataAccess/soilAverages';
 import { fetchLandData } from '@functions/snapshots/fetchLandData';
 import {
   createProviderContext,
@@ -110,9 +111,7 @@ const NULL_AIR_QUALITY = {
 };
 const NO_FEATURES = respondWith({ type: 'FeatureCollection', features: [] });
 const OPEN_WATER_TABLE = [
-  'mukey,muname,area_weight,cokey,comppct_r,drainagecl,hzdept_r,hzdepb_r,om_r,ph1to1h2o_r,sandtotal_r,claytotal_r'.split(
-    ',',
-  ),
+  soilRowSchema.keyof().options,
   ['1', 'Water', '5', '2', '100', ...Array<null>(7).fill(null)],
 ];
 

@@ -21,7 +21,10 @@ import {
 } from '@test/support/landProviders';
 import { runWithLocalServer } from '@test/support/localServer';
 
-/** Answers with `matchBody` when the request body contains `text`, and otherwise with `otherBody`. */
+/**
+ * Answers with `matchBody` when the request body contains `text`, and otherwise with
+ * `otherBody`.
+ */
 function respondByBody(text: string, matchBody: object, otherBody: object): RequestHandler {
   return (request, response) =>
     response.json(JSON.stringify(request.body).includes(text) ? matchBody : otherBody);

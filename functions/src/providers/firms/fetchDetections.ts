@@ -86,7 +86,10 @@ function fetchBand(context: ProviderContext, url: string, bandIndex: number, sig
   });
 }
 
-/** Returns the detections of both satellites within `bounds`, and the time of the oldest download. */
+/**
+ * Returns the detections of both satellites within `bounds`, and the time of the oldest
+ * download.
+ */
 export async function fetchDetections(
   context: ProviderContext,
   feed: DetectionFeed,

@@ -13,7 +13,10 @@ type HeatCluster = PayloadByKind['fire']['heatClusters'][number];
 
 const CLUSTER_RADIUS_METERS = 1000;
 const MIN_RECURRING_DAY_COUNT = 4;
-/** Industrial heat is typically about 1 MW. A wildfire also recurs for days, with far more power. */
+/**
+ * Industrial heat is typically about 1 MW. A wildfire also recurs for days, with far more
+ * power.
+ */
 const MAX_RECURRING_POWER_MW = 10;
 
 function isRecurring(members: { timeMs: number; powerMw: number }[]): boolean {

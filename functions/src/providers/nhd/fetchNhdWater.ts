@@ -16,7 +16,12 @@ const settingsSchema = z.object({
     .default('https://hydro.nationalmap.gov/arcgis/rest/services/NHDPlus_HR/MapServer'),
 });
 
-const LAYER_IDS = { networkFlowlines: 3, nonNetworkFlowlines: 4, riverAreas: 8, waterBodies: 9 };
+export const NHD_LAYER_IDS = {
+  networkFlowlines: 3,
+  nonNetworkFlowlines: 4,
+  riverAreas: 8,
+  waterBodies: 9,
+};
 
 /**
  * Artificial paths (558) are absent: they also run through ponds, and a wide river is found by its
@@ -56,7 +61,7 @@ export async function fetchNhdWater(
   };
   const query = { provider: 'NHDPlus HR', parameters, propertiesSchema, signal };
   const layers = await Promise.all(
-    Object.values(LAYER_IDS).map(id =>
+    Object.values(NHD_LAYER_IDS).map(id =>
       queryLayer(context, { ...query, layerUrl: `${baseUrl}/${id}` }),
     ),
   );

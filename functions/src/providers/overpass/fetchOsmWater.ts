@@ -26,7 +26,10 @@ const elementSchema = z.object({
 });
 type Element = z.infer<typeof elementSchema>;
 
-/** Values of the `water` tag for channels, which have a `waterway` line, and for constructed basins. */
+/**
+ * Values of the `water` tag for channels, which have a `waterway` line, and for constructed
+ * basins.
+ */
 const EXCLUDED_WATER_TAGS = ['river', 'stream', 'canal', 'ditch', 'drain', 'basin', 'wastewater'];
 
 function buildQuery(parcel: Parcel): string {
@@ -37,7 +40,10 @@ function buildQuery(parcel: Parcel): string {
       .map(degrees => round(degrees * 100) / 100)
       .reverse()
       .join(',');
-  const box = `${formatCorner([west, south], Math.floor)},${formatCorner([east, north], Math.ceil)}`;
+  const box = [
+    formatCorner([west, south], Math.floor),
+    formatCorner([east, north], Math.ceil),
+  ].join(',');
   return `[out:json][timeout:12];
 (way[waterway~"^(river|stream)$"](${box});wr[natural~"^(water|wetland)$"](${box}););
 out geom(${box});`;

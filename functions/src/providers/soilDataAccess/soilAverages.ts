@@ -41,7 +41,10 @@ const DRAINAGE_CLASS_BY_NAME: Record<string, DrainageClass> = {
   'Very poorly drained': 'very_poor',
 };
 
-/** Groups `rows` by `column`. The first row of a group stands for the values that its rows share. */
+/**
+ * Groups `rows` by `column`. The first row of a group stands for the values that its rows
+ * share.
+ */
 function groupRows(rows: SoilRow[], column: 'mukey' | 'cokey') {
   return groups(rows, row => row[column]).flatMap(([, members]) =>
     members.slice(0, 1).map(firstRow => ({ ...firstRow, rows: members })),

@@ -22,7 +22,10 @@ export interface DataSource<Kind extends SnapshotKind = SnapshotKind> {
   /** Displayed on the card. */
   name: string;
   territories: Territory[];
-  /** Returns null on evidence that the source has no data for the parcel. Throws `ProviderError`. */
+  /**
+   * Returns null on evidence that the source has no data for the parcel. Throws
+   * `ProviderError`.
+   */
   fetchObservation: (
     context: ProviderContext,
     parcel: Parcel,

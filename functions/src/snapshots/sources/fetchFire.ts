@@ -10,7 +10,10 @@ import { listNearbyIncidents } from '../../providers/wfigs/nearbyIncidents';
 
 const MAX_HEAT_CLUSTER_COUNT = 100;
 
-/** Combines heat detections with US incidents. Either alone could read as "no fire", so both must succeed. */
+/**
+ * Combines heat detections with US incidents. Either alone could read as "no fire", so both
+ * must succeed.
+ */
 export async function fetchFire(
   context: ProviderContext,
   parcel: Parcel,
