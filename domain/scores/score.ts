@@ -4,7 +4,7 @@ import { unitSystemSchema } from '../format/units';
 import { snapshotKindSchema } from '../snapshots/payloads';
 import { landUseSchema } from './landUse';
 
-export const factorNameSchema = z.enum([
+const factorNameSchema = z.enum([
   'soil_quality',
   'forage',
   'gentle_slope',

@@ -1,6 +1,6 @@
 import type { Snapshot } from './snapshot';
 
-export interface ProviderCredit {
+interface ProviderCredit {
   name: string;
   /** What the app takes from the provider. */
   usage: string;

@@ -18,6 +18,7 @@ test('every data card opens its detail', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
   await app.pressButton(/Willow Slough/);
   await app.expectText('plant cover');
+  await app.page.waitForFunction(() => [...document.images].every(image => image.complete));
   await app.saveScreenshot('landData/field-detail', { includeSmall: true });
 
   for (const kind of SNAPSHOT_KINDS) {
@@ -67,6 +68,14 @@ test('a field in Kenya has no vegetation card and compares rainfall with usual',
   await app.saveScreenshot('landData/card-rainfall-detail');
 });
 
+test('a small garden is labeled as a neighborhood estimate', async ({ app }) => {
+  await app.signIn(SEED_USERS.ruth);
+  await app.pressButton(/Back Garden/);
+  await app.expectText(/^An estimate for the neighborhood/);
+  await scrollToText(app, 'Vegetation and forage');
+  await app.saveScreenshot('landData/card-estimate');
+});
+
 test('a failing source marks only its own card and the scores that need it', async ({ app }) => {
   const user = await createTestUser();
   const name = 'Grandmother Eleanor’s lower hay meadow by the old mill race';
@@ -87,6 +96,8 @@ test('a failing source marks only its own card and the scores that need it', asy
       await app.saveScreenshot('landData/card-loading');
       await app.expectText('Couldn’t load ecoregion data');
       await app.saveScreenshot('landData/card-failed');
+      await scrollToText(app, /^Drought$/);
+      await app.saveScreenshot('landData/card-extreme-drought');
 
       await app.pressButton('Scores');
       await scrollToText(app, 'Not enough data');

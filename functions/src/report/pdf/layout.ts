@@ -8,8 +8,8 @@ export type Pdf = PDFKit.PDFDocument;
 
 export const PAGE_MARGIN = 48;
 export const GUTTER = 10;
-export const CORNER_RADIUS = 8;
 
+const CORNER_RADIUS = 8;
 const HEADING_HEIGHT = 48;
 const METER_HEIGHT = 6;
 

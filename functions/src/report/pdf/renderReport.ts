@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
+import type { Report } from '../readReport';
 import { drawCoverPage } from './coverPage';
 import { drawJournalSections } from './journalSections';
 import { drawCredits, drawLandData } from './landDataSection';
@@ -7,7 +8,6 @@ import { getContentWidth, PAGE_MARGIN, type Pdf } from './layout';
 import { drawPlan } from './planSection';
 import { drawScoreFactors } from './scoreSections';
 import { drawSingleLine, registerFonts } from './text';
-import type { Report } from '../readReport';
 
 const PAGE_NUMBER_WIDTH = 90;
 

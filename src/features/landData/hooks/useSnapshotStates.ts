@@ -1,13 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { callFunction } from '@/api/callFunction';
 import { getUserMessage } from '@/api/errors';
 import { getFieldQueryKey } from '@/api/queryKeys';
 import { useBackend } from '@/hooks/useDependencies';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useSnapshots } from '@/hooks/useSnapshots';
 import type { Field } from '@domain/fields/field';
-import { REFRESH_SNAPSHOT_CONTRACTS } from '@domain/snapshots/contracts';
 import { SNAPSHOT_KINDS } from '@domain/snapshots/kinds';
 import type { SnapshotKind } from '@domain/snapshots/payloads';
 import {
@@ -18,6 +16,8 @@ import {
 } from '@domain/snapshots/snapshot';
 import { MINUTE_MS } from '@domain/time';
 
+import { refreshSnapshotIfDue, type RefreshOutcome } from '../services/refreshSnapshotIfDue';
+
 const STALENESS_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 
 const FAILURE_MESSAGES: Record<FailureCause, string> = {
@@ -27,8 +27,6 @@ const FAILURE_MESSAGES: Record<FailureCause, string> = {
   invalid_response: 'The source sent an answer we couldn’t read.',
   unreachable: 'The source couldn’t be reached.',
 };
-
-export type RefreshOutcome = 'already_current' | 'updated' | 'failed';
 
 export interface SnapshotState {
   kind: SnapshotKind;
@@ -54,22 +52,10 @@ export function useSnapshotStates(field: Field) {
   const { query, snapshots } = useSnapshots(field);
   const findSnapshot = (kind: SnapshotKind) => snapshots.find(snapshot => snapshot.kind === kind);
 
-  async function refreshIfDue(kind: SnapshotKind): Promise<RefreshOutcome> {
-    if (!isRefreshDue(findSnapshot(kind), field.boundaryVersion, Date.now())) {
-      return 'already_current';
-    }
-    const contract = REFRESH_SNAPSHOT_CONTRACTS[kind];
-    const { status, isAlreadyCurrent } = await callFunction(backend, contract, {
-      fieldId: field.id,
-    });
-    if (status === 'failed') return 'failed';
-    return isAlreadyCurrent ? 'already_current' : 'updated';
-  }
-
   const requests = useQueries({
     queries: SNAPSHOT_KINDS.map(kind => ({
       queryKey: [...getFieldQueryKey(field.id), 'refresh', field.boundaryVersion, kind],
-      queryFn: () => refreshIfDue(kind),
+      queryFn: () => refreshSnapshotIfDue(backend, field, kind, findSnapshot(kind)),
       enabled: query.data !== undefined,
       staleTime: 0,
       refetchInterval: STALENESS_CHECK_INTERVAL_MS,

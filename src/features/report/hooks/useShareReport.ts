@@ -3,9 +3,9 @@ import { useCallable } from '@/hooks/useCallable';
 import { useDevice } from '@/hooks/useDependencies';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import type { Field } from '@domain/fields/field';
+import { toFileBaseName } from '@domain/format/fileNames';
 import { createFieldReportContract } from '@domain/report/reportContract';
 import type { ReportPeriod } from '@domain/report/reportPeriod';
-import { toFileBaseName } from '@domain/format/fileNames';
 
 export function useShareReport(field: Field) {
   const { shareSheet } = useDevice();
