@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { notifyManager, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 
 import type { Backend } from '@/api/backend';
@@ -22,13 +23,26 @@ const BATCH_DELAY_MS = 40;
 
 type PreviewLoader = DataLoader<string, SpeciesPreview | null>;
 
-/** One request has one position, so each position has its own loader. */
-const loadersByBackend = new WeakMap<Backend, Record<string, PreviewLoader>>();
+interface LoaderScope {
+  backend: Backend;
+  queryClient: QueryClient;
+  position: Position | null;
+}
 
-function createPreviewLoader(backend: Backend, position: Position | null): PreviewLoader {
+/** One request has one position, so each position has its own loader. */
+const loadersByClient = new WeakMap<QueryClient, Record<string, PreviewLoader>>();
+
+function createPreviewLoader({ backend, queryClient, position }: LoaderScope): PreviewLoader {
   async function loadPreviews(names: readonly string[]) {
     const input = { scientificNames: [...names], position };
-    return (await callFunction(backend, getSpeciesPreviewsContract, input)).previews;
+    const { previews } = await callFunction(backend, getSpeciesPreviewsContract, input);
+    // Left to its own query, each preview commits a render, and React throws after 50 in a row.
+    notifyManager.batch(() => {
+      for (const [index, name] of names.entries()) {
+        queryClient.setQueryData(getSpeciesPreviewQueryKey(name, position), previews[index]);
+      }
+    });
+    return previews;
   }
   return new DataLoader(loadPreviews, {
     cache: false,
@@ -37,10 +51,10 @@ function createPreviewLoader(backend: Backend, position: Position | null): Previ
   });
 }
 
-function getPreviewLoader(backend: Backend, position: Position | null): PreviewLoader {
-  const loaders = loadersByBackend.get(backend) ?? {};
-  loadersByBackend.set(backend, loaders);
-  return (loaders[String(position)] ??= createPreviewLoader(backend, position));
+function getPreviewLoader(scope: LoaderScope): PreviewLoader {
+  const loaders = loadersByClient.get(scope.queryClient) ?? {};
+  loadersByClient.set(scope.queryClient, loaders);
+  return (loaders[String(scope.position)] ??= createPreviewLoader(scope));
 }
 
 /**
@@ -49,9 +63,12 @@ function getPreviewLoader(backend: Backend, position: Position | null): PreviewL
  */
 export function useSpeciesPreview(scientificName: string, position: Position | null = null) {
   const backend = useBackend();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: getSpeciesPreviewQueryKey(scientificName, position),
-    queryFn: () => getPreviewLoader(backend, position).load(scientificName),
+    queryFn: () => getPreviewLoader({ backend, queryClient, position }).load(scientificName),
+    // A list under another screen can measure as empty and mount every row.
+    enabled: useIsFocused(),
     staleTime: HOUR_MS,
     gcTime: HOUR_MS,
   });
