@@ -18,7 +18,6 @@ const PIN_ICON_NAMES = [
   'sprout',
   'tractor',
   'trees',
-  'wheat',
 ];
 const PIN_ICON_SIZE = 16;
 const DIGIT_SIZE = 12;

@@ -7,7 +7,7 @@ export interface GridEdge {
 }
 
 /** `touching` edges share one point that ends at least one of them. */
-export type EdgeRelation = 'disjoint' | 'touching' | 'overlapping' | 'crossing';
+type EdgeRelation = 'disjoint' | 'touching' | 'overlapping' | 'crossing';
 
 /** Returns 1 when the point is left of `edge`, -1 when it is right, and 0 when it is collinear. */
 export function computeOrientation(edge: GridEdge, x: number, y: number): number {

@@ -6,7 +6,7 @@ export interface PlanePoint {
   y: number;
 }
 
-export interface LocalProjection {
+interface LocalProjection {
   toPoint: (position: Position) => PlanePoint;
   toPosition: (point: PlanePoint) => Position;
 }

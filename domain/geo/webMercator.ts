@@ -16,14 +16,14 @@ export interface ViewSize {
 export type Viewport = Camera & ViewSize;
 
 /** Points from the top left corner of a view. */
-export interface ViewPoint {
+interface ViewPoint {
   x: number;
   y: number;
 }
 
 export type ViewPadding = number | Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
 
-export interface ViewTile {
+interface ViewTile {
   zoom: number;
   column: number;
   row: number;

@@ -92,6 +92,7 @@ test('searches for a place and drops a pin with location denied', async ({ app }
   await saveMapScreenshot(app, 'walk-denied');
 
   await app.pressTab('Pin');
+  await app.expectText('Search for your land, or tap to zoom in.');
   await app.pressButton('Go to my location');
   await app.saveScreenshot('fields/location-denied');
   await app.pressButton('Close');

@@ -5,7 +5,7 @@ import mapImages from '@assets/mapImages.json';
 
 export type PinIconName = keyof typeof mapImages.pinIcons;
 
-export const MAX_TILE_ZOOM = 19;
+const MAX_TILE_ZOOM = 19;
 /** A camera that frames a shape stops here, where each tile is shown at its own size. */
 export const MAX_FITTED_ZOOM = MAX_TILE_ZOOM - 1;
 export const DEFAULT_MAP_PADDING = 24;
