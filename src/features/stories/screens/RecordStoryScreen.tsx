@@ -36,7 +36,7 @@ export function RecordStoryScreen() {
       {!creation.isError && !draftQuery.isPending && (
         <PermissionGate
           kind="microphone"
-          rationale="Wildacre needs the microphone to record your story. Nothing is shared until you publish it."
+          rationale="Wildacre needs the microphone to record your story. Nothing is shared until you publish."
         >
           <ScreenScroll>
             <RecorderCard onComplete={creation.mutate} />
