@@ -6,6 +6,7 @@ const ESM_PACKAGES = [
   '@petamoriken',
   '@rapideditor',
   'd3-',
+  'exifreader',
   'flatbush',
   'flatqueue',
   'internmap',

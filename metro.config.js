@@ -4,6 +4,7 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withSentryConfig } = require('@sentry/react-native/metro');
 
+const babelConfig = require('./babel.config');
 const { APP_SETTING_NAMES } = require('./scripts/appSettings');
 
 const environmentFile = path.join(__dirname, '.env');
@@ -32,8 +33,8 @@ function resolveRequest(context, moduleName, platform) {
 const defaultConfig = getDefaultConfig(__dirname);
 
 const config = mergeConfig(defaultConfig, {
-  // Metro's cache key does not cover inlined environment variables.
-  cacheVersion: APP_SETTING_NAMES.map(name => process.env[name]).join(),
+  // Metro's cache key covers neither the Babel configuration nor the settings that it inlines.
+  cacheVersion: JSON.stringify([babelConfig, APP_SETTING_NAMES.map(name => process.env[name])]),
   transformer: {
     babelTransformerPath: require.resolve('react-native-svg-transformer/react-native'),
   },

@@ -1,8 +1,11 @@
 import { formatISO } from 'date-fns/formatISO';
-import { load as loadExif } from 'exifreader';
-import { z } from 'zod';
+import { createReader } from 'exifreader/core';
+import { heic, jpeg, png, webp } from 'exifreader/formats';
+import { gps as gpsGroup } from 'exifreader/groups';
+import { DateTimeOriginal, OffsetTimeOriginal, Orientation } from 'exifreader/tags/exif';
 
 import { positionSchema } from '@domain/geo/position';
+import { zonedTimeSchema } from '@domain/journal/zonedTime';
 
 import type { LibraryPhoto } from './photos';
 
@@ -20,7 +23,11 @@ const ROTATION_DEGREES_BY_ORIENTATION: Record<number, number> = {
   8: 270,
 };
 
-const zonedTimeSchema = z.iso.datetime({ offset: true });
+const exifReader = createReader({
+  formats: [heic, jpeg, png, webp],
+  groups: [gpsGroup],
+  tags: [DateTimeOriginal, OffsetTimeOriginal, Orientation],
+});
 
 /** Without `utcOffset`, the wall-clock time is kept and given this phone's offset on that date. */
 export function parseExifTime(exifTime: string, utcOffset: string | undefined): string | null {
@@ -32,9 +39,9 @@ export function parseExifTime(exifTime: string, utcOffset: string | undefined): 
 }
 
 /** Reads the capture time, position and rotation from the EXIF data of an image file. */
-export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata {
+export async function readPhotoMetadata(bytes: Uint8Array): Promise<PhotoMetadata> {
   try {
-    const { exif, gps } = loadExif(bytes.slice().buffer, { expanded: true });
+    const { exif, gps } = await exifReader.load(bytes);
     const exifTime = exif?.DateTimeOriginal?.description ?? '';
     const position = positionSchema.safeParse([gps?.Longitude, gps?.Latitude]).data;
     // Android redacts a position by setting it to zero.

@@ -24,7 +24,7 @@ export const browserPhotoLibrary: PhotoLibrary = {
   async pickPhoto() {
     const file = await chooseFile('image/*');
     if (!file) return null;
-    const { takenAt, position } = readPhotoMetadata(new Uint8Array(await file.arrayBuffer()));
+    const { takenAt, position } = await readPhotoMetadata(new Uint8Array(await file.arrayBuffer()));
     return { ...(await encodePhoto(file)), takenAt, position };
   },
 };

@@ -19,7 +19,7 @@ export const nativePhotoLibrary: PhotoLibrary = {
     const uri = response.assets?.[0]?.uri;
     if (!uri) return null;
 
-    const { takenAt, position, rotationDegrees } = readPhotoMetadata(
+    const { takenAt, position, rotationDegrees } = await readPhotoMetadata(
       await nativeFileStore.readBytes(uri),
     );
     const image = await Images.loadFromFileAsync(toFilePath(uri));
