@@ -18,7 +18,9 @@ function getInitials(displayName: string): string {
 }
 
 function selectTone(displayName: string): Tone {
-  const checksum = sumValues([...displayName].map(character => character.charCodeAt(0)));
+  const checksum = sumValues(
+    [...displayName].map((character, index) => character.charCodeAt(0) * (index + 1)),
+  );
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'green';
 }
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** Resolves `relativePath` in the directory given to `npm run conformance`. */
-export function getReferencePath(relativePath: string): string {
+function getReferencePath(relativePath: string): string {
   return path.join(process.env.REFERENCE_DIRECTORY ?? '', relativePath);
 }
 

@@ -34,7 +34,7 @@ const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 const settingsSchema = z.object({ OPERATOR_EMAIL: z.email() });
 
 /** GBIF, Overpass and Nominatim require a User-Agent with a contact address. */
-export function getUserAgent(context: HttpContext): string {
+function getUserAgent(context: HttpContext): string {
   return `Wildacre/1.0 (${parseSettings(settingsSchema, context.getEnvironment()).OPERATOR_EMAIL})`;
 }
 

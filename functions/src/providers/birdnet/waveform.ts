@@ -1,7 +1,7 @@
 import { sumValues } from '@domain/math';
 
 export const SAMPLE_RATE_HZ = 32_000;
-export const SEGMENT_SAMPLE_COUNT = 3 * SAMPLE_RATE_HZ;
+const SEGMENT_SAMPLE_COUNT = 3 * SAMPLE_RATE_HZ;
 
 /** Segments overlap by half, so a short call is never only seen cut in two. */
 const HOP_SAMPLE_COUNT = SEGMENT_SAMPLE_COUNT / 2;

@@ -1,4 +1,4 @@
-import Camera from 'lucide-react-native/icons/camera';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
@@ -37,7 +37,7 @@ export function ExploreScreen({ navigation }: RootStackScreenProps<'Explore'>) {
             onPress={() => navigation.navigate('SpeciesSearch')}
           />
           <IconButton
-            icon={Camera}
+            icon={ScanSearch}
             label="Identify a species"
             variant="light"
             size={40}
