@@ -9,6 +9,7 @@ import {
   moveFile,
   readFile,
   unlink,
+  type DownloadResult,
 } from 'react-native-fs';
 import { v4 as createUuid } from 'uuid';
 
@@ -29,10 +30,18 @@ function createParentDirectory(filePath: string): Promise<void> {
   return mkdir(filePath.slice(0, filePath.lastIndexOf('/')));
 }
 
+function runDownload(fromUrl: string, toFile: string): Promise<DownloadResult> {
+  return new Promise((resolve, reject) => {
+    // When the connection drops on iOS, the library calls this and never settles its promise.
+    const resumable = () => reject(new Error('Download was interrupted'));
+    downloadFile({ fromUrl, toFile, resumable }).promise.then(resolve, reject);
+  });
+}
+
 /** Downloads to a temporary file first, so that `filePath` never holds part of a response. */
 export async function downloadToPath(url: string, filePath: string): Promise<void> {
   const partialPath = `${CachesDirectoryPath}/${createUuid()}.partial`;
-  const { statusCode } = await downloadFile({ fromUrl: url, toFile: partialPath }).promise;
+  const { statusCode } = await runDownload(url, partialPath);
   if (statusCode !== 200) throw new Error(`Download failed with HTTP ${statusCode}`);
   await createParentDirectory(filePath);
   await deleteIfExists(filePath);

@@ -1,5 +1,5 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
-import { copyFile, readFile, unlink } from 'react-native-fs';
+import { copyFile, downloadFile, readFile, unlink } from 'react-native-fs';
 import Share from 'react-native-share';
 
 import { nativeDocumentPicker } from '../nativeDocumentPicker';
@@ -10,6 +10,7 @@ jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/documents',
   copyFile: jest.fn(),
+  downloadFile: jest.fn(),
   exists: (filePath: string) => Promise.resolve(filePath === '/documents/existing.jpg'),
   mkdir: jest.fn(),
   readFile: jest.fn(() => Promise.resolve('AQID')),
@@ -48,6 +49,17 @@ test('ignores the deletion of a missing document', async () => {
   await nativeFileStore.deleteDocument('missing.jpg');
 
   expect(unlink).not.toHaveBeenCalled();
+});
+
+test('rejects a download that iOS interrupts', async () => {
+  jest.mocked(downloadFile).mockImplementationOnce(({ resumable }) => {
+    resumable?.();
+    return { jobId: 1, promise: new Promise(() => undefined) };
+  });
+
+  await expect(
+    nativeFileStore.downloadToDocuments('https://bucket.example/a', 'a.jpg'),
+  ).rejects.toThrow('interrupted');
 });
 
 test('rejects an upload that the bucket refuses', async () => {
