@@ -8,12 +8,16 @@ import { NativeCameraView } from './NativeCameraView';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStore } from './nativeFileStore';
-import { nativeLocation } from './nativeLocation';
+import { createNativeLocation } from './nativeLocation';
 import { NativeMapView } from './NativeMapView';
 import { nativePermissions } from './nativePermissions';
 import { nativePhotoLibrary } from './nativePhotoLibrary';
 import { nativeShareSheet } from './nativeShareSheet';
-import { createNativeWakeLock, nativeNetworkMonitor, nativeSplashScreen } from './nativeSystem';
+import {
+  createNativeNetworkMonitor,
+  createNativeWakeLock,
+  nativeSplashScreen,
+} from './nativeSystem';
 
 export function createNativeDevice(crashReporter: CrashReporter): Device {
   return {
@@ -22,8 +26,8 @@ export function createNativeDevice(crashReporter: CrashReporter): Device {
     crashReporter,
     documentPicker: nativeDocumentPicker,
     files: nativeFileStore,
-    location: nativeLocation,
-    network: nativeNetworkMonitor,
+    location: createNativeLocation(),
+    network: createNativeNetworkMonitor(),
     permissions: nativePermissions,
     photoLibrary: nativePhotoLibrary,
     shareSheet: nativeShareSheet,

@@ -1,13 +1,16 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import BootSplash from 'react-native-bootsplash';
 
 import type { NetworkMonitor, SplashScreen, WakeLock } from '../system';
 
-export const nativeNetworkMonitor: NetworkMonitor = {
-  // `isInternetReachable` is ignored: it is false wherever its probe's host is blocked.
-  subscribe: listener => addNetworkListener(state => listener(state.isConnected !== false)),
-};
+export function createNativeNetworkMonitor(): NetworkMonitor {
+  // The reachability probe polls a Google server, and fails wherever that host is blocked.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+  };
+}
 
 export const nativeSplashScreen: SplashScreen = {
   hide: () => void BootSplash.hide({ fade: true }),

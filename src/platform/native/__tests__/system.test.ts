@@ -1,9 +1,7 @@
-import Geolocation from '@react-native-community/geolocation';
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 
-import { nativeLocation } from '../nativeLocation';
 import { nativePermissions } from '../nativePermissions';
-import { createNativeWakeLock, nativeNetworkMonitor } from '../nativeSystem';
+import { createNativeNetworkMonitor, createNativeWakeLock } from '../nativeSystem';
 import { scrubEvent } from '../scrubEvent';
 
 const mockRequestMultiple = jest.fn<Promise<Record<string, string>>, []>();
@@ -13,15 +11,8 @@ jest.mock('react-native-permissions', () => ({
   PERMISSIONS: { ANDROID: {}, IOS: {} },
   requestMultiple: () => mockRequestMultiple(),
 }));
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-  clearWatch: jest.fn(),
-  watchPosition(onPosition: (position: object) => void) {
-    onPosition({ coords: { latitude: 42.1, longitude: -93.5, accuracy: 8 }, timestamp: 1000 });
-    return 7;
-  },
-}));
 jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
   addEventListener: (listener: (state: object) => void) =>
     listener({ isConnected: mockIsConnected }),
 }));
@@ -55,24 +46,6 @@ test('a failed permission request does not block the next one', async () => {
   expect(results[1]).toEqual({ status: 'fulfilled', value: 'granted' });
 });
 
-test('reports a position with longitude first', () => {
-  const onFix = jest.fn();
-
-  nativeLocation.watchPosition(onFix, jest.fn());
-
-  expect(onFix).toHaveBeenCalledWith({
-    position: [-93.5, 42.1],
-    accuracyMeters: 8,
-    timestampMs: 1000,
-  });
-});
-
-test('clears the position watch on unsubscribe', () => {
-  nativeLocation.watchPosition(jest.fn(), jest.fn())();
-
-  expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);
-});
-
 test.each([
   [true, true],
   [null, true],
@@ -81,7 +54,7 @@ test.each([
   const listener = jest.fn();
   mockIsConnected = isConnected;
 
-  nativeNetworkMonitor.subscribe(listener);
+  createNativeNetworkMonitor().subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
 });
