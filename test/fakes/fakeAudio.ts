@@ -13,6 +13,8 @@ const PROGRESS_INTERVAL_MS = 100;
 export interface FakeAudioRecorder extends AudioRecorder {
   /** Reports `elapsedMs` more of the running recording at once. Call it inside `act`. */
   advanceTime: (elapsedMs: number) => void;
+  /** Reports an interruption, such as a phone call. Call it inside `act`. */
+  interruptRecording: () => void;
   isRecording: () => boolean;
   /** Makes `stop` reject, as it does when the phone wrote no file. */
   isFileMissing: boolean;
@@ -21,6 +23,7 @@ export interface FakeAudioRecorder extends AudioRecorder {
 interface RecordingSession {
   profile: RecordingProfile;
   onProgress: (progress: RecordingProgress) => void;
+  onInterruption: () => void;
   durationMs: number;
   seed: number;
 }
@@ -32,8 +35,9 @@ export function createFakeAudioRecorder(files: FakeFileStore): FakeAudioRecorder
   const recorder: FakeAudioRecorder = {
     isFileMissing: false,
     isRecording: () => session !== null,
-    start(profile, onProgress) {
-      session = { profile, onProgress, durationMs: 0, seed: recordingCount++ };
+    interruptRecording: () => session?.onInterruption(),
+    start(profile, onProgress, onInterruption) {
+      session = { profile, onProgress, onInterruption, durationMs: 0, seed: recordingCount++ };
       return Promise.resolve();
     },
     advanceTime(elapsedMs) {
