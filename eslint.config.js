@@ -33,15 +33,28 @@ const APP_IMPORT_RESTRICTIONS = [
   },
 ];
 
-const HERMES_MESSAGE = 'Hermes does not implement this API.';
-const HERMES_MISSING_GLOBALS = ['Buffer', 'TextDecoder', 'crypto', 'structuredClone'];
+const HERMES_MESSAGE = 'Neither Hermes nor React Native implements this API.';
+const HERMES_MISSING_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'ReadableStream',
+  'TextDecoder',
+  'TextDecoderStream',
+  'WebAssembly',
+  'crypto',
+  'structuredClone',
+];
 const HERMES_MISSING_PROPERTIES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  { object: 'AbortSignal', property: 'timeout' },
-  { object: 'AbortSignal', property: 'any' },
+  ...['abort', 'any', 'timeout'].map(property => ({ object: 'AbortSignal', property })),
+  { object: 'signal', property: 'reason' },
+  { property: 'throwIfAborted' },
+  { property: 'getReader' },
+  ...['canParse', 'parse'].map(property => ({ object: 'URL', property })),
   ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
     property => ({ object: 'Intl', property }),
   ),
