@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { SheetHost } from '@/components/ui';
 import { ConfirmationContext, type ConfirmationRequest } from '@/hooks/useConfirm';
 import { useDevice } from '@/hooks/useDependencies';
 import { colors } from '@/theme';
@@ -24,12 +24,12 @@ export function NavigationShell({ children }: { children: ReactNode }) {
       onReady={splashScreen.hide}
     >
       <ConfirmationContext value={setConfirmation}>
-        <PortalProvider>
+        <SheetHost>
           {children}
           {confirmation && (
             <ConfirmationSheet request={confirmation} onClose={() => setConfirmation(null)} />
           )}
-        </PortalProvider>
+        </SheetHost>
       </ConfirmationContext>
     </NavigationContainer>
   );

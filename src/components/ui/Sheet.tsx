@@ -3,16 +3,17 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { createContext, useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/hooks/useBackButton';
 import { colors, radii, SCREEN_MARGIN, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetPortal } from './SheetHost';
 import { Column, Row } from './Stack';
 
 export const IsInsideSheetContext = createContext(false);
@@ -47,18 +48,13 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 export function Sheet({ title, subtitle, leading, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
   }, []);
 
   return (
-    <Portal>
+    <SheetPortal onEscape={onClose}>
       <BottomSheet
         accessible={false}
         enablePanDownToClose
@@ -91,7 +87,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
           </Column>
         </BottomSheetScrollView>
       </BottomSheet>
-    </Portal>
+    </SheetPortal>
   );
 }
 

@@ -19,6 +19,7 @@ export { ScreenScroll, usePullToRefresh } from './ScreenScroll';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { SkeletonBlock, SkeletonGroup, SkeletonRows } from './Skeleton';
 export { Column, Row } from './Stack';
 export { TabStrip } from './TabStrip';
