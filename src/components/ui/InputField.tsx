@@ -5,6 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { colors, MAX_FONT_SCALE, radii, spacing, textVariants } from '@/theme';
 
 import { AppText } from './AppText';
@@ -35,6 +36,7 @@ export function InputField({
   // The sheet rises above the keyboard only for its own input component.
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
   const caption = errorMessage ?? hint;
+  useVoiceOverAnnouncement(errorMessage);
 
   return (
     <Column gap="xs">
@@ -49,6 +51,8 @@ export function InputField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
@@ -94,5 +98,5 @@ const styles = StyleSheet.create({
     fontSize: textVariants.body.fontSize,
     color: colors.text,
   },
-  multilineInput: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 120, textAlignVertical: 'top' },
 });

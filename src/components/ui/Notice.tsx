@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 
 import { getUserMessage } from '@/api/errors';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { colors, radii, spacing, TONES, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -18,10 +19,13 @@ interface NoticeProps {
 
 export function Notice({ title, message, tone = 'blue', icon: Icon = Info }: NoticeProps) {
   const { background, foreground } = TONES[tone];
+  const isAlert = tone === 'red';
+  useVoiceOverAnnouncement(isAlert ? message : undefined);
+
   return (
     <Row
       accessible
-      role={tone === 'red' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       gap="md"
       style={[styles.notice, { backgroundColor: colors[background] }]}

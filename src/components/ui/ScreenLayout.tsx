@@ -41,7 +41,7 @@ export function ScreenLayout({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoider>
+    <KeyboardAvoider overlap={Math.max(0, bottomInset - spacing.md)}>
       <FocusedStatusBar background="dark" />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <Row style={[styles.headerRow, isRoot && styles.rootHeaderRow]}>
@@ -86,10 +86,20 @@ export function ScreenLayout({
   );
 }
 
+interface KeyboardAvoiderProps {
+  /** How much of the bottom edge the keyboard may cover, such as padding for the home indicator. */
+  overlap?: number;
+  children: ReactNode;
+}
+
 /** Both platforms need padding: an edge-to-edge Android window is not resized for the keyboard. */
-export function KeyboardAvoider({ children }: { children: ReactNode }) {
+export function KeyboardAvoider({ overlap = 0, children }: KeyboardAvoiderProps) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-overlap}
+      style={styles.screen}
+    >
       {children}
     </KeyboardAvoidingView>
   );
