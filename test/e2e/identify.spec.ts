@@ -1,5 +1,6 @@
 import { renderSpeciesPicture } from '@dev/samples/pictures';
 import { SEED_USERS } from '@dev/seed/seedUsers';
+import { buildCompletion } from '@dev/services/model/wireFormat';
 
 import { runWithFault } from '../support/fakeServices';
 import { createTestField } from '../support/testFields';
@@ -65,6 +66,24 @@ test('explains an uncertain result and a photo without an organism', async ({ ap
   await app.saveScreenshot('identify/no-organism', { includeSmall: true });
 });
 
+test('explains a photo whose species name does not resolve', async ({ app }) => {
+  await openIdentify(app);
+  const completion = buildCompletion({
+    hasOrganism: true,
+    candidates: [{ scientificName: 'Plantus inventus', confidence: 0.7 }],
+    matchesHint: false,
+    health: 'unknown',
+    healthNote: '',
+  });
+  const response = { status: 200, body: JSON.stringify(completion) };
+
+  await runWithFault({ pathPrefix: '/model', response }, async () => {
+    await app.pressButton('Take photo');
+    await app.expectText('We couldn’t name this one');
+  });
+  await app.saveScreenshot('identify/no-match', { includeSmall: true });
+});
+
 test('keeps a photo through a model failure and a lost connection', async ({ app }) => {
   await openIdentify(app);
   const slowFailure = { pathPrefix: '/model', delayMs: 700, response: { status: 429 } };
@@ -101,6 +120,25 @@ test('records a bird call and rejects its candidates', async ({ app }) => {
   await app.pressButton('None of these');
   await app.expectText('No sighting was saved.');
   await app.saveScreenshot('identify/bird-call-rejected');
+});
+
+test('explains a recording without a bird', async ({ app }) => {
+  // The development classifier names birds for every recording.
+  await app.page.route('**/identifyBirdCall', async route => {
+    const response = await route.fetch();
+    const { result } = (await response.json()) as { result: object };
+    const json = { result: { ...result, outcome: 'no_organism', candidates: [] } };
+    await route.fulfill({ response, json });
+  });
+  await openIdentify(app);
+  await app.pressTab('Bird call');
+  await app.pressButton('Start recording');
+  await app.expectText('Long enough.');
+
+  await app.pressButton('Stop and identify');
+
+  await app.expectText('No bird heard');
+  await app.saveScreenshot('identify/no-bird', { includeSmall: true });
 });
 
 test('identifies a gallery photo when every permission is denied', async ({ app }) => {
