@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '@/platform/storage';
 
+const MAX_SQL_PARAMETER_COUNT = 999;
+
 export interface FakeStorage extends KeyValueStorage {
   values: Map<string, string>;
   isFull: boolean;
@@ -18,8 +20,12 @@ export function createFakeStorage(): FakeStorage {
     },
     removeItem: key => storage.removeMany([key]),
     getAllKeys: () => Promise.resolve([...values.keys()]),
-    getMany: keys =>
-      Promise.resolve(Object.fromEntries(keys.map(key => [key, values.get(key) ?? null]))),
+    getMany(keys) {
+      if (keys.length > MAX_SQL_PARAMETER_COUNT) {
+        return Promise.reject(new Error('too many SQL variables (code 1)'));
+      }
+      return Promise.resolve(Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])));
+    },
     removeMany: keys => Promise.resolve(keys.forEach(key => values.delete(key))),
   };
   return storage;
