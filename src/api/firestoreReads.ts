@@ -47,18 +47,29 @@ export function createQuerySource<Schema extends z.ZodType>(
   query: Query,
   schema: Schema,
 ): DataSource<z.output<Schema>[]> {
-  const parseSnapshot = (snapshot: QuerySnapshot) =>
-    snapshot.docs.map(document => schema.parse(document.data()));
   return {
-    fetch: async () => parseSnapshot(await getDocsFromServer(query)),
-    subscribe: (onData, onError) =>
-      onSnapshot(
+    async fetch() {
+      const { docs } = await getDocsFromServer(query);
+      return docs.map(document => schema.parse(document.data()));
+    },
+    subscribe(onData, onError) {
+      // Each snapshot holds every document, but only the changed ones need parsing.
+      const parsedDataById = new Map<string, z.output<Schema>>();
+      function getParsedData(document: DocumentSnapshot) {
+        const data = parsedDataById.get(document.id) ?? schema.parse(document.data());
+        parsedDataById.set(document.id, data);
+        return data;
+      }
+
+      return onSnapshot(
         query,
         LISTEN_OPTIONS,
         snapshot => {
-          if (!snapshot.metadata.fromCache) onData(parseSnapshot(snapshot));
+          for (const change of snapshot.docChanges()) parsedDataById.delete(change.doc.id);
+          if (!snapshot.metadata.fromCache) onData(snapshot.docs.map(getParsedData));
         },
         onError,
-      ),
+      );
+    },
   };
 }

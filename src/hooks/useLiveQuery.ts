@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { classifyError } from '@/api/errors';
 import type { DataSource } from '@/api/firestoreReads';
 import { PERSISTED_QUERY_OPTIONS } from '@/offline/queryPersistence';
+import { acquireListener } from '@/offline/sharedListeners';
 
 interface LiveQueryOptions<Data> {
   /** Must identify `source`: the listener restarts only when this key changes. */
@@ -26,13 +27,7 @@ export function useLiveQuery<Data>({
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
   });
 
-  const startListener = useEffectEvent(() =>
-    source.subscribe(
-      data => queryClient.setQueryData(queryKey, data),
-      // A listener's error is final. The refetch puts the same error into the query's state.
-      () => void queryClient.invalidateQueries({ queryKey, exact: true }),
-    ),
-  );
+  const startListener = useEffectEvent(() => acquireListener(queryClient, queryKey, source));
   const queryHash = hashKey(queryKey);
   const isDenied = query.isError && classifyError(query.error) === 'access_denied';
   // After a denial the data is cleared, so the listener restarts only once a fetch has succeeded.
