@@ -1,20 +1,23 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
-import { MediaImage } from '@/components/MediaImage';
 import { AppText, Card, Column, Row } from '@/components/ui';
+import { RecordPhoto } from '@/features/journal/components/RecordPhoto';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDexEntries } from '@/hooks/useDexEntries';
+import { useNewestDexEntries, useOfflineDex } from '@/hooks/useDexEntries';
 import { useCurrentUser } from '@/hooks/useUser';
 import { colors, radii, spacing } from '@/theme';
 import { formatNumber } from '@domain/format/numbers';
 
 const PREVIEW_PHOTO_COUNT = 4;
+/** Exceeds `PREVIEW_PHOTO_COUNT`, because a species that was only heard has no photo. */
+const PREVIEW_ENTRY_COUNT = 12;
 
 export function FieldDexCard() {
   const navigation = useAppNavigation();
   const { speciesCount } = useCurrentUser();
-  const { data: entries = [] } = useDexEntries();
+  const { data: entries = [] } = useNewestDexEntries(PREVIEW_ENTRY_COUNT);
+  useOfflineDex();
   const mediaIds = entries.flatMap(entry => entry.photoMediaId ?? []).slice(0, PREVIEW_PHOTO_COUNT);
   const countText =
     speciesCount === 0 ? 'Start your species collection' : `${formatNumber(speciesCount)} species`;
@@ -33,7 +36,7 @@ export function FieldDexCard() {
         </Column>
         <Row>
           {mediaIds.map(mediaId => (
-            <MediaImage
+            <RecordPhoto
               key={mediaId}
               locator={{ mediaId }}
               placeholder={null}
