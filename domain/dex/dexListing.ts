@@ -17,11 +17,14 @@ export function filterDexEntries(
   { group, searchText }: DexFilter,
 ): DexEntry[] {
   const searchKey = getCommonNameKey(searchText);
-  const matchesSearch = (name: string | null) => getCommonNameKey(name ?? '').includes(searchKey);
+  const matchesSearch = (name: string | null) =>
+    searchKey === '' || getCommonNameKey(name ?? '').includes(searchKey);
   return entries
     .filter(({ species }) => group === null || species.group === group)
     .filter(({ species }) => [species.commonName, species.scientificName].some(matchesSearch))
-    .sort((first, second) => Date.parse(second.firstSeenAt) - Date.parse(first.firstSeenAt));
+    .map(entry => ({ entry, firstSeenAtMs: Date.parse(entry.firstSeenAt) }))
+    .sort((first, second) => second.firstSeenAtMs - first.firstSeenAtMs)
+    .map(({ entry }) => entry);
 }
 
 /** Returns the number of `entries` in each group that has any. */

@@ -5,8 +5,11 @@ import { decodePolygon } from '../geo/polygonEncoding';
 import type { Position } from '../geo/position';
 
 function containsPosition(field: Field, [longitude, latitude]: Position): boolean {
+  const [west, south, east, north] = field.bounds;
   // The longitudes of a field run past 180 across the antimeridian.
-  const unwrappedLongitude = longitude < field.bounds[0] ? longitude + 360 : longitude;
+  const unwrappedLongitude = longitude < west ? longitude + 360 : longitude;
+  // The bounds exclude most fields without the cost of decoding their outlines.
+  if (unwrappedLongitude > east || latitude < south || latitude > north) return false;
   return booleanPointInPolygon([unwrappedLongitude, latitude], decodePolygon(field.encodedOutline));
 }
 
