@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { AccountContext, FunctionDependencies } from '../core/context';
 import { deleteUserRelations } from '../community/deleteUserRelations';
 import { deleteQueryResults } from '../core/deleteQueryResults';
@@ -5,6 +7,9 @@ import { deleteFieldData } from '../fields/deleteField';
 import { deleteUserMemberships } from '../members/deleteUserMemberships';
 import { deleteUserStories } from '../stories/deleteUserStories';
 import { getSignInStateReference } from './signInCodeStore';
+
+/** Each field takes about a dozen requests in sequence. */
+const FIELD_DELETION_CONCURRENCY = 10;
 
 async function deleteUserContent(context: AccountContext): Promise<void> {
   const { firestore, userId } = context;
@@ -22,7 +27,10 @@ async function deleteUserContent(context: AccountContext): Promise<void> {
   ]);
 
   const fields = await firestore.collection('fields').where('ownerId', '==', userId).select().get();
-  for (const field of fields.docs) await deleteFieldData(context, field);
+  const limitConcurrency = pLimit(FIELD_DELETION_CONCURRENCY);
+  await Promise.all(
+    fields.docs.map(field => limitConcurrency(() => deleteFieldData(context, field))),
+  );
 
   await (await context.loadBucket()).deleteFiles({ prefix: `media/${userId}/` });
   await deleteQueryResults(firestore.collection('media').where('ownerId', '==', userId));
