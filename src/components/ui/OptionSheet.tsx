@@ -1,23 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { colors } from '@/theme';
-
 import { Divider } from './Divider';
-import { IconTile } from './IconTile';
-import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
+import { OptionRow, type SheetOption } from './OptionRow';
+import { SearchableOptionList } from './SearchableOptionList';
+import { FullHeightSheet, Sheet } from './Sheet';
 
-interface SheetOption {
-  label: string;
-  description?: string;
-  icon?: LucideIcon;
-  isSelected?: boolean;
-  isDestructive?: boolean;
-  onSelect: () => void;
-}
+/** More options than this fill the screen, so they are searchable and virtualized. */
+const MAX_STATIC_OPTION_COUNT = 12;
 
 interface OptionSheetProps {
   title: string;
@@ -33,25 +23,20 @@ export function OptionSheet({ title, options, onClose }: OptionSheetProps) {
     option.onSelect();
   }
 
+  if (options.length > MAX_STATIC_OPTION_COUNT) {
+    return (
+      <FullHeightSheet title={title} onClose={onClose}>
+        <SearchableOptionList options={options} onSelect={handleSelect} />
+      </FullHeightSheet>
+    );
+  }
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
         {options.map((option, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
-            <ListRow
-              title={option.label}
-              subtitle={option.description}
-              titleColor={option.isDestructive ? 'redText' : 'text'}
-              leading={
-                option.icon && (
-                  <IconTile icon={option.icon} tone={option.isDestructive ? 'red' : 'green'} />
-                )
-              }
-              trailing={option.isSelected ? <Check size={20} color={colors.primary} /> : null}
-              isSelected={option.isSelected}
-              onPress={() => handleSelect(option)}
-            />
+            <OptionRow option={option} onSelect={handleSelect} />
           </Fragment>
         ))}
       </View>

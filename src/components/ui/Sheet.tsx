@@ -2,10 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
@@ -15,6 +16,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetPortal } from './SheetHost';
 import { Column, Row } from './Stack';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -40,12 +43,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/**
- * A modal bottom sheet, open while it is mounted. Its children render at the root of the app, so
- * they cannot use the screen's navigation context, and new props reach them one render late:
- * pass handlers in, and keep the state of a text input in a child or a `FormInput`.
- */
-export function Sheet({ title, subtitle, leading, onClose, children }: SheetProps) {
+type SheetFrameProps = Pick<SheetProps, 'onClose'> &
+  Pick<BottomSheetProps, 'children' | 'enableDynamicSizing' | 'snapPoints'>;
+
+function SheetFrame({ onClose, ...sheetProps }: SheetFrameProps) {
   const insets = useSafeAreaInsets();
 
   useBackButton(onClose);
@@ -64,30 +65,63 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
         onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            gap="md"
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-          >
-            <Row gap="md">
-              {leading}
-              <Column flex={1}>
-                <AppText variant="title" role="heading">
-                  {title}
-                </AppText>
-                {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
-              </Column>
-              <IconButton icon={X} label="Close" onPress={onClose} style={styles.closeButton} />
-            </Row>
-            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
+        {...sheetProps}
+      />
     </SheetPortal>
+  );
+}
+
+function SheetDialog({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  children,
+  style,
+}: SheetProps & { style: ViewStyle }) {
+  return (
+    <Column role="dialog" aria-modal aria-label={title} gap="md" style={[styles.content, style]}>
+      <Row gap="md">
+        {leading}
+        <Column flex={1}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
+        </Column>
+        <IconButton icon={X} label="Close" onPress={onClose} style={styles.closeButton} />
+      </Row>
+      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+    </Column>
+  );
+}
+
+/**
+ * A modal bottom sheet, open while it is mounted. Its children render at the root of the app, so
+ * they cannot use the screen's navigation context, and new props reach them one render late:
+ * pass handlers in, and keep the state of a text input in a child or a `FormInput`.
+ */
+export function Sheet(props: SheetProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SheetFrame onClose={props.onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SheetDialog {...props} style={{ paddingBottom: insets.bottom + spacing.xl }} />
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+/** A `Sheet` of fixed height that does not scroll, so its children can hold a virtualized list. */
+export function FullHeightSheet(props: SheetProps) {
+  return (
+    <SheetFrame
+      enableDynamicSizing={false}
+      snapPoints={FULL_HEIGHT_SNAP_POINTS}
+      onClose={props.onClose}
+    >
+      <SheetDialog {...props} style={styles.fullHeight} />
+    </SheetFrame>
   );
 }
 
@@ -101,5 +135,6 @@ const styles = StyleSheet.create({
   },
   handle: { width: 36, backgroundColor: colors.chipBorder },
   content: { paddingHorizontal: SCREEN_MARGIN },
+  fullHeight: { flex: 1 },
   closeButton: { alignSelf: 'flex-start', marginRight: -spacing.md },
 });

@@ -46,7 +46,7 @@ export function CaptureSiteButton({ site }: { site: CaptureSite }) {
       {isChoosing && (
         <OptionSheet
           title="Save to a field"
-          options={[...fields, null].map(field => ({
+          options={[null, ...fields].map(field => ({
             label: field?.name ?? 'No field',
             isSelected: field?.id === site.field?.id,
             onSelect: () => site.chooseField(field?.id ?? null),

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +11,7 @@ import {
   Column,
   IconTile,
   ListRow,
+  OptionSheet,
   Row,
   Sheet,
 } from '@/components/ui';
@@ -20,6 +22,8 @@ import type { LibraryPhoto } from '@/platform/photos';
 import { radii, spacing } from '@/theme';
 import { findContainingField } from '@domain/journal/fieldSuggestion';
 import { formatLocalDate, toZonedTime } from '@domain/journal/zonedTime';
+
+const MAX_FIELD_CHIP_COUNT = 5;
 
 export interface PhotoOrigin {
   takenAt: string;
@@ -41,6 +45,10 @@ export function PhotoOriginSheet({ photo, onConfirm, onClose }: PhotoOriginSheet
   const [takenAt, setTakenAt] = useState(photo.takenAt ?? toZonedTime(nowMs));
   const [fieldId, setFieldId] = useState(containingField?.id ?? null);
   const [isPickingDate, setIsPickingDate] = useState(false);
+  const [isPickingField, setIsPickingField] = useState(false);
+  const chipFields = fields.filter(
+    ({ id }, index) => index < MAX_FIELD_CHIP_COUNT || id === fieldId,
+  );
 
   function handleDateConfirm(date: Date) {
     setTakenAt(toZonedTime(date));
@@ -57,6 +65,14 @@ export function PhotoOriginSheet({ photo, onConfirm, onClose }: PhotoOriginSheet
         onCancel={() => setIsPickingDate(false)}
       />
     );
+  }
+  if (isPickingField) {
+    const options = fields.map(({ id, name }) => ({
+      label: name,
+      isSelected: id === fieldId,
+      onSelect: () => setFieldId(id),
+    }));
+    return <OptionSheet title="Field" options={options} onClose={() => setIsPickingField(false)} />;
   }
   return (
     <Sheet
@@ -79,7 +95,7 @@ export function PhotoOriginSheet({ photo, onConfirm, onClose }: PhotoOriginSheet
         )}
         {fields.length > 0 && (
           <Row wrap style={styles.chips}>
-            {[{ id: null, name: 'No field' }, ...fields].map(({ id, name }) => (
+            {[{ id: null, name: 'No field' }, ...chipFields].map(({ id, name }) => (
               <ChoiceChip
                 key={id ?? 'none'}
                 label={name}
@@ -87,6 +103,13 @@ export function PhotoOriginSheet({ photo, onConfirm, onClose }: PhotoOriginSheet
                 onPress={() => setFieldId(id)}
               />
             ))}
+            {chipFields.length < fields.length && (
+              <ChoiceChip
+                label="More fields"
+                trailingIcon={ChevronDown}
+                onPress={() => setIsPickingField(true)}
+              />
+            )}
           </Row>
         )}
       </Column>

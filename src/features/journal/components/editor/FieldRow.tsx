@@ -18,7 +18,7 @@ export function FieldRow({ editor: { draft, updateDraft } }: { editor: RecordEdi
   const fields = useFields();
   const field = useField(getDraftFieldId(draft, fields));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = [...fields, { id: null, name: 'No field' }].map(({ id, name }) => ({
+  const options = [{ id: null, name: 'No field' }, ...fields].map(({ id, name }) => ({
     label: name,
     isSelected: id === (field?.id ?? null),
     onSelect: () => updateDraft({ fieldId: id, isFieldSuggested: false }),

@@ -35,8 +35,8 @@ export function HistoryFilters({ selection, hasFieldFilter, onChange }: HistoryF
 
   const fieldOptions = [
     { id: undefined, name: 'All fields' },
-    ...fields,
     { id: null, name: 'No field' },
+    ...fields,
   ].map(({ id, name }) => ({
     label: name,
     isSelected: selection.fieldId === id,
