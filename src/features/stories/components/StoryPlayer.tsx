@@ -61,7 +61,7 @@ export function StoryPlayer({ story, isActive, isAutoPlayEnabled, isCompact }: S
         />
         <Row justify="space-between">
           {status === 'failed' ? (
-            <AppText variant="captionStrong" color="redTint" role="alert">
+            <AppText variant="captionStrong" color="redTint" role="alert" style={styles.failure}>
               Couldn’t play this. Try again.
             </AppText>
           ) : (
@@ -79,6 +79,7 @@ export function StoryPlayer({ story, isActive, isAutoPlayEnabled, isCompact }: S
 }
 
 const styles = StyleSheet.create({
+  failure: { flexShrink: 1 },
   playButton: {
     alignItems: 'center',
     justifyContent: 'center',
