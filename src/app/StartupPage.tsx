@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SkeletonGroup } from '@/components/ui';
@@ -8,9 +8,13 @@ import Logo from '@assets/images/logo.svg';
 
 /** A page outside any navigator. Without `children` it continues the splash screen. */
 export function StartupPage({ children }: { children?: ReactNode }) {
+  useEffect(() => {
+    // Outside a navigator, iOS shows dark content by default and rejects this call.
+    if (Platform.OS === 'android') StatusBar.setBarStyle('dark-content');
+  }, []);
+
   return (
     <SafeAreaView style={styles.page}>
-      <StatusBar barStyle="dark-content" />
       {children ?? (
         <SkeletonGroup style={styles.logo}>
           <Logo width={96} height={96} />

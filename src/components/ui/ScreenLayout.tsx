@@ -1,10 +1,11 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { colors, SCREEN_MARGIN, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -35,10 +36,9 @@ export function ScreenLayout({
   footer,
   children,
 }: ScreenLayoutProps) {
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
 
   return (
     <KeyboardAvoider overlap={Math.max(0, bottomInset - spacing.md)}>
@@ -105,10 +105,19 @@ export function KeyboardAvoider({ overlap = 0, children }: KeyboardAvoiderProps)
   );
 }
 
-/** Sets the status bar's contrast while the calling screen is focused. */
+/**
+ * Sets the status bar's contrast while the calling screen is focused. It goes through the native
+ * stack, because React Native's `StatusBar` calls a deprecated API that iOS 27 ignores.
+ */
 export function FocusedStatusBar({ background }: { background: 'dark' | 'light' }) {
-  if (!useIsFocused()) return null;
-  return <StatusBar barStyle={background === 'dark' ? 'light-content' : 'dark-content'} />;
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const statusBarStyle = background === 'dark' ? 'light' : 'dark';
+
+  useLayoutEffect(() => {
+    if (isFocused) navigation.setOptions({ statusBarStyle });
+  }, [navigation, isFocused, statusBarStyle]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { HeroHeader } from '@/components/HeroHeader';
 import { FocusedStatusBar, usePullToRefresh } from '@/components/ui';
 import { FieldActionsSheet } from '@/features/fields/components/FieldActionsSheet';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { colors } from '@/theme';
 import type { Field } from '@domain/fields/field';
 
@@ -22,6 +23,7 @@ export function FieldLayout({ field, regionName, onRefresh, children }: FieldLay
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isActionsSheetOpen, setIsActionsSheetOpen] = useState(false);
   const refreshControl = usePullToRefresh(onRefresh);
+  const bottomInset = useBottomInset();
 
   return (
     <View style={styles.screen}>
@@ -37,6 +39,7 @@ export function FieldLayout({ field, regionName, onRefresh, children }: FieldLay
       />
       <ScrollView
         refreshControl={refreshControl}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
         scrollEventThrottle={16}
         onScroll={event => setIsCollapsed(event.nativeEvent.contentOffset.y > HERO_COLLAPSE_OFFSET)}
       >

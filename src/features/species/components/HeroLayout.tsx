@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HERO_HEADER_HEIGHT, HeroHeader } from '@/components/HeroHeader';
 import { Column, FocusedStatusBar } from '@/components/ui';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { colors, radii, SCREEN_MARGIN, spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ export function HeroLayout({
   children,
 }: HeroLayoutProps) {
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { height: heroHeight, handleLayout } = useLayoutSize();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const collapseOffset = heroHeight - radii.sheet - HERO_HEADER_HEIGHT - insets.top;
@@ -42,7 +44,7 @@ export function HeroLayout({
         <View onLayout={handleLayout} style={heroStyle}>
           {hero}
         </View>
-        <Column gap="xl" style={[styles.page, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <Column gap="xl" style={[styles.page, { paddingBottom: bottomInset + spacing.xl }]}>
           {children}
         </Column>
       </ScrollView>
