@@ -1,6 +1,6 @@
 import { renderSpeciesPicture } from '@dev/samples/pictures';
 import { SEED_USERS } from '@dev/seed/seedUsers';
-import { buildCompletion } from '@dev/services/model/wireFormat';
+import type { Identification } from '@domain/identification/identification';
 
 import { runWithFault } from '../support/fakeServices';
 import { createTestField } from '../support/testFields';
@@ -19,6 +19,19 @@ async function skipCameraSamples(app: AppDriver, sampleCount: number) {
   for (let index = 0; index < sampleCount; index++) {
     await app.page.getByAltText('Sample camera').click();
   }
+}
+
+/** Rewrites the callable's response, for an `outcome` that the fake models never produce. */
+async function stubEmptyResult(
+  app: AppDriver,
+  callableName: string,
+  outcome: Identification['outcome'],
+) {
+  await app.page.route(`**/${callableName}`, async route => {
+    const response = await route.fetch();
+    const { result } = (await response.json()) as { result: Identification };
+    await route.fulfill({ response, json: { result: { ...result, outcome, candidates: [] } } });
+  });
 }
 
 test('identifies a plant, corrects it and celebrates the new species', async ({ app }) => {
@@ -67,20 +80,12 @@ test('explains an uncertain result and a photo without an organism', async ({ ap
 });
 
 test('explains a photo whose species name does not resolve', async ({ app }) => {
+  await stubEmptyResult(app, 'identifyPhoto', 'no_match');
   await openIdentify(app);
-  const completion = buildCompletion({
-    hasOrganism: true,
-    candidates: [{ scientificName: 'Plantus inventus', confidence: 0.7 }],
-    matchesHint: false,
-    health: 'unknown',
-    healthNote: '',
-  });
-  const response = { status: 200, body: JSON.stringify(completion) };
 
-  await runWithFault({ pathPrefix: '/model', response }, async () => {
-    await app.pressButton('Take photo');
-    await app.expectText('We couldn’t name this one');
-  });
+  await app.pressButton('Take photo');
+
+  await app.expectText('We couldn’t name this one');
   await app.saveScreenshot('identify/no-match', { includeSmall: true });
 });
 
@@ -123,13 +128,7 @@ test('records a bird call and rejects its candidates', async ({ app }) => {
 });
 
 test('explains a recording without a bird', async ({ app }) => {
-  // The development classifier names birds for every recording.
-  await app.page.route('**/identifyBirdCall', async route => {
-    const response = await route.fetch();
-    const { result } = (await response.json()) as { result: object };
-    const json = { result: { ...result, outcome: 'no_organism', candidates: [] } };
-    await route.fulfill({ response, json });
-  });
+  await stubEmptyResult(app, 'identifyBirdCall', 'no_organism');
   await openIdentify(app);
   await app.pressTab('Bird call');
   await app.pressButton('Start recording');
