@@ -78,6 +78,8 @@ const conformanceProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Most tests wait for the emulators, so the default of one worker on two cores would idle.
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
   projects: process.env.REFERENCE_DIRECTORY ? [conformanceProject] : [serverProject, appProject],
 };

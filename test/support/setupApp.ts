@@ -24,6 +24,9 @@ globalThis.XMLHttpRequest = class extends jest.requireActual<typeof XMLHttpReque
   }
 };
 
+// The preset schedules frames with no delay, so a looping animation would occupy a whole core.
+globalThis.requestAnimationFrame = callback => Number(setTimeout(() => callback(Date.now()), 50));
+
 // Emulator responses update the app at times that no test controls, so they cannot be in `act`.
 const logError = console.error;
 console.error = (...args: unknown[]) => {
