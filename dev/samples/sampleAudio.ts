@@ -5,6 +5,8 @@ import { SECOND_MS } from '@domain/time';
 import { hashToUnit } from '../random';
 
 const SAMPLE_RATE_HZ = 8000;
+const RADIANS_PER_SAMPLE_PER_HZ = (2 * Math.PI) / SAMPLE_RATE_HZ;
+const ENVELOPE_STEP_SAMPLES = 40;
 const WAV_HEADER_BYTES = 44;
 
 /** Synthetic sound: hummed phrases in place of speech, and whistled notes in place of a bird. */
@@ -45,12 +47,15 @@ export function buildSampleWav(profile: RecordingProfile, seed: number, duration
   view.setUint32(40, sampleCount * 2, true);
 
   let phase = 0;
+  let frequencyHz = 0;
+  let amplitude = 0;
   for (let index = 0; index < sampleCount; index++) {
-    const timeMs = (index / SAMPLE_RATE_HZ) * SECOND_MS;
-    const frequencyHz =
-      lowestHz + rangeHz * hashToUnit(seed, Math.floor(timeMs / noteDurationMs), 1);
-    phase += (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
-    const amplitude = 6000 * getSampleLevel(profile, seed, timeMs);
+    if (index % ENVELOPE_STEP_SAMPLES === 0) {
+      const timeMs = (index / SAMPLE_RATE_HZ) * SECOND_MS;
+      frequencyHz = lowestHz + rangeHz * hashToUnit(seed, Math.floor(timeMs / noteDurationMs), 1);
+      amplitude = 6000 * getSampleLevel(profile, seed, timeMs);
+    }
+    phase += RADIANS_PER_SAMPLE_PER_HZ * frequencyHz;
     view.setInt16(WAV_HEADER_BYTES + index * 2, amplitude * Math.sin(phase), true);
   }
   return bytes;
