@@ -49,15 +49,14 @@ async function seedStory(
   );
 }
 
+// The steps share documents, and the emulator fails transactions that wait long for a lock.
 export async function seedCommunity(): Promise<void> {
-  await Promise.all([
-    addEditor(tom, SEED_FIELDS.homeEighty.id, maya),
-    addEditor(maya, SEED_FIELDS.blueRidge.id, ruth),
-    inviteEditor(ruth, SEED_FIELDS.oakRidge.id, maya),
-    ...[ruth, tom, david, lena, eli].map(friend => createFriendship(friend, maya)),
-    ...[ana, grace].map(friend => createFriendship(friend, ruth)),
-    ...[ana, jonas].map(requester => requestFriendship(requester, maya)),
-    requestFriendship(maya, wanjiru),
-    ...STORIES.map(seedStory),
-  ]);
+  await addEditor(tom, SEED_FIELDS.homeEighty.id, maya);
+  await addEditor(maya, SEED_FIELDS.blueRidge.id, ruth);
+  await inviteEditor(ruth, SEED_FIELDS.oakRidge.id, maya);
+  for (const friend of [ruth, tom, david, lena, eli]) await createFriendship(friend, maya);
+  for (const friend of [ana, grace]) await createFriendship(friend, ruth);
+  for (const requester of [ana, jonas]) await requestFriendship(requester, maya);
+  await requestFriendship(maya, wanjiru);
+  for (const [index, story] of STORIES.entries()) await seedStory(story, index);
 }
