@@ -5,7 +5,6 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
-  type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
