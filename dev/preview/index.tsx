@@ -31,6 +31,7 @@ const dependencies: AppDependencies = {
 window.previewApi = {
   setLocation,
   setSwitches,
+  storage: browserDevice.storage,
   async signIn(email, password) {
     await signInWithEmailAndPassword(backend.auth, email, password);
   },
