@@ -18,9 +18,11 @@ runCommand(async () => {
     : startBackend('dev'));
 
   console.log('Seeding sample data and bundling the app. The first run takes a few minutes…');
-  await seedDatabase({ isAccountsOnly: isLive });
   const mapboxAccessToken = (isLive && process.env.MAPBOX_ACCESS_TOKEN) || null;
-  await startPreview(stateDirectory, { addresses, isLive, mapboxAccessToken });
+  await Promise.all([
+    seedDatabase({ isAccountsOnly: isLive }),
+    startPreview(stateDirectory, { addresses, isLive, mapboxAccessToken }),
+  ]);
 
   console.log(`
 Wildacre is ready at http://localhost:${addresses.ports.preview}

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { readDevAddresses, DEV_PROJECT_ID } from '@dev/addresses';
 import { castVote, createFriendship, publishSampleStory } from '@dev/functions/community';
 import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { addEditor, inviteEditor } from '@dev/functions/memberships';
 import { saveRecords } from '@dev/functions/saveRecords';
 import { uploadMedia } from '@dev/functions/uploadMedia';
-import { readDevAddresses, DEV_PROJECT_ID } from '@dev/addresses';
 import { deleteAccountContract, setAvatarContract } from '@domain/accounts/user';
 import { askAdvisorContract } from '@domain/advisors/chat';
 import { reportContentContract } from '@domain/community/contentReport';

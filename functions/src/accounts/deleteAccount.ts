@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
-import type { AccountContext, FunctionDependencies } from '../core/context';
 import { deleteUserRelations } from '../community/deleteUserRelations';
+import type { AccountContext, FunctionDependencies } from '../core/context';
 import { deleteQueryResults } from '../core/deleteQueryResults';
 import { deleteFieldData } from '../fields/deleteField';
 import { deleteUserMemberships } from '../members/deleteUserMemberships';

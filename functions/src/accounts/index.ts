@@ -15,9 +15,9 @@ import {
 } from '../core/callable';
 import { SMTP_URL_SECRET } from '../providers/mail/smtpMailer';
 import { deleteAccount, resumeAccountDeletions } from './deleteAccount';
-import { setAvatar } from './setAvatar';
 import { requestSignInCode } from './requestSignInCode';
 import { saveProfile } from './saveProfile';
+import { setAvatar } from './setAvatar';
 import { SIGN_IN_CODE_KEY_SECRET } from './signInCodeStore';
 import { verifySignInCode } from './verifySignInCode';
 
