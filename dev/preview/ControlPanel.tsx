@@ -18,6 +18,14 @@ const FAILING_SERVICES = [
   { name: 'model', label: 'AI model fails' },
 ];
 
+/** Matches the media query in index.html. In a narrower window the open panel covers the app. */
+const wideWindowQuery = window.matchMedia('(min-width: 760px)');
+
+function subscribeToWindowWidth(listener: () => void) {
+  wideWindowQuery.addEventListener('change', listener);
+  return () => wideWindowQuery.removeEventListener('change', listener);
+}
+
 function setServiceFailing(name: string, isFailing: boolean) {
   const rule = isFailing ? { pathPrefix: `/${name}`, response: { status: 503 } } : null;
   void setFaultRule(window.previewSettings.addresses.servicesUrl, name, rule);
@@ -25,12 +33,13 @@ function setServiceFailing(name: string, isFailing: boolean) {
 
 export function ControlPanel() {
   const switches = useSyncExternalStore(subscribeToSwitches, getSwitches);
+  const isWindowWide = useSyncExternalStore(subscribeToWindowWidth, () => wideWindowQuery.matches);
   const { isLive } = window.previewSettings;
 
   return (
     <>
       <MailNotification />
-      <details open={window.innerWidth >= 760}>
+      <details open={isWindowWide}>
         <summary>{isLive ? 'Preview · live data' : 'Preview · sample data'}</summary>
         <section>
           <h2>Sample logins</h2>

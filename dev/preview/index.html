@@ -109,6 +109,10 @@
           border-radius: 28px;
           box-shadow: 0 12px 48px #0b171144;
         }
+        #controls .mail {
+          top: max(28px, 50% - 410px);
+          left: calc(50% - 151px);
+        }
         #controls details {
           position: static;
           translate: none;
