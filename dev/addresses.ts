@@ -18,7 +18,12 @@ export function getDevAddresses(host: string, portOffset: number) {
     eventarc: 8099 + portOffset,
     tasks: 8100 + portOffset,
   };
-  return { host, ports, servicesUrl: `http://${host}:${ports.services}` };
+  return {
+    host,
+    ports,
+    servicesUrl: `http://${host}:${ports.services}`,
+    functionsUrl: `http://${host}:${ports.functions}/${DEV_PROJECT_ID}/us-central1`,
+  };
 }
 export type DevAddresses = ReturnType<typeof getDevAddresses>;
 

@@ -111,7 +111,7 @@ export async function startEmulators(
   const readinessUrls = {
     auth: `http-get://${host}:${ports.auth}`,
     firestore: `http-get://${host}:${ports.firestore}`,
-    functions: `http-get://${host}:${ports.functions}/${DEV_PROJECT_ID}/us-central1/requestSignInCode`,
+    functions: `${addresses.functionsUrl.replace('http', 'http-get')}/requestSignInCode`,
   };
   await waitOn({
     resources: names.map(name => readinessUrls[name]),

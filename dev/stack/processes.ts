@@ -22,7 +22,7 @@ export function runCommand(main: () => Promise<number>): void {
     process.on(signal, () => void shutDown(130));
   }
   main().then(shutDown, (error: unknown) => {
-    console.error(error instanceof PrerequisiteError ? error.message : error);
+    if (!isShuttingDown) console.error(error instanceof PrerequisiteError ? error.message : error);
     return shutDown(1);
   });
 }
