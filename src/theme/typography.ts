@@ -26,6 +26,6 @@ export const textVariants = {
   scientificSmall: { fontFamily: fonts.scientific, fontSize: 13, lineHeight: 18 },
   wordmark: { fontFamily: fonts.wordmark, fontSize: 40, lineHeight: 52 },
 } as const;
-export type TextVariant = keyof typeof textVariants;
+export type TextStyleName = keyof typeof textVariants;
 
 export const MAX_FONT_SCALE = 1.6;

@@ -16,7 +16,7 @@ import { loadPhotoPairs, type PhotoPair } from './loadPhotoPairs';
 import { readReportRecords } from './readReportRecords';
 
 /** Everything that the PDF shows. */
-export interface Report {
+export interface ReportData {
   field: Field;
   period: ReportPeriod;
   unitSystem: UnitSystem;
@@ -39,7 +39,7 @@ export async function readReport(
   field: Field,
   period: ReportPeriod,
   unitSystem: UnitSystem,
-): Promise<Report> {
+): Promise<ReportData> {
   const [snapshots, planDocument, { records, isTruncated }] = await Promise.all([
     readSnapshots(context, field),
     context.firestore.doc(getPlanPath(field.id)).get(),

@@ -16,7 +16,7 @@ import { ActionButton, MessagePanel, showToast } from '../ui';
 import { CaptureControl } from './CaptureControl';
 import { CaptureLayout, type CaptureFrameProps } from './CaptureLayout';
 import { CaptureMessageCard } from './CaptureMessageCard';
-import { ShutterButton } from './ShutterButton';
+import { ShutterRelease } from './ShutterRelease';
 import { ViewfinderScrim } from './ViewfinderScrim';
 
 interface CameraViewfinderProps extends CaptureFrameProps {
@@ -113,7 +113,7 @@ export function CameraViewfinder({
         onPick && <CaptureControl icon={Images} label="Gallery" onPress={handlePick} />
       }
       mainControl={
-        <ShutterButton isBusy={capture.isPending || pick.isPending} onPress={handleCapture} />
+        <ShutterRelease isBusy={capture.isPending || pick.isPending} onPress={handleCapture} />
       }
       trailingControl={
         <CaptureControl

@@ -21,7 +21,7 @@ import {
   buildPinOverlay,
   buildUserOverlay,
   findPressedPin,
-  type MapPin,
+  type PinMarker,
 } from './mapOverlays';
 import { buildMapStyle, DEFAULT_MAP_PADDING, MAP_IMAGES, MAX_FITTED_ZOOM } from './mapStyle';
 
@@ -34,7 +34,7 @@ interface SatelliteMapProps {
   camera: CameraTarget;
   outline?: Polygon | null;
   userPosition?: Position | null;
-  pins?: readonly MapPin[];
+  pins?: readonly PinMarker[];
   selectedPinId?: string | null;
   /** Drawn above the outline. Their ids and layers must not change. */
   overlays?: readonly MapOverlay[];
@@ -49,7 +49,7 @@ interface SatelliteMapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const NO_PINS: readonly MapPin[] = [];
+const NO_PINS: readonly PinMarker[] = [];
 
 function resolveCamera(target: CameraTarget, size: ViewSize): Camera {
   const padding = target.padding ?? DEFAULT_MAP_PADDING;

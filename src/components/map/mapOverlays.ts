@@ -8,7 +8,7 @@ import { computeViewOffset } from '@domain/geo/webMercator';
 
 import type { PinIconName } from './mapStyle';
 
-export interface MapPin {
+export interface PinMarker {
   id: string;
   position: Position;
   icon: PinIconName;
@@ -115,7 +115,10 @@ export function buildUserOverlay(position: Position | null): MapOverlay {
   return createOverlay('user', USER_LAYERS, position ? [createPointFeature(position)] : []);
 }
 
-export function buildPinOverlay(id: keyof typeof PIN_LAYERS, pins: readonly MapPin[]): MapOverlay {
+export function buildPinOverlay(
+  id: keyof typeof PIN_LAYERS,
+  pins: readonly PinMarker[],
+): MapOverlay {
   const features = pins.map(({ position, icon, color }) =>
     createPointFeature(position, { icon, color }),
   );
@@ -123,7 +126,7 @@ export function buildPinOverlay(id: keyof typeof PIN_LAYERS, pins: readonly MapP
 }
 
 /** Returns the nearest pin whose touch target contains `position` at `zoom`. */
-export function findPressedPin(pins: readonly MapPin[], position: Position, zoom: number) {
+export function findPressedPin(pins: readonly PinMarker[], position: Position, zoom: number) {
   return pins
     .map(pin => {
       const { x, y } = computeViewOffset(position, pin.position, zoom);

@@ -1,9 +1,9 @@
 import { Text, type TextProps } from 'react-native';
 
-import { colors, MAX_FONT_SCALE, textVariants, type ColorName, type TextVariant } from '@/theme';
+import { colors, MAX_FONT_SCALE, textVariants, type ColorName, type TextStyleName } from '@/theme';
 
 interface AppTextProps extends TextProps {
-  variant?: TextVariant;
+  variant?: TextStyleName;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 }

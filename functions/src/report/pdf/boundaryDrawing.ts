@@ -4,7 +4,7 @@ import { formatElevation, METERS_PER_FOOT, type UnitSystem } from '@domain/forma
 import { decodePolygon } from '@domain/geo/polygonEncoding';
 import { fitOutline, type Frame } from '@domain/report/fitOutline';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import { drawPanel, type Pdf } from './layout';
 import { PALETTE } from './palette';
 import { drawParagraphs } from './text';
@@ -45,7 +45,7 @@ function drawNorthArrow(pdf: Pdf, frame: Frame): void {
 }
 
 /** Draws the outline alone, because Mapbox's terms forbid storing its imagery. */
-export function drawBoundary(pdf: Pdf, { field, unitSystem }: Report, frame: Frame): void {
+export function drawBoundary(pdf: Pdf, { field, unitSystem }: ReportData, frame: Frame): void {
   const { pathData, metersPerUnit } = fitOutline(decodePolygon(field.encodedOutline), {
     x: frame.x + OUTLINE_INSET,
     y: frame.y + OUTLINE_INSET,

@@ -10,7 +10,7 @@ import { LAND_USE_LABELS } from '@domain/scores/landUse';
 import { formatRegion } from '@domain/snapshots/presentation/ecoregion';
 import { buildFacts } from '@domain/snapshots/presentation/snapshotSummary';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import { drawBoundary } from './boundaryDrawing';
 import {
   drawPanel,
@@ -31,7 +31,7 @@ const HILLS_HEIGHT = 36;
 const BOUNDARY_HEIGHT = 250;
 const TOTAL_TILE_HEIGHT = 50;
 
-function drawBanner(pdf: Pdf, { field, landData: { ecoregion }, unitSystem }: Report): void {
+function drawBanner(pdf: Pdf, { field, landData: { ecoregion }, unitSystem }: ReportData): void {
   const box = { x: PAGE_MARGIN, width: getContentWidth(pdf) };
   const details = [
     formatAreaInBothUnits(field.areaHa, unitSystem),
@@ -69,7 +69,7 @@ function drawBanner(pdf: Pdf, { field, landData: { ecoregion }, unitSystem }: Re
   pdf.y = bottom + 2 * GUTTER;
 }
 
-function drawBoundaryAndFacts(pdf: Pdf, report: Report): void {
+function drawBoundaryAndFacts(pdf: Pdf, report: ReportData): void {
   const top = pdf.y;
   const factColumn = getColumn(pdf, 2, 3);
   const bestUse = findBestUse(report.scores);
@@ -99,7 +99,7 @@ function drawBoundaryAndFacts(pdf: Pdf, report: Report): void {
   pdf.y = Math.max(pdf.y, top + BOUNDARY_HEIGHT) + GUTTER;
 }
 
-function drawTotals(pdf: Pdf, { plan, records }: Report): void {
+function drawTotals(pdf: Pdf, { plan, records }: ReportData): void {
   const top = pdf.y;
   const totals = buildFacts({
     'Plan tasks done': plan ? `${countDoneActions(plan)} of ${plan.actions.length}` : '0',
@@ -122,7 +122,7 @@ function drawTotals(pdf: Pdf, { plan, records }: Report): void {
   pdf.y = top + TOTAL_TILE_HEIGHT + GUTTER / 2;
 }
 
-export function drawCoverPage(pdf: Pdf, report: Report): void {
+export function drawCoverPage(pdf: Pdf, report: ReportData): void {
   drawBanner(pdf, report);
   drawBoundaryAndFacts(pdf, report);
   drawTotals(pdf, report);

@@ -7,7 +7,7 @@ import { CONSERVATION_STATUS_LABELS, isAtRisk } from '@domain/species/species';
 import { getDisplayName } from '@domain/species/speciesNames';
 import { formatRegionalStatus } from '@domain/species/statusLabels';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import { drawEmptySection, drawSectionHeading, drawTextBlock, type Pdf } from './layout';
 import { drawPhotoPairs } from './photoSection';
 import { drawTable, type TableColumn } from './table';
@@ -24,7 +24,7 @@ function drawTableSection<Row>(pdf: Pdf, title: string, columns: TableColumn<Row
   drawTable(pdf, columns, rows);
 }
 
-function buildPlantingColumns({ formatLocation }: Report): TableColumn<Planting>[] {
+function buildPlantingColumns({ formatLocation }: ReportData): TableColumn<Planting>[] {
   return [
     {
       title: 'Species',
@@ -55,7 +55,7 @@ function buildPlantingColumns({ formatLocation }: Report): TableColumn<Planting>
   ];
 }
 
-function describeStatus({
+function describeSpeciesStatus({
   regionalStatus,
   species: { conservationStatus },
 }: Sighting): Paragraph[] {
@@ -66,7 +66,7 @@ function describeStatus({
   return paragraphs;
 }
 
-function buildSpeciesColumns({ formatLocation }: Report): TableColumn<RecordGroup<Sighting>>[] {
+function buildSpeciesColumns({ formatLocation }: ReportData): TableColumn<RecordGroup<Sighting>>[] {
   return [
     {
       title: 'Species',
@@ -76,7 +76,7 @@ function buildSpeciesColumns({ formatLocation }: Report): TableColumn<RecordGrou
         ['scientific', species.scientificName],
       ],
     },
-    { title: 'Status', widthShare: 0.28, getCell: ({ last }) => describeStatus(last) },
+    { title: 'Status', widthShare: 0.28, getCell: ({ last }) => describeSpeciesStatus(last) },
     {
       title: 'Last seen',
       widthShare: 0.16,
@@ -94,7 +94,7 @@ function buildSpeciesColumns({ formatLocation }: Report): TableColumn<RecordGrou
   ];
 }
 
-export function drawJournalSections(pdf: Pdf, report: Report): void {
+export function drawJournalSections(pdf: Pdf, report: ReportData): void {
   if (report.records.length === 0) {
     drawEmptySection(
       pdf,

@@ -7,7 +7,7 @@ import type { SnapshotKind } from '@domain/snapshots/payloads';
 import type { Fact } from '@domain/snapshots/presentation/snapshotSummary';
 import { formatHeadline, formatSnapshotDate, summarizePayload } from '@domain/snapshots/summary';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import {
   drawEmptySection,
   drawPanel,
@@ -33,7 +33,7 @@ interface Card {
   footer: Paragraph[];
 }
 
-function buildCard(kind: SnapshotKind, { snapshots, landData, unitSystem }: Report): Card {
+function buildCard(kind: SnapshotKind, { snapshots, landData, unitSystem }: ReportData): Card {
   const snapshot = snapshots.find(candidate => candidate.kind === kind);
   const summary: Paragraph[] = [['label', SNAPSHOT_KIND_TITLES[kind]]];
   if (!snapshot?.payload) {
@@ -93,7 +93,7 @@ function drawCard(pdf: Pdf, card: Card, columnIndex: number, top: number, height
   drawParagraphs(pdf, card.footer, { x, y: ruleY + BLOCK_GAP, width });
 }
 
-export function drawLandData(pdf: Pdf, report: Report): void {
+export function drawLandData(pdf: Pdf, report: ReportData): void {
   if (report.snapshots.length === 0) {
     drawEmptySection(pdf, 'Land data', 'No land data has been loaded for this field yet.');
     return;
@@ -109,7 +109,7 @@ export function drawLandData(pdf: Pdf, report: Report): void {
   }
 }
 
-export function drawCredits(pdf: Pdf, { snapshots }: Report): void {
+export function drawCredits(pdf: Pdf, { snapshots }: ReportData): void {
   const credits = new Set(snapshots.filter(({ payload }) => payload).flatMap(listSnapshotCredits));
   if (credits.size === 0) return;
   drawSectionHeading(pdf, 'Data credits', CREDIT_ROW_HEIGHT * credits.size);

@@ -7,7 +7,7 @@ import type { Frame } from '@domain/report/fitOutline';
 import { listPhotoPairs } from '@domain/report/journalEvidence';
 
 import type { LoadedPhoto, PhotoPair } from '../loadPhotoPairs';
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import {
   drawEmptySection,
   drawPanel,
@@ -53,7 +53,7 @@ function drawPhoto(pdf: Pdf, photo: LoadedPhoto, frame: Frame): void {
   });
 }
 
-function drawPair(pdf: Pdf, { before, after }: PhotoPair, title: string, report: Report): void {
+function drawPair(pdf: Pdf, { before, after }: PhotoPair, title: string, report: ReportData): void {
   const sides = [before, after].map((photo, columnIndex) => {
     const { record } = photo;
     const caption: Paragraph[] = [
@@ -79,7 +79,7 @@ function drawPair(pdf: Pdf, { before, after }: PhotoPair, title: string, report:
   pdf.y = top + height + GUTTER;
 }
 
-export function drawPhotoPairs(pdf: Pdf, report: Report): void {
+export function drawPhotoPairs(pdf: Pdf, report: ReportData): void {
   const pairCount = listPhotoPairs(report.records).length;
   if (pairCount === 0) {
     drawEmptySection(pdf, TITLE, 'No photo point has two photos in this period.');

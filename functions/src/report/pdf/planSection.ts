@@ -6,7 +6,7 @@ import {
 } from '@domain/plan/plan';
 import { LAND_USE_LABELS } from '@domain/scores/landUse';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import {
   drawEmptySection,
   drawMeter,
@@ -21,7 +21,7 @@ import { drawTable, type TableColumn } from './table';
 
 const TITLE = 'Restoration plan';
 
-export function drawPlan(pdf: Pdf, { plan, unitSystem }: Report): void {
+export function drawPlan(pdf: Pdf, { plan, unitSystem }: ReportData): void {
   if (!plan || plan.actions.length === 0) {
     drawEmptySection(pdf, TITLE, 'No plan has been made for this field yet.');
     return;

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import { drawCoverPage } from './coverPage';
 import { drawJournalSections } from './journalSections';
 import { drawCredits, drawLandData } from './landDataSection';
@@ -24,7 +24,7 @@ function drawPageFooters(pdf: Pdf, title: string): void {
   }
 }
 
-export async function renderReport(report: Report): Promise<Buffer> {
+export async function renderReport(report: ReportData): Promise<Buffer> {
   const { default: PDFDocument } = await import('pdfkit');
   const title = `Field report: ${report.field.name}`;
   const pdf = new PDFDocument({

@@ -9,7 +9,7 @@ import {
 import { LAND_USE_LABELS } from '@domain/scores/landUse';
 import type { SuitabilityScore } from '@domain/scores/score';
 
-import type { Report } from '../readReport';
+import type { ReportData } from '../readReport';
 import {
   drawEmptySection,
   drawMeter,
@@ -29,11 +29,11 @@ const LABEL_WIDTH = 130;
 const SCORE_WIDTH = 84;
 const FACTOR_TABLE_HEADER_HEIGHT = 60;
 
-function hasAnyScore({ scores }: Report): boolean {
+function hasAnyScore({ scores }: ReportData): boolean {
   return scores.some(({ score }) => score !== null);
 }
 
-export function drawScoreOverview(pdf: Pdf, report: Report): void {
+export function drawScoreOverview(pdf: Pdf, report: ReportData): void {
   if (!hasAnyScore(report)) {
     drawEmptySection(pdf, 'Suitability scores', 'Not enough data to score this field yet.');
     return;
@@ -98,7 +98,7 @@ function drawFactorTable(pdf: Pdf, score: SuitabilityScore, unitSystem: UnitSyst
   pdf.y += GUTTER / 2;
 }
 
-export function drawScoreFactors(pdf: Pdf, report: Report): void {
+export function drawScoreFactors(pdf: Pdf, report: ReportData): void {
   if (!hasAnyScore(report)) return;
   drawSectionHeading(pdf, 'How each score adds up', FACTOR_TABLE_HEADER_HEIGHT + 5 * ROW_HEIGHT);
   for (const score of report.scores) drawFactorTable(pdf, score, report.unitSystem);

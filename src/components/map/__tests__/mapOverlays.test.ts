@@ -1,8 +1,8 @@
 import { toTestPosition } from '@test/support/boundaryFiles';
 
-import { findPressedPin, type MapPin } from '../mapOverlays';
+import { findPressedPin, type PinMarker } from '../mapOverlays';
 
-const PINS = [0, 30].map((eastMeters): MapPin => ({
+const PINS = [0, 30].map((eastMeters): PinMarker => ({
   id: `${eastMeters} m`,
   position: toTestPosition([eastMeters, 0]),
   icon: 'flame',

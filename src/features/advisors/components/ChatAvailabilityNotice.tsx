@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { DAILY_MESSAGE_LIMIT } from '@domain/advisors/chat';
 
-import { formatClockTime } from '../formatMessageTime';
+import { formatTimeOfDay } from '../formatMessageTime';
 import { useChatQuota } from '../hooks/useChatQuota';
 
 /** Says why no question can be sent. Renders nothing when one can. */
@@ -28,7 +28,7 @@ export function ChatAvailabilityNotice() {
     <Notice
       icon={Clock}
       title={`You’ve used today’s ${DAILY_MESSAGE_LIMIT} messages`}
-      message={`You can ask again at ${formatClockTime(resetsAtMs)}.`}
+      message={`You can ask again at ${formatTimeOfDay(resetsAtMs)}.`}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { Field } from '@domain/fields/field';
 
 import { ADVISOR_PROFILES } from '../advisorProfiles';
 import { ChatComposer } from '../components/ChatComposer';
-import { ChatThread } from '../components/ChatThread';
+import { ChatTranscript } from '../components/ChatTranscript';
 import { useAdvisorChat } from '../hooks/useAdvisorChat';
 
 export function AdvisorChatScreen({ route: { params } }: RootStackScreenProps<'AdvisorChat'>) {
@@ -35,7 +35,7 @@ function FieldChat({ field, agent }: { field: Field; agent: Agent }) {
       footer={<ChatComposer chat={chat} />}
     >
       <QueryBoundary query={chat.messagesQuery} skeleton={<SkeletonRows rowCount={3} />}>
-        {messages => <ChatThread field={field} agent={agent} messages={messages} chat={chat} />}
+        {messages => <ChatTranscript field={field} agent={agent} messages={messages} chat={chat} />}
       </QueryBoundary>
     </ScreenLayout>
   );

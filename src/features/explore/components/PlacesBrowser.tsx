@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapPin } from '@/components/map/mapOverlays';
+import type { PinMarker } from '@/components/map/mapOverlays';
 import { SatelliteMap } from '@/components/map/SatelliteMap';
 import { ChipScroller, ChoiceChip, Column, IconButton } from '@/components/ui';
 import { colors, radii, spacing, TONES } from '@/theme';
@@ -31,7 +31,7 @@ interface PlacesBrowserProps {
   onRefresh: () => Promise<unknown>;
 }
 
-function buildPin({ id, position, category }: Place): MapPin {
+function buildPin({ id, position, category }: Place): PinMarker {
   const { pinIcon, tone } = PLACE_APPEARANCES[category];
   return { id, position, icon: pinIcon, color: colors[TONES[tone].foreground] };
 }

@@ -10,7 +10,7 @@ import { MAX_BIRD_CALL_DURATION_MS } from '@domain/identification/contracts';
 import { getDisplayName } from '@domain/species/speciesNames';
 
 import { CandidateRow } from './CandidateRow';
-import { ConfirmButton } from './ConfirmButton';
+import { ConfirmSpeciesButton } from './ConfirmSpeciesButton';
 import { FooterButton } from './FooterButton';
 import { ResultLayout } from './ResultLayout';
 import type { ResultProps } from './resultProps';
@@ -50,7 +50,7 @@ export function BirdCallResult({
       footer={
         <>
           <FooterButton label="None of these" variant="outline" onPress={onReject} />
-          <ConfirmButton
+          <ConfirmSpeciesButton
             label="Confirm"
             isCompact
             points={points}

@@ -12,7 +12,7 @@ import { getDisplayName } from '@domain/species/speciesNames';
 
 import { CandidateRow } from './CandidateRow';
 import { ConfidenceGauge } from './ConfidenceGauge';
-import { ConfirmButton } from './ConfirmButton';
+import { ConfirmSpeciesButton } from './ConfirmSpeciesButton';
 import { FooterButton } from './FooterButton';
 import { PlantHealthCard } from './PlantHealthCard';
 import { ResultLayout } from './ResultLayout';
@@ -52,7 +52,12 @@ export function PhotoResult({
       footer={
         <>
           <FooterButton label="Wrong ID" variant="outline" onPress={onReject} />
-          <ConfirmButton label="Save" points={points} isSaving={isSaving} onPress={onConfirm} />
+          <ConfirmSpeciesButton
+            label="Save"
+            points={points}
+            isSaving={isSaving}
+            onPress={onConfirm}
+          />
         </>
       }
     >

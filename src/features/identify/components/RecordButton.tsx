@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { StyleSheet, View } from 'react-native';
 
-import { SHUTTER_SIZE } from '@/components/capture/ShutterButton';
+import { SHUTTER_SIZE } from '@/components/capture/ShutterRelease';
 import { RingMeter, Touchable } from '@/components/ui';
 import { colors, radii } from '@/theme';
 

@@ -16,7 +16,7 @@ import {
 } from '@domain/snapshots/snapshot';
 import { MINUTE_MS } from '@domain/time';
 
-import { refreshSnapshotIfDue, type RefreshOutcome } from '../services/refreshSnapshotIfDue';
+import { refreshSnapshotIfDue, type RefreshResult } from '../services/refreshSnapshotIfDue';
 
 const STALENESS_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -34,7 +34,7 @@ export interface SnapshotState {
   isRefreshing: boolean;
   /** Why the latest attempt failed, or null when it did not. */
   failureMessage: string | null;
-  refresh: () => Promise<RefreshOutcome>;
+  refresh: () => Promise<RefreshResult>;
 }
 
 function getFailureMessage(snapshot: Snapshot | undefined, requestError: Error | null) {

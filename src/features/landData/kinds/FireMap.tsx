@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MapPin } from '@/components/map/mapOverlays';
+import type { PinMarker } from '@/components/map/mapOverlays';
 import { SatelliteMap } from '@/components/map/SatelliteMap';
 import { colors, radii } from '@/theme';
 import type { Field } from '@domain/fields/field';
@@ -28,7 +28,7 @@ function computeSearchBounds(center: Position) {
 
 export function FireMap({ field, events, selectedEventId, onSelectEvent }: FireMapProps) {
   const camera = useMemo(() => ({ bounds: computeSearchBounds(field.centroid) }), [field.centroid]);
-  const pins: MapPin[] = [
+  const pins: PinMarker[] = [
     { id: field.id, position: field.centroid, icon: 'map-pin', color: colors.primary },
     ...events.map(({ id, position, category }) => ({
       id,

@@ -5,14 +5,14 @@ import { REFRESH_SNAPSHOT_CONTRACTS } from '@domain/snapshots/contracts';
 import type { SnapshotKind } from '@domain/snapshots/payloads';
 import { isRefreshDue, type Snapshot } from '@domain/snapshots/snapshot';
 
-export type RefreshOutcome = 'already_current' | 'updated' | 'failed';
+export type RefreshResult = 'already_current' | 'updated' | 'failed';
 
 export async function refreshSnapshotIfDue(
   backend: Backend,
   field: Field,
   kind: SnapshotKind,
   snapshot: Snapshot | undefined,
-): Promise<RefreshOutcome> {
+): Promise<RefreshResult> {
   if (!isRefreshDue(snapshot, field.boundaryVersion, Date.now())) return 'already_current';
   const result = await callFunction(backend, REFRESH_SNAPSHOT_CONTRACTS[kind], {
     fieldId: field.id,

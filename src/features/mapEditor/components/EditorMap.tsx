@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MapPin } from '@/components/map/mapOverlays';
+import type { PinMarker } from '@/components/map/mapOverlays';
 import { SatelliteMap } from '@/components/map/SatelliteMap';
 import { colors } from '@/theme';
 import { buildDraftPolygon } from '@domain/fields/fieldDraft';
@@ -46,7 +46,7 @@ export function EditorMap({ editor, drawing, camera, bottomInset }: EditorMapPro
     [draft, shape, drawing.selectedIndex],
   );
   const pins = useMemo(
-    (): MapPin[] =>
+    (): PinMarker[] =>
       pinCenter ? [{ id: 'pin', position: pinCenter, icon: 'map-pin', color: colors.primary }] : [],
     [pinCenter],
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Landscape } from '@/components/landscape/Landscape';
 import { AppText, Column, Row, Tag, Touchable } from '@/components/ui';
 import { useNowMs } from '@/hooks/useNowMs';
-import { colors, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing, type TextVariant } from '@/theme';
+import { colors, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing, type TextStyleName } from '@/theme';
 import { formatAge } from '@domain/format/dates';
 
 import type { StreamStory } from '../services/storyPages';
@@ -24,7 +24,7 @@ interface StoryCardProps {
   onNext: () => void;
 }
 
-function selectTitleVariant(title: string, isCompact: boolean): TextVariant {
+function selectTitleVariant(title: string, isCompact: boolean): TextStyleName {
   const isShort = title.length <= MAX_SHORT_TITLE_LENGTH;
   if (isCompact) return isShort ? 'title' : 'heading';
   return isShort ? 'display' : 'title';

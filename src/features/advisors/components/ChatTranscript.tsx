@@ -26,7 +26,7 @@ interface ChatThreadProps {
   chat: AdvisorChat;
 }
 
-export function ChatThread({ field, agent, messages, chat }: ChatThreadProps) {
+export function ChatTranscript({ field, agent, messages, chat }: ChatThreadProps) {
   const { openQuestion, canSend, sendQuestion } = chat;
   const nowMs = useNowMs();
   const listRef = useRef<FlatList<ChatMessage>>(null);

@@ -6,7 +6,7 @@ import { Touchable } from '../ui';
 
 export const SHUTTER_SIZE = 84;
 
-export function ShutterButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
+export function ShutterRelease({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
   return (
     <Touchable
       aria-label="Take photo"

@@ -11,7 +11,7 @@ interface ConfirmButtonProps {
   onPress: () => void;
 }
 
-export function ConfirmButton({
+export function ConfirmSpeciesButton({
   label,
   points,
   isCompact = false,
