@@ -33,7 +33,11 @@ const REACT_NATIVE_PACKAGES = [
 
 const buildIgnorePatterns = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
+// A global lookup is slow in Jest's sandbox, and geometry code calls Math in tight loops.
+const sandboxInjectedGlobals = ['Math'];
+
 const nodeProject = {
+  sandboxInjectedGlobals,
   testEnvironment: 'node',
   transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: buildIgnorePatterns([...ESM_PACKAGES, ...PDFKIT_PACKAGES]),
@@ -47,6 +51,7 @@ const nodeProject = {
 
 const appProject = {
   displayName: 'app',
+  sandboxInjectedGlobals,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },

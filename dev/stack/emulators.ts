@@ -121,3 +121,10 @@ export async function startEmulators(
     timeout: STARTUP_TIMEOUT_MS,
   });
 }
+
+export async function clearFirestore({ host, ports }: DevAddresses): Promise<void> {
+  const documentsPath = `projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
+  await fetch(`http://${host}:${ports.firestore}/emulator/v1/${documentsPath}`, {
+    method: 'DELETE',
+  });
+}

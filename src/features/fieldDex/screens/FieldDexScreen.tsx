@@ -1,4 +1,4 @@
-import Camera from 'lucide-react-native/icons/camera';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -23,7 +23,7 @@ export function FieldDexScreen({ navigation }: RootStackScreenProps<'FieldDex'>)
   const actions = (
     <>
       <IconButton
-        icon={Camera}
+        icon={ScanSearch}
         label="Identify a species"
         variant="onDark"
         onPress={() => navigation.navigate('Identify', undefined, { pop: true })}
