@@ -4,6 +4,7 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 
+import { BadgesCard } from '@/components/BadgesCard';
 import {
   ActionButton,
   Card,
@@ -24,7 +25,6 @@ import type { RootStackScreenProps } from '@/navigation/types';
 import type { User } from '@domain/accounts/user';
 import { formatCount } from '@domain/format/numbers';
 
-import { EarnedBadges } from '../components/EarnedBadges';
 import { ProfileActions } from '../components/ProfileActions';
 import { PublicProfileCard } from '../components/PublicProfileCard';
 import { useBlockActions } from '../hooks/useBlockActions';
@@ -82,7 +82,7 @@ function ProfileContent({ user, isOwnProfile }: { user: User | null; isOwnProfil
           />
         </Card>
       )}
-      <EarnedBadges badges={user.badges} />
+      <BadgesCard user={user} />
     </ScreenScroll>
   );
 }

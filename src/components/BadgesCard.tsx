@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { BadgeMedal } from '@/components/BadgeMedal';
-import { AppText, Card, Column, Row, SectionHeader } from '@/components/ui';
-import { useCurrentUser } from '@/hooks/useUser';
 import { spacing } from '@/theme';
+import type { User } from '@domain/accounts/user';
 import { badgeCodeSchema, BADGES } from '@domain/points/badges';
 
-export function BadgesCard() {
-  const { badges, speciesCount, storyCount } = useCurrentUser();
+import { BadgeMedal } from './BadgeMedal';
+import { AppText, Card, Column, Row, SectionHeader } from './ui';
+
+export function BadgesCard({ user: { badges, speciesCount, storyCount } }: { user: User }) {
   // Progress shows only on a locked badge, and the field badge is locked only before the first field.
   const counts = { fieldCount: 0, speciesCount, storyCount };
   const codes = badgeCodeSchema.options;
@@ -22,7 +22,7 @@ export function BadgesCard() {
           return (
             <Column key={code} accessible flex={1} align="center" gap="xxs">
               <BadgeMedal code={code} isEarned={isEarned} />
-              <AppText variant="captionStrong" align="center">
+              <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.15}>
                 {label}
               </AppText>
               <AppText variant="caption" color={isEarned ? 'primary' : 'textMuted'} align="center">
