@@ -32,6 +32,7 @@ function listFields({ bounds, width, height, tile }: RepeatingImage, tileByteCou
     [325, new Uint32Array(tileCount).fill(tileByteCount)], // TileByteCounts
     [33550, Float64Array.of((east - west) / width, (north - south) / height, 0)], // ModelPixelScale
     [33922, Float64Array.of(0, 0, 0, west, north, 0)], // ModelTiepoint
+    [34735, Uint16Array.of(1, 1, 0, 2, 1024, 0, 1, 2, 2048, 0, 1, 4326)], // GeoKeyDirectory: WGS84
   ]);
 }
 
