@@ -26,6 +26,7 @@ function listFields({ bounds, width, height, tile }: RepeatingImage, tileByteCou
     [258, Uint16Array.of(8)], // BitsPerSample
     [259, Uint16Array.of(8)], // Compression: deflate
     [262, Uint16Array.of(1)], // PhotometricInterpretation
+    [277, Uint16Array.of(1)], // SamplesPerPixel
     [322, Uint16Array.of(tileSize)], // TileWidth
     [323, Uint16Array.of(tileSize)], // TileLength
     [324, new Uint32Array(tileCount).fill(HEADER_BYTE_COUNT)], // TileOffsets
