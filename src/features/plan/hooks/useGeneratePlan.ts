@@ -3,10 +3,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { callFunction } from '@/api/callFunction';
 import { ConnectionError } from '@/api/errors';
 import { useBackend } from '@/hooks/useDependencies';
+import { getPlanQueryKey } from '@/hooks/usePlan';
 import { generatePlanContract } from '@domain/plan/contracts';
 import type { LandUse } from '@domain/scores/landUse';
 
-import { getPlanQueryKey } from './usePlan';
 import { useTaskOutbox } from './useTaskOutbox';
 
 export function useGeneratePlan(fieldId: string) {

@@ -3,13 +3,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { FieldGate } from '@/components/FieldGate';
 import { MessagePanel, QueryBoundary, ScreenLayout, SkeletonRows } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { usePlan } from '@/hooks/usePlan';
 import type { RootStackScreenProps } from '@/navigation/types';
 import type { Field } from '@domain/fields/field';
 import type { Plan } from '@domain/plan/plan';
 
 import { FirstPlanForm } from '../components/FirstPlanForm';
 import { PlanContent } from '../components/PlanContent';
-import { usePlan } from '../hooks/usePlan';
 
 export function PlanScreen({ route }: RootStackScreenProps<'Plan'>) {
   return (

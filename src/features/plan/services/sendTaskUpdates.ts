@@ -4,11 +4,10 @@ import type { Backend } from '@/api/backend';
 import { callFunction } from '@/api/callFunction';
 import { isRefusal } from '@/api/errors';
 import { showErrorToast, showRewardToast } from '@/components/ui';
+import { getPlanQueryKey } from '@/hooks/usePlan';
 import type { Delivery } from '@/offline/outbox';
 import { FIELD_ACCESS_REFUSALS } from '@domain/fields/field';
 import { PLAN_REFUSALS, updateTaskContract, type TaskUpdate } from '@domain/plan/contracts';
-
-import { getPlanQueryKey } from '../hooks/usePlan';
 
 /** The task or its field no longer exists, so no retry can succeed. */
 const FINAL_REFUSALS = [PLAN_REFUSALS.taskNotFound, ...Object.values(FIELD_ACCESS_REFUSALS)];

@@ -2,9 +2,10 @@ import { doc } from 'firebase/firestore';
 
 import { createDocumentSource } from '@/api/firestoreReads';
 import { getFieldQueryKey } from '@/api/queryKeys';
-import { useBackend } from '@/hooks/useDependencies';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { getPlanPath, planSchema } from '@domain/plan/plan';
+
+import { useBackend } from './useDependencies';
+import { useLiveQuery } from './useLiveQuery';
 
 export function getPlanQueryKey(fieldId: string) {
   return [...getFieldQueryKey(fieldId), 'plan'];
@@ -17,4 +18,9 @@ export function usePlan(fieldId: string) {
     queryKey: getPlanQueryKey(fieldId),
     source: createDocumentSource(doc(firestore, getPlanPath(fieldId)), planSchema),
   });
+}
+
+/** Keeps the plan of `fieldId` in the persisted cache, so that the Plan screen opens offline. */
+export function useOfflinePlan(fieldId: string): void {
+  usePlan(fieldId);
 }
