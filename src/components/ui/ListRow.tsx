@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Defaults to no limit. */
+  subtitleLineCount?: number;
   titleColor?: ColorName;
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable, in which case it must not be a control. */
@@ -22,6 +24,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   titleColor,
   leading,
   isSelected,
@@ -36,7 +39,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}
