@@ -17,13 +17,14 @@ export class UserFacingError extends Error {
 
 export type ErrorKind = 'refused' | 'connection' | 'access_denied' | 'unexpected';
 
+const FIRESTORE_UNAVAILABLE_CODE = 'unavailable';
 // The Functions SDK reports both a failed fetch and a server exception as `internal`.
 const CONNECTION_ERROR_CODES = [
   'auth/network-request-failed',
   'functions/deadline-exceeded',
   'functions/internal',
   'functions/unavailable',
-  'unavailable',
+  FIRESTORE_UNAVAILABLE_CODE,
 ];
 
 const refusalErrorSchema = z.object({ details: refusalDetailsSchema });
@@ -31,6 +32,10 @@ const codedErrorSchema = z.object({ code: z.string() });
 
 export function getErrorCode(error: unknown): string | undefined {
   return codedErrorSchema.safeParse(error).data?.code;
+}
+
+export function isFirestoreUnavailable(error: unknown): boolean {
+  return getErrorCode(error) === FIRESTORE_UNAVAILABLE_CODE;
 }
 
 export function isRefusal(error: unknown, refusal: Refusal): boolean {

@@ -4,7 +4,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-import { getUserMessage } from '@/api/errors';
+import { getUserMessage, isFirestoreUnavailable } from '@/api/errors';
+import { resetConnectionBackoff } from '@/api/firestoreConnection';
+import { useBackend } from '@/hooks/useDependencies';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { ActionButton } from './ActionButton';
@@ -41,6 +43,13 @@ export function OfflinePanel({ message, children }: { message: string; children?
 }
 
 export function ErrorPanel({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { firestore } = useBackend();
+
+  function handleRetry() {
+    if (isFirestoreUnavailable(error)) resetConnectionBackoff(firestore);
+    onRetry();
+  }
+
   return (
     <MessagePanel
       icon={CircleAlert}
@@ -48,7 +57,7 @@ export function ErrorPanel({ error, onRetry }: { error: unknown; onRetry: () => 
       title="Couldn’t load this"
       message={getUserMessage(error)}
     >
-      <ActionButton label="Retry" variant="outline" icon={RefreshCw} onPress={onRetry} />
+      <ActionButton label="Retry" variant="outline" icon={RefreshCw} onPress={handleRetry} />
     </MessagePanel>
   );
 }
