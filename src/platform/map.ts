@@ -42,5 +42,6 @@ export interface MapViewProps {
   camera: Camera;
   /** The only press event. Callers test for hits themselves, so no press is handled twice. */
   onPress: (position: Position) => void;
+  onMoveStart?: () => void;
   onMoveEnd: (camera: Camera) => void;
 }

@@ -35,6 +35,7 @@ export function NativeMapView({
   overlays,
   camera,
   onPress,
+  onMoveStart,
   onMoveEnd,
 }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
@@ -67,6 +68,7 @@ export function NativeMapView({
       // Otherwise two corners that are placed quickly would zoom the map instead.
       doubleTapZoom={false}
       onPress={({ nativeEvent }) => onPress(wrapPosition(nativeEvent.lngLat))}
+      onRegionWillChange={() => onMoveStart?.()}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) => onMoveEnd({ center, zoom })}
     >
       <Camera ref={cameraRef} initialViewState={camera} maxZoom={MAX_MAP_ZOOM} />

@@ -34,6 +34,7 @@ const PROPS: MapViewProps = {
   ],
   camera: { center: [-93.52, 42.1], zoom: 14 },
   onPress: jest.fn(),
+  onMoveStart: jest.fn(),
   onMoveEnd: jest.fn(),
 };
 
@@ -58,7 +59,13 @@ test('reports a press east of the antimeridian with a wrapped longitude', () => 
   expect(PROPS.onPress).toHaveBeenCalledWith([-179, -16]);
 });
 
-test('reports the camera when the map comes to rest', () => {
+test('reports the start of a camera move', () => {
+  fireEvent(screen.getByTestId('Map'), 'regionWillChange');
+
+  expect(PROPS.onMoveStart).toHaveBeenCalledTimes(1);
+});
+
+test('reports the camera at the end of a move', () => {
   const nativeEvent = { center: [10, 50], zoom: 12, bearing: 0 };
 
   fireEvent(screen.getByTestId('Map'), 'regionDidChange', { nativeEvent });
