@@ -23,7 +23,7 @@ export interface Delivery<Payload> {
   reject: (rejection: Rejection) => Promise<void>;
 }
 
-interface OutboxOptions<Payload> extends OutboxStoreOptions<Payload> {
+export interface OutboxOptions<Payload> extends OutboxStoreOptions<Payload> {
   /**
    * Sends the pending items. Each one that it neither acknowledges nor rejects is retried later.
    * `signal` aborts at sign-out, after which no request may start.
