@@ -16,6 +16,8 @@ import {
 import type { Unsubscribe } from '@/platform/system';
 import { MINUTE_MS } from '@domain/time';
 
+import { evictLookups } from './evictLookups';
+
 /** Spread into the options of a query whose data must survive a restart. The data must be JSON. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
@@ -36,6 +38,7 @@ export async function restoreQueries(
   for (const value of await readValuesByPrefix(storage, getKeyPrefix(userId))) {
     hydrate(queryClient, JSON.parse(value) as DehydratedState);
   }
+  evictLookups(queryClient, userId);
 }
 
 function isRedundantUpdate(state: QueryState, storedState: QueryState | undefined): boolean {

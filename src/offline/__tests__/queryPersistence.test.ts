@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { getSpeciesDescriptionQueryKey, getUserQueryKey } from '@/api/queryKeys';
 import { createFakeStorage } from '@test/fakes/fakeStorage';
 
 import { PERSISTED_QUERY_OPTIONS, persistQueries, restoreQueries } from '../queryPersistence';
@@ -57,4 +58,31 @@ test('more queries than SQLite reads in one statement are restored', async () =>
 
   const restarted = await startClient(storage);
   expect(restarted.queryClient.getQueryCache().getAll()).toHaveLength(1200);
+});
+
+test('a restart evicts the oldest species description above 200 from the storage', async () => {
+  const { queryClient, storage } = await startClient();
+  for (let index = 1; index <= 201; index++) {
+    const queryKey = getSpeciesDescriptionQueryKey(`Species ${index}`);
+    queryClient.setQueryData(queryKey, 'description', { updatedAt: index });
+  }
+  const previousKeys = await storage.getAllKeys();
+
+  await startClient(storage);
+
+  expect(previousKeys.filter(key => !storage.values.has(key))).toEqual([
+    'queryCache/v1/robin/["speciesDescription","Species 1"]',
+  ]);
+});
+
+test('a restart keeps the profile of the signed-in user when it is the oldest', async () => {
+  const { queryClient, storage } = await startClient();
+  queryClient.setQueryData(getUserQueryKey('robin'), 'Robin', { updatedAt: 1 });
+  for (let index = 0; index < 200; index++) {
+    queryClient.setQueryData(getUserQueryKey(`user${index}`), 'Sam');
+  }
+
+  const restarted = await startClient(storage);
+
+  expect(restarted.queryClient.getQueryData(getUserQueryKey('robin'))).toBe('Robin');
 });
