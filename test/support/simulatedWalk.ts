@@ -6,27 +6,35 @@ import type { TrackFix } from '@domain/walk/track';
 
 import { toTestPosition } from './boundaryFiles';
 
-const SPEED_METERS_PER_SECOND = 1.3;
-const JUMP_METERS = 60;
-const MAX_JUMP_FIX_COUNT = 6;
+const DEFAULT_OPTIONS = {
+  seed: 1,
+  startMs: 0,
+  intervalSeconds: 1,
+  speedMetersPerSecond: 1.3,
+  /** The standard deviation on each axis. */
+  noiseMeters: 0,
+  /** Each jump displaces up to `maxJumpFixCount` consecutive fixes by `jumpMeters`. */
+  jumpCount: 0,
+  jumpMeters: 60,
+  maxJumpFixCount: 6,
+};
+export type WalkOptions = Partial<typeof DEFAULT_OPTIONS>;
 
-/**
- * Returns the fixes of a walk along `path`. `noiseMeters` is the standard deviation on each axis,
- * and each jump displaces up to six consecutive fixes by 60 m.
- */
-export function simulateWalk(
-  path: Offset[],
-  { seed = 1, noiseMeters = 0, jumpCount = 0, intervalSeconds = 1, startMs = 0 } = {},
-): TrackFix[] {
-  const getRandom = createRandom(seed);
-  const stepMeters = SPEED_METERS_PER_SECOND * intervalSeconds;
-  const offsets = mapEdges(path, ([startX, startY], [endX, endY]) => {
-    const length = Math.ceil(Math.hypot(endX - startX, endY - startY) / stepMeters);
-    return Array.from({ length }, (_, step): Offset => [
-      startX + ((endX - startX) * step) / length,
-      startY + ((endY - startY) * step) / length,
+function samplePath(path: Offset[], stepMeters: number): Offset[] {
+  return mapEdges(path, ([startX, startY], [endX, endY]) => {
+    const stepCount = Math.ceil(Math.hypot(endX - startX, endY - startY) / stepMeters);
+    return Array.from({ length: stepCount }, (_, stepIndex): Offset => [
+      startX + ((endX - startX) * stepIndex) / stepCount,
+      startY + ((endY - startY) * stepIndex) / stepCount,
     ]);
   }).flat();
+}
+
+/** Returns the fixes of a walk along `path`. */
+export function simulateWalk(path: Offset[], overrides: WalkOptions = {}): TrackFix[] {
+  const options = { ...DEFAULT_OPTIONS, ...overrides };
+  const getRandom = createRandom(options.seed);
+  const offsets = samplePath(path, options.speedMetersPerSecond * options.intervalSeconds);
 
   function displaceOffsets(targets: Offset[], distanceMeters: number) {
     const angle = 2 * Math.PI * getRandom();
@@ -37,17 +45,17 @@ export function simulateWalk(
   }
 
   for (const offset of offsets) {
-    displaceOffsets([offset], noiseMeters * Math.sqrt(-2 * Math.log(1 - getRandom())));
+    displaceOffsets([offset], options.noiseMeters * Math.sqrt(-2 * Math.log(1 - getRandom())));
   }
-  for (let jump = 0; jump < jumpCount; jump += 1) {
-    const start = Math.floor(getRandom() * offsets.length);
-    const end = start + Math.ceil(getRandom() * MAX_JUMP_FIX_COUNT);
-    displaceOffsets(offsets.slice(start, end), JUMP_METERS);
+  for (let jumpIndex = 0; jumpIndex < options.jumpCount; jumpIndex += 1) {
+    const startIndex = Math.floor(getRandom() * offsets.length);
+    const endIndex = startIndex + Math.ceil(getRandom() * options.maxJumpFixCount);
+    displaceOffsets(offsets.slice(startIndex, endIndex), options.jumpMeters);
   }
   return offsets.map((offset, index) => ({
     position: toTestPosition(offset),
     accuracyMeters: 5,
-    timestampMs: startMs + index * intervalSeconds * SECOND_MS,
+    timestampMs: options.startMs + index * options.intervalSeconds * SECOND_MS,
   }));
 }
 
