@@ -4,7 +4,9 @@ import { createLocalProjection } from '../geo/localProjection';
 import { createPolygon, wrapPosition, type Polygon } from '../geo/polygon';
 import { decodePolygon } from '../geo/polygonEncoding';
 import { positionSchema, type Position } from '../geo/position';
-import { listTrackPositions, trackSchema } from '../walk/track';
+import { listWalkedPositions } from '../walk/removeJumps';
+import { trackSchema } from '../walk/track';
+import { walkWarningSchema } from '../walk/walkWarning';
 import type { Field } from './field';
 
 /** The steps of the radius control, from just above the minimum area to just below the maximum. */
@@ -31,6 +33,8 @@ export const fieldDraftSchema = z.object({
   pinRadiusMeters: z.number(),
   upload: z.object({ fileName: z.string(), encodedPolygon: z.string() }).nullable(),
   track: trackSchema,
+  /** Applies to `vertices` from the end of a walk until the user confirms them. */
+  walkWarning: walkWarningSchema.nullable().default(null),
 });
 export type FieldDraft = z.infer<typeof fieldDraftSchema>;
 
@@ -46,6 +50,7 @@ export function createEmptyDraft(fieldId: string, mode: EditorMode): FieldDraft 
     pinRadiusMeters: DEFAULT_PIN_RADIUS_METERS,
     upload: null,
     track: [],
+    walkWarning: null,
   };
 }
 
@@ -84,7 +89,7 @@ export function buildDraftPolygon(draft: FieldDraft): Polygon | null {
     case 'upload':
       return upload && decodePolygon(upload.encodedPolygon);
     case 'walk':
-      return joinVertices([listTrackPositions(draft.track)]);
+      return joinVertices([listWalkedPositions(draft.track)]);
   }
 }
 

@@ -1,4 +1,5 @@
-import type { Bounds, Position } from './position';
+import { sumValues } from '../math';
+import { computeDistanceMeters, type Bounds, type Position } from './position';
 
 /** Positions of a closed ring: the last one repeats the first. */
 export type Ring = Position[];
@@ -45,6 +46,10 @@ export function mapEdges<Vertex, Result>(
   transform: (start: Vertex, end: Vertex, edgeIndex: number) => Result,
 ): Result[] {
   return path.slice(1).map((end, edgeIndex) => transform(path[edgeIndex] ?? end, end, edgeIndex));
+}
+
+export function computePathLengthMeters(path: readonly Position[]): number {
+  return sumValues(mapEdges(path, computeDistanceMeters));
 }
 
 export function computeBounds(positions: readonly Position[]): Bounds {

@@ -2,33 +2,22 @@ import simplify from 'simplify-js';
 
 import { validateBoundary } from '../boundary/validateBoundary';
 import { createLocalProjection, type PlanePoint } from '../geo/localProjection';
-import { createPolygon, wrapPosition } from '../geo/polygon';
+import { computePathLengthMeters, createPolygon, wrapPosition } from '../geo/polygon';
 import type { Position } from '../geo/position';
 import { projectOntoSegment } from '../geo/segment';
-import { computeTrackLengthMeters, listTrackPositions, type Track } from './track';
+import { computeMedian } from './computeMedian';
 
 const MIN_TOLERANCE_METERS = 3;
 const TOLERANCE_PER_METER_OF_NOISE = 5;
-/** Scales the tolerance down for a garden. */
+/** Limits the tolerance of a short track, so that a small polygon keeps its corners. */
 const TOLERANCE_PER_METER_WALKED = 1 / 40;
-/** Larger tolerances are tried in turn, to remove the knots left by standing still. */
+/** Larger tolerances are tried in turn, to remove the loops that noise adds during a stop. */
 const TOLERANCE_FACTORS = [1, 1.5, 2, 3];
-const CLOSING_RADIUS_METERS = 25;
 const FIT_ITERATION_COUNT = 10;
-
-/** Drops the points walked after passing the start again. */
-function trimOvershoot(points: PlanePoint[]): PlanePoint[] {
-  const distances = points.map(({ x, y }, index) =>
-    index > points.length * 0.75 ? Math.hypot(x, y) : Infinity,
-  );
-  const minDistance = Math.min(...distances);
-  if (minDistance > CLOSING_RADIUS_METERS) return points;
-  return points.slice(0, distances.indexOf(minDistance) + 1);
-}
 
 /** Returns the median distance of a point from the line between its neighbors. */
 function estimateNoiseMeters(points: PlanePoint[]): number {
-  const distances = points.map((point, index) => {
+  const distancesMeters = points.map((point, index) => {
     const { offset } = projectOntoSegment(
       point,
       points[index - 1] ?? point,
@@ -36,7 +25,7 @@ function estimateNoiseMeters(points: PlanePoint[]): number {
     );
     return Math.hypot(offset.x, offset.y);
   });
-  return distances.sort((first, second) => first - second)[Math.floor(points.length / 2)] ?? 0;
+  return computeMedian(distancesMeters);
 }
 
 /** Moves each corner one step toward the least-squares fit of its two edges to their points. */
@@ -73,14 +62,13 @@ function fitCorners(points: PlanePoint[], toleranceMeters: number): PlanePoint[]
   return corners;
 }
 
-/** Returns the corners of the walked boundary. If its edges really cross, the user corrects them. */
-export function simplifyTrack(track: Track): Position[] {
-  const positions = listTrackPositions(track);
+/** Returns the corners of the loop through `positions`. A self-intersecting loop stays so. */
+export function simplifyTrack(positions: Position[]): Position[] {
   const { toPoint, toPosition } = createLocalProjection(positions[0] ?? [0, 0]);
-  const points = trimOvershoot(positions.map(toPoint));
+  const points = positions.map(toPoint);
   const toleranceMeters = Math.min(
     Math.max(MIN_TOLERANCE_METERS, estimateNoiseMeters(points) * TOLERANCE_PER_METER_OF_NOISE),
-    computeTrackLengthMeters(track) * TOLERANCE_PER_METER_WALKED,
+    computePathLengthMeters(positions) * TOLERANCE_PER_METER_WALKED,
   );
   const buildVertices = (factor: number) =>
     fitCorners(points, factor * toleranceMeters).map(corner => wrapPosition(toPosition(corner)));

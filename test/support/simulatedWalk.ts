@@ -1,8 +1,9 @@
 import { createRandom } from '@dev/random';
 import type { Offset } from '@dev/samples/samplePolygons';
+import { createLocalProjection } from '@domain/geo/localProjection';
 import { mapEdges } from '@domain/geo/polygon';
 import { SECOND_MS } from '@domain/time';
-import type { TrackFix } from '@domain/walk/track';
+import { appendFix, type Track, type TrackFix } from '@domain/walk/track';
 
 import { toTestPosition } from './boundaryFiles';
 
@@ -61,4 +62,22 @@ export function simulateWalk(path: Offset[], overrides: WalkOptions = {}): Track
 
 export function closePath(corners: Offset[]): Offset[] {
   return [...corners, ...corners.slice(0, 1)];
+}
+
+/** Returns `fixes` with those from `startIndex` up to `endIndex` displaced by `offset`. */
+export function displaceFixes(
+  fixes: TrackFix[],
+  [x, y]: Offset,
+  startIndex: number,
+  endIndex = fixes.length,
+): TrackFix[] {
+  return fixes.map((fix, index) =>
+    index >= startIndex && index < endIndex
+      ? { ...fix, position: createLocalProjection(fix.position).toPosition({ x, y }) }
+      : fix,
+  );
+}
+
+export function recordTrack(fixes: TrackFix[]): Track {
+  return fixes.reduce(appendFix, []);
 }

@@ -1,13 +1,20 @@
+import { buildSquareOffsets } from '@dev/samples/samplePolygons';
 import { listSquareCorners, TEST_CENTER, toTestPosition } from '@test/support/boundaryFiles';
+import { recordTrack, simulateWalk } from '@test/support/simulatedWalk';
 
 import { evaluateDraft } from '../draftShape';
-import { createEmptyDraft, PIN_RADII_METERS } from '../fieldDraft';
+import { createEmptyDraft, fieldDraftSchema, PIN_RADII_METERS } from '../fieldDraft';
 import { insertVertex } from '../insertVertex';
 
 const CORNERS = listSquareCorners(400);
 const DRAWING = createEmptyDraft('field', 'draw');
 const PIN = { ...createEmptyDraft('field', 'pin'), pinCenter: TEST_CENTER };
+const WALK = createEmptyDraft('field', 'walk');
 const ZOOM = 15;
+
+test('a stored draft without walkWarning parses', () => {
+  expect(fieldDraftSchema.parse({ ...DRAWING, walkWarning: undefined })).toEqual(DRAWING);
+});
 
 describe('evaluateDraft', () => {
   test('has no shape below three vertices', () => {
@@ -34,6 +41,18 @@ describe('evaluateDraft', () => {
     );
 
     expect(invalidRadii).toEqual([]);
+  });
+
+  test('reports a gap in a walk that is in progress', () => {
+    const track = recordTrack(simulateWalk(buildSquareOffsets(200)).toSpliced(114, 80));
+
+    expect(evaluateDraft({ ...WALK, track })?.walkWarning?.cause).toBe('gap');
+  });
+
+  test('does not report the closing edge of a walk that is in progress as a gap', () => {
+    const track = recordTrack(simulateWalk(buildSquareOffsets(200)));
+
+    expect(evaluateDraft({ ...WALK, track })?.walkWarning).toBeNull();
   });
 });
 

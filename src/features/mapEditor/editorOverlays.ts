@@ -13,10 +13,12 @@ import type { DraftShape } from '@domain/fields/draftShape';
 import type { FieldDraft } from '@domain/fields/fieldDraft';
 import { wrapPosition } from '@domain/geo/polygon';
 import type { Position } from '@domain/geo/position';
-import { listTrackPositions } from '@domain/walk/track';
+import { listWalkedPositions } from '@domain/walk/removeJumps';
 
 /** Beyond this, numbered discs would hide the boundary, so vertices are plain dots. */
 const MAX_NUMBERED_VERTEX_COUNT = 30;
+const THICK_LINE_WIDTH = 4.5;
+const DASHED_LINE_WIDTH = 8;
 const DIGIT_OFFSETS = { onlyDigit: 0, tensDigit: -4, unitsDigit: 3.5 };
 
 const LINE_LAYERS: MapLayer[] = [
@@ -25,6 +27,18 @@ const LINE_LAYERS: MapLayer[] = [
     type: 'line',
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] },
+  },
+];
+
+const DASHED_LINE_LAYERS: MapLayer[] = [
+  {
+    id: 'editor-dashed-line',
+    type: 'line',
+    paint: {
+      'line-color': ['get', 'color'],
+      'line-width': ['get', 'width'],
+      'line-dasharray': [1, 1],
+    },
   },
 ];
 
@@ -85,21 +99,30 @@ function buildVertexFeatures(vertices: Position[], activeIndex: number): Feature
   });
 }
 
-/** The layers that the editor draws over the outline: the track, crossing edges and vertices. */
+/** The layers that the editor draws over the outline: the track, faulty edges and vertices. */
 export function buildEditorOverlays(
   draft: FieldDraft,
   shape: DraftShape | null,
   selectedIndex: number | null,
 ): MapOverlay[] {
   const vertices = draft.mode === 'draw' ? draft.vertices : [];
-  const trackPositions = draft.mode === 'walk' ? listTrackPositions(draft.track) : [];
+  const trackPositions = draft.mode === 'walk' ? listWalkedPositions(draft.track) : [];
   const trackStart = { radius: 6, color: colors.goldOnGreen, strokeColor: colors.card };
   return [
     createOverlay('editorLines', LINE_LAYERS, [
       ...buildLineFeatures(shape ? [] : vertices, colors.card, OUTLINE_APPEARANCE.width),
-      ...buildLineFeatures(trackPositions, colors.goldOnGreen, 4.5),
-      ...(shape?.crossingEdges ?? []).flatMap(edge => buildLineFeatures(edge, colors.red, 4.5)),
+      ...buildLineFeatures(trackPositions, colors.goldOnGreen, THICK_LINE_WIDTH),
+      ...(shape?.crossingEdges ?? []).flatMap(edge =>
+        buildLineFeatures(edge, colors.red, THICK_LINE_WIDTH),
+      ),
     ]),
+    createOverlay(
+      'editorDashedLines',
+      DASHED_LINE_LAYERS,
+      (shape?.walkWarning?.edges ?? []).flatMap(edge =>
+        buildLineFeatures(edge, colors.amber, DASHED_LINE_WIDTH),
+      ),
+    ),
     createOverlay('editorVertices', VERTEX_LAYERS, [
       ...trackPositions.slice(0, 1).map(position => createPointFeature(position, trackStart)),
       ...buildVertexFeatures(vertices, selectedIndex ?? vertices.length - 1),

@@ -47,7 +47,7 @@ export function MapEditor({ initialDraft }: { initialDraft: FieldDraft }) {
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <Column flex={1} gap="md" justify="space-between" style={styles.mapControls}>
         <EditorHeader onLocationFound={camera.moveCamera}>
-          <ModeSwitch draft={draft} isZoomedOut={camera.isZoomedOut} onChange={editor.selectMode} />
+          <ModeSwitch editor={editor} isZoomedOut={camera.isZoomedOut} />
         </EditorHeader>
         <Row gap="sm" style={styles.mapButtons}>
           {draft.mode === 'draw' && draft.vertices.length > 0 && (
@@ -55,7 +55,7 @@ export function MapEditor({ initialDraft }: { initialDraft: FieldDraft }) {
               icon={Eraser}
               label="Clear all corners"
               variant="light"
-              onPress={() => drawing.replaceShape([])}
+              onPress={drawing.clearShape}
             />
           )}
           <LocateButton camera={camera} />

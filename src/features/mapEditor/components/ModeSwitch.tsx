@@ -8,8 +8,9 @@ import { AppText, SegmentedControl } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { colors, radii, spacing } from '@/theme';
 import { MIN_VERTEX_COUNT } from '@domain/boundary';
-import type { EditorMode, FieldDraft } from '@domain/fields/fieldDraft';
 import { formatCount } from '@domain/format/numbers';
+
+import type { DraftController } from '../hooks/useDraft';
 
 const MODE_OPTIONS = [
   { value: 'draw', label: 'Draw', icon: PenTool },
@@ -24,12 +25,11 @@ function getDrawingHint(vertexCount: number): string {
   return `Add ${formatCount(MIN_VERTEX_COUNT - vertexCount, 'more corner')} to continue.`;
 }
 
-function getHint(
-  { mode, vertices, pinCenter, track }: FieldDraft,
-  isZoomedOut: boolean,
-): string | null {
-  if (isZoomedOut && (mode === 'draw' || mode === 'pin'))
+function getHint({ draft, shape }: DraftController, isZoomedOut: boolean): string | null {
+  const { mode, vertices, pinCenter } = draft;
+  if (isZoomedOut && (mode === 'draw' || mode === 'pin')) {
     return 'Search for your land, or tap to zoom in.';
+  }
   switch (mode) {
     case 'draw':
       return getDrawingHint(vertices.length);
@@ -38,29 +38,29 @@ function getHint(
     case 'upload':
       return null;
     case 'walk':
-      return track.length < MIN_VERTEX_COUNT
-        ? 'Walk the edge with this screen open.'
+      if (!shape) return 'Walk the edge with this screen open.';
+      return shape.walkWarning
+        ? 'GPS missed the dashed parts. Keep going.'
         : 'Finish when you’re back at the start.';
   }
 }
 
 interface ModeSwitchProps {
-  draft: FieldDraft;
+  editor: DraftController;
   isZoomedOut: boolean;
-  onChange: (mode: EditorMode) => void;
 }
 
 /** The four modes, and a hint that says what to do next in the current one. */
-export function ModeSwitch({ draft, isZoomedOut, onChange }: ModeSwitchProps) {
+export function ModeSwitch({ editor, isZoomedOut }: ModeSwitchProps) {
   const offlineHint = useIsOnline() ? null : 'Offline: imagery may be missing.';
-  const hint = [getHint(draft, isZoomedOut), offlineHint].filter(Boolean).join('\n');
+  const hint = [getHint(editor, isZoomedOut), offlineHint].filter(Boolean).join('\n');
   return (
     <>
       <SegmentedControl
         surface="map"
         options={MODE_OPTIONS}
-        value={draft.mode}
-        onChange={onChange}
+        value={editor.draft.mode}
+        onChange={editor.selectMode}
       />
       {hint !== '' && (
         <View style={styles.hint}>

@@ -15,11 +15,12 @@ import { useUnitSystem } from '@/hooks/useUnitSystem';
 import type { LocationFix } from '@/platform/location';
 import { spacing } from '@/theme';
 import { formatLength } from '@domain/format/units';
+import { computePathLengthMeters } from '@domain/geo/polygon';
 import { computeDistanceMeters, type Position } from '@domain/geo/position';
-import { simplifyTrack } from '@domain/walk/simplifyTrack';
+import { finishWalk } from '@domain/walk/finishWalk';
+import { listWalkedPositions } from '@domain/walk/removeJumps';
 import {
   appendFix,
-  computeTrackLengthMeters,
   MAX_TRACK_POINT_COUNT,
   MAX_WALK_ACCURACY_METERS,
   trimTrack,
@@ -72,14 +73,16 @@ interface WalkPanelProps {
 }
 
 export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
+  const { shape } = editor;
   const { track } = editor.draft;
+  const walkedPositions = listWalkedPositions(track);
   const cameraCenterRef = useRef<Position>(null);
   const { isDenied, isRecording, accuracyMeters, toggleRecording } = useWalkRecorder(handleFix);
 
   function handleFix(fix: LocationFix) {
     editor.transformDraft(current => ({ ...current, track: appendFix(current.track, fix) }));
 
-    const center = track.at(-1)?.position ?? fix.position;
+    const center = walkedPositions.at(-1) ?? fix.position;
     const previousCenter = cameraCenterRef.current;
     if (
       previousCenter &&
@@ -97,9 +100,9 @@ export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
   }
 
   function handleFinish() {
-    drawing.replaceShape(simplifyTrack(track));
+    drawing.replaceShape(finishWalk(track));
     editor.updateDraft({ mode: 'draw' });
-    camera.showPolygon(editor.shape?.polygon ?? null);
+    camera.showPolygon(shape?.polygon ?? null);
   }
 
   if (isDenied) return <LocationDeniedPanel />;
@@ -129,9 +132,9 @@ export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
         )}
       </Row>
       <ShapeFigures
-        areaHa={editor.shape?.areaHa}
+        areaHa={shape?.walkWarning ? undefined : shape?.areaHa}
         lengthLabel="Walked"
-        lengthMeters={hasStarted ? computeTrackLengthMeters(track) : undefined}
+        lengthMeters={hasStarted ? computePathLengthMeters(walkedPositions) : undefined}
       />
       {track.length >= MAX_TRACK_POINT_COUNT && (
         <Notice tone="amber" message="This walk can’t get any longer. Finish, and draw the rest." />
@@ -148,7 +151,7 @@ export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
           <ActionButton
             label="Finish"
             icon={Check}
-            isDisabled={!editor.shape}
+            isDisabled={!shape}
             onPress={handleFinish}
             style={styles.action}
           />

@@ -6,16 +6,16 @@ import type { Position } from '@domain/geo/position';
 
 import type { DraftController } from './useDraft';
 
-type Drawing = Pick<FieldDraft, 'vertices' | 'holes'>;
+type Drawing = Pick<FieldDraft, 'vertices' | 'holes' | 'walkWarning'>;
 
 /** The edits of Draw mode, with their undo history and the selected vertex. */
 export function useDrawing({ draft, updateDraft, previewChanges }: DraftController) {
-  const { vertices, holes } = draft;
+  const { vertices, holes, walkWarning } = draft;
   const [undoStack, setUndoStack] = useState<Drawing[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   function commitChanges(changes: Partial<Drawing>) {
-    setUndoStack([...undoStack, { vertices, holes }]);
+    setUndoStack([...undoStack, { vertices, holes, walkWarning }]);
     setSelectedIndex(null);
     updateDraft(changes);
   }
@@ -38,8 +38,9 @@ export function useDrawing({ draft, updateDraft, previewChanges }: DraftControll
       commitChanges(replaceVertex(index, position)),
     removeSelectedVertex: () =>
       commitChanges({ vertices: vertices.filter((_, index) => index !== selectedIndex) }),
-    replaceShape: (nextVertices: Position[]) =>
-      commitChanges({ vertices: nextVertices, holes: [] }),
+    replaceShape: (shape: Omit<Drawing, 'holes'>) => commitChanges({ ...shape, holes: [] }),
+    clearShape: () => commitChanges({ vertices: [], holes: [], walkWarning: null }),
+    dismissWalkWarning: () => commitChanges({ walkWarning: null }),
     undoChange: () => {
       setUndoStack(undoStack.slice(0, -1));
       setSelectedIndex(null);
