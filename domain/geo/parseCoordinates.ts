@@ -1,6 +1,13 @@
 import { positionSchema, type Position } from './position';
 
-const MAP_LINK_PATTERN = /(?:^geo:|@|[?&](?:q|ll|query|coordinate)=)(-?[\d.]+)(?:,|%2C)(-?[\d.]+)/i;
+/** A link can hold both a marker and the center of its view, so marker patterns come first. */
+const MAP_LINK_PATTERNS = [
+  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
+  /(?:[?&](?:q|ll|query|coordinate)=|\/(?:search|place)\/)(-?[\d.]+)(?:,|%2C)(?:\+|%20)?(-?[\d.]+)/i,
+  /(?:^geo:|@)(-?[\d.]+),(-?[\d.]+)/i,
+  /#map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/,
+];
 const AXIS_LABEL_PATTERN = /^LAT[A-Z]*\s*[:=]?(.+?)(?:LON|LNG)[A-Z]*\s*[:=]?(.+)$/;
 const POSTCODE_PATTERN = /^\s*\d+ \d+\s*$/;
 const UNIT_SYMBOL_PATTERN = /[°º˚'"′″‘’“”()[\]]/g;
@@ -53,7 +60,8 @@ function findSecondAngleIndex(tokens: string[]): number {
 export function parseCoordinates(text: string): Position | null {
   if (POSTCODE_PATTERN.test(text)) return null;
 
-  const tokens = splitTokens(MAP_LINK_PATTERN.exec(text)?.slice(1).join(' ') ?? text.trim());
+  const linkMatch = MAP_LINK_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);
+  const tokens = splitTokens(linkMatch?.slice(1).join(' ') ?? text.trim());
   const splitIndex = findSecondAngleIndex(tokens);
   const first = parseAngle(tokens.slice(0, splitIndex));
   const second = parseAngle(tokens.slice(splitIndex));
