@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton, IconButton, Notice, Row, showErrorToast, Tag } from '@/components/ui';
@@ -47,7 +47,7 @@ function AccuracyTag({ accuracyMeters }: { accuracyMeters: number | null }) {
   );
 }
 
-function LocationDeniedPanel() {
+function LocationDeniedPanel({ extraAction }: { extraAction: ReactNode }) {
   const { permissions } = useDevice();
   return (
     <>
@@ -57,11 +57,15 @@ function LocationDeniedPanel() {
         title="Location access is off"
         message="Wildacre follows your position to record the boundary as you walk it."
       />
-      <ActionButton
-        label="Open Settings"
-        icon={Settings}
-        onPress={() => void permissions.openSettings().catch(showErrorToast)}
-      />
+      <Row gap="md">
+        <ActionButton
+          label="Open Settings"
+          icon={Settings}
+          onPress={() => void permissions.openSettings().catch(showErrorToast)}
+          style={styles.action}
+        />
+        {extraAction}
+      </Row>
     </>
   );
 }
@@ -105,7 +109,16 @@ export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
     camera.showPolygon(shape?.polygon ?? null);
   }
 
-  if (isDenied) return <LocationDeniedPanel />;
+  const finishButton = (
+    <ActionButton
+      label="Finish"
+      icon={Check}
+      isDisabled={!shape}
+      onPress={handleFinish}
+      style={styles.action}
+    />
+  );
+  if (isDenied) return <LocationDeniedPanel extraAction={shape && finishButton} />;
 
   const hasStarted = isRecording || track.length > 0;
   return (
@@ -148,13 +161,7 @@ export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
             onPress={handleToggle}
             style={styles.action}
           />
-          <ActionButton
-            label="Finish"
-            icon={Check}
-            isDisabled={!shape}
-            onPress={handleFinish}
-            style={styles.action}
-          />
+          {finishButton}
         </Row>
       ) : (
         <ActionButton label="Start walking" icon={Footprints} onPress={handleToggle} />
