@@ -16,7 +16,7 @@ export interface Boundary {
 
 export const BOUNDARY_ERROR_MESSAGES = {
   no_boundary: 'No boundary found in file',
-  malformed_file: 'This file is damaged, or it isn’t GeoJSON, KML or KMZ.',
+  malformed_file: 'This file is empty or damaged, or it isn’t GeoJSON, KML or KMZ.',
   file_too_large: 'This file holds more than 5 MB. Export only the boundary that you need.',
   projected_coordinates:
     'These coordinates aren’t longitude and latitude. Export the file again as WGS 84 (EPSG:4326).',

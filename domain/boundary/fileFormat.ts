@@ -18,7 +18,7 @@ export class BoundaryFileError extends Error {
 
 /** Parses one coordinate, which KML and some GeoJSON exporters write as text. */
 export function parseDegrees(value: unknown): number {
-  const degrees = typeof value === 'string' && value !== '' ? Number(value) : value;
+  const degrees = typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
   if (typeof degrees === 'number' && Number.isFinite(degrees)) return degrees;
   throw new BoundaryFileError('malformed_file', `Coordinate ${String(value)} is not a number`);
 }

@@ -66,6 +66,7 @@ describe('parseBoundaryFile', () => {
     ['no content', 'malformed_file', ''],
     ['truncated JSON', 'malformed_file', JSON.stringify(FEATURE).slice(0, -5)],
     ['a coordinate that is not a number', 'malformed_file', KML.replace(',42.', ',x.')],
+    ['a blank coordinate', 'malformed_file', formatCollection(SQUARE).replace(/-93\.\d+/, '" "')],
     [
       'KML truncated long after its first polygon',
       'malformed_file',

@@ -38,7 +38,7 @@ function describeFile(
 }
 
 export function UploadPanel({ shape, fileImport, onContinue }: UploadPanelProps) {
-  const { errorMessage, isReading, chooseFile } = fileImport;
+  const { errorText, isReading, chooseFile } = fileImport;
   const { icon, tone, title, caption } = describeFile(fileImport, shape !== null);
 
   return (
@@ -65,7 +65,7 @@ export function UploadPanel({ shape, fileImport, onContinue }: UploadPanelProps)
           />
         )}
       </Row>
-      {errorMessage !== null && <Notice tone="red" icon={CircleAlert} message={errorMessage} />}
+      {errorText && <Notice tone="red" icon={CircleAlert} {...errorText} />}
       {shape && (
         <ShapeFigures
           areaHa={shape.areaHa}

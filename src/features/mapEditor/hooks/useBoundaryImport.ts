@@ -23,6 +23,16 @@ type Selection = PolygonSource & { result: BoundaryFileResult };
 
 const UNREADABLE_FILE_MESSAGE =
   'This file couldn’t be opened. Save it to your phone and try again.';
+const NO_BOUNDARY_HINT =
+  'Export an area as GeoJSON or KML. Points, lines and shapefiles can’t be used.';
+
+function describeRefusal(result: BoundaryFileResult | undefined) {
+  if (!result || result.ok) return null;
+  const message = BOUNDARY_ERROR_MESSAGES[result.errorCode];
+  return result.errorCode === 'no_boundary'
+    ? { title: message, message: NO_BOUNDARY_HINT }
+    : { message };
+}
 
 /** Returns the name in the file, unless it is a program's default or was decoded with errors. */
 function suggestName(result: BoundaryFileResult | undefined): string {
@@ -70,21 +80,23 @@ export function useBoundaryImport(
     if (polygon) onImported(polygon);
   }
 
-  const read = useMutation({
+  const readMutation = useMutation({
     mutationFn: (source: PolygonSource | null) => (source ? readPolygon(source) : pickFile()),
     onSuccess: next => next && applySelection(next),
   });
-  const refusalMessage = result?.ok === false ? BOUNDARY_ERROR_MESSAGES[result.errorCode] : null;
 
   return {
     fileName: selection?.fileName ?? draft.upload?.fileName ?? null,
     polygonIndex: selection?.polygonIndex ?? 0,
     hasMorePolygons: result?.hasMorePolygons ?? false,
-    errorMessage: read.isError ? UNREADABLE_FILE_MESSAGE : refusalMessage,
-    isReading: read.isPending,
-    chooseFile: () => read.mutate(null),
+    errorText: readMutation.isError
+      ? { message: UNREADABLE_FILE_MESSAGE }
+      : describeRefusal(result),
+    isReading: readMutation.isPending,
+    chooseFile: () => readMutation.mutate(null),
     readNextPolygon: () => {
-      if (selection) read.mutate({ ...selection, polygonIndex: selection.polygonIndex + 1 });
+      if (selection)
+        readMutation.mutate({ ...selection, polygonIndex: selection.polygonIndex + 1 });
     },
   };
 }
