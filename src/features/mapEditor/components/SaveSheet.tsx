@@ -29,6 +29,12 @@ export function SaveSheet({ editor, isOpen, onSaved, onClose }: SaveSheetProps) 
 
   const subtitle = formatAreaInBothUnits(shape.areaHa, unitSystem);
   const saveDraft = (name: string) => save.mutate({ ...draft, name }, { onSuccess: onSaved });
+
+  function handleClose() {
+    if (save.isError) save.reset();
+    onClose();
+  }
+
   const offlineNotice = !isOnline && (
     <Notice
       tone="amber"
@@ -50,14 +56,14 @@ export function SaveSheet({ editor, isOpen, onSaved, onClose }: SaveSheetProps) 
         onSubmit={saveDraft}
         onClose={name => {
           if (name !== draft.name) editor.updateDraft({ name });
-          onClose();
+          handleClose();
         }}
       />
     );
   }
 
   return (
-    <Sheet title="Save this boundary?" subtitle={subtitle} onClose={onClose}>
+    <Sheet title="Save this boundary?" subtitle={subtitle} onClose={handleClose}>
       <AppText variant="body" color="textSecondary">
         The land data and scores of {draft.name} will be worked out again for the new shape.
       </AppText>
