@@ -4,8 +4,8 @@ import type { Position } from '../geo/position';
 import { sumValues } from '../math';
 import { MIN_VERTEX_COUNT } from './boundary';
 
-/** Snaps `positions` to the grid, removes repeats and jumps of a whole turn, and closes the ring. */
-function cleanRing(positions: Position[], startLongitude: number): Ring {
+/** Snaps `positions` to the grid, unwraps longitudes, removes duplicates and closes the ring. */
+function normalizeRing(positions: Position[], startLongitude: number): Ring {
   const ring: Ring = [];
   let previous: Position | undefined;
   for (const position of positions.concat(positions.slice(0, 1))) {
@@ -38,7 +38,7 @@ export function normalizePolygon({ coordinates }: Polygon): Polygon {
   return {
     type: 'Polygon',
     coordinates: coordinates
-      .map(positions => cleanRing(positions, startLongitude))
+      .map(positions => normalizeRing(positions, startLongitude))
       .filter((ring, index) => index === 0 || ring.length > MIN_VERTEX_COUNT)
       .map((ring, index) => (isClockwise(ring) === (index === 0) ? ring.reverse() : ring)),
   };

@@ -10,7 +10,7 @@ import { fieldSchema } from './field';
 export const MAX_FIELD_NAME_LENGTH = 60;
 export const DAILY_FIELD_LIMIT = 50;
 
-/** On a weak signal, the editor waits this long before it leaves the field to the outbox. */
+/** After this timeout, the editor queues the draft in the outbox. */
 const SAVE_TIMEOUT_SECONDS = 30;
 /** Fits a Firestore document of 1 MiB, and 100,000 vertices that are up to 0.16 degrees apart. */
 const MAX_ENCODED_POLYGON_LENGTH = 1_040_000;

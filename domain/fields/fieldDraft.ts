@@ -54,7 +54,7 @@ export function createEmptyDraft(fieldId: string, mode: EditorMode): FieldDraft 
   };
 }
 
-/** Starts from the outline, because a finger cannot edit thousands of vertices. */
+/** Uses the outline, because the full boundary can have too many vertices to edit by touch. */
 export function createEditDraft({ id, name, encodedOutline }: Field): FieldDraft {
   const [vertices = [], ...holes] = decodePolygon(encodedOutline).coordinates.map(ring =>
     ring.slice(0, -1).map(position => wrapPosition(position)),

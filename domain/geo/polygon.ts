@@ -67,7 +67,7 @@ export function getBoundsCenter([west, south, east, north]: Bounds): Position {
   return [(west + east) / 2, (south + north) / 2];
 }
 
-/** Shifts `position` by whole turns to within 180 degrees of `referenceLongitude`. */
+/** Shifts `position` by a multiple of 360 degrees to within 180 degrees of `referenceLongitude`. */
 export function wrapPosition(position: Position, referenceLongitude = 0): Position {
   const turnCount = Math.round((position[0] - referenceLongitude) / 360);
   return [position[0] - 360 * turnCount, position[1]];

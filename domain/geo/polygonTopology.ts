@@ -1,7 +1,7 @@
 import { areBoxesOverlapping, type EdgeChain, type EdgeIndex, type PolygonEdge } from './edgeIndex';
 import { classifyEdges, computeOrientation } from './edgeIntersection';
 
-/** Long, dense zigzags defeat the index. Surveyed boundaries have about one pair for each chain. */
+/** Overlapping bounding boxes make the search quadratic. A typical chain has about one pair. */
 const MAX_CHAIN_PAIR_COUNT = 400_000;
 
 /** A ring may not meet itself. Two rings may touch at a point, as in OGC Simple Features. */
@@ -19,8 +19,9 @@ function collectConflicts(first: EdgeChain, second: EdgeChain, conflicts: Set<Po
   first.edges.forEach((edge, index) => {
     if (!areBoxesOverlapping(edge, second)) return;
     for (const other of first === second ? second.edges.slice(index + 2) : second.edges) {
-      if (areBoxesOverlapping(edge, other) && isConflict(edge, other))
+      if (areBoxesOverlapping(edge, other) && isConflict(edge, other)) {
         conflicts.add(edge).add(other);
+      }
     }
   });
 }

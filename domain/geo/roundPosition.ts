@@ -1,7 +1,7 @@
 import { roundToDecimals } from '../math';
 import type { Position } from './position';
 
-/** Rounds `position`, by default to about 1 km, which hides the user and makes a shared cache key. */
+/** Rounds `position`, by default to about 1 km, for privacy and for a shared cache key. */
 export function roundPosition([longitude, latitude]: Position, decimalCount = 2): Position {
   return [roundToDecimals(longitude, decimalCount), roundToDecimals(latitude, decimalCount)];
 }

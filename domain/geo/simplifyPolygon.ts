@@ -20,7 +20,7 @@ type ProjectedVertex = PlanePoint & { position: Position };
 const INITIAL_TOLERANCE_METERS = 0.1;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 const MIN_RING_LENGTH = 4;
-/** Limits the number of holes, so that they cannot crowd out the detail of the outer ring. */
+/** Limits the number of holes, so that most of `maxVertexCount` remains for the outer ring. */
 const VERTEX_BUDGET_PER_HOLE = 20;
 /** Douglas-Peucker is recursive, and quadratic on a zigzag, so it runs on sections of this size. */
 const SECTION_EDGE_COUNT = 500;
@@ -62,12 +62,16 @@ export function simplifyPolygon(polygon: Polygon, maxVertexCount: number): Polyg
   let [outerRing = [], ...holes] = [getOuterRing(polygon), ...keptHoles].map(ring =>
     ring.map(position => ({ ...toPoint(position), position })),
   );
-  for (let tolerance = INITIAL_TOLERANCE_METERS; ; tolerance *= TOLERANCE_GROWTH_FACTOR) {
-    outerRing = simplifyRing(outerRing, tolerance);
+  for (
+    let toleranceMeters = INITIAL_TOLERANCE_METERS;
+    ;
+    toleranceMeters *= TOLERANCE_GROWTH_FACTOR
+  ) {
+    outerRing = simplifyRing(outerRing, toleranceMeters);
     if (outerRing.length < MIN_RING_LENGTH) return createRectangle(bounds);
 
     holes = holes
-      .map(hole => simplifyRing(hole, tolerance))
+      .map(hole => simplifyRing(hole, toleranceMeters))
       .filter(hole => hole.length >= MIN_RING_LENGTH);
     const coordinates = [outerRing, ...holes].map(ring => ring.map(vertex => vertex.position));
     const candidate: Polygon = { type: 'Polygon', coordinates };

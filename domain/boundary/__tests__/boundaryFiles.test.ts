@@ -82,7 +82,7 @@ describe('parseBoundaryFile', () => {
     expect(parseContent(content)).toEqual({ ok: false, errorCode });
   });
 
-  test('takes the first polygon and reports that more follow', () => {
+  test('returns the first of two polygons with hasMorePolygons', () => {
     const content = formatKmlDocument([formatPlacemark(SQUARE, 'North'), PLACEMARK]);
 
     expect(parseContent(content)).toMatchObject({ name: 'North', hasMorePolygons: true });
@@ -94,7 +94,7 @@ describe('parseBoundaryFile', () => {
     expect(parseContent(content, 1)).toMatchObject({ name: 'South', hasMorePolygons: false });
   });
 
-  test('reports that more follow a refused polygon', () => {
+  test('sets hasMorePolygons when the first of two polygons is refused', () => {
     expect(parseContent(formatCollection(buildSquare(5), SQUARE))).toEqual({
       ok: false,
       errorCode: 'area_too_small',

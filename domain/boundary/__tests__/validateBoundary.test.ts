@@ -141,7 +141,7 @@ test('keeps longitudes continuous across the antimeridian', () => {
   expect(bounds).toEqual([179.99, -16.01, 180.01, -16]);
 });
 
-test('refuses the whole world as too large', () => {
+test('refuses a rectangle from -180 to 180 degrees as area_too_large', () => {
   expect(getOutcome(validateBoundary(createRectangle([-180, -90, 180, 90])))).toBe(
     'area_too_large',
   );
@@ -157,7 +157,7 @@ test('refuses 100,001 vertices', () => {
   expect(getOutcome(validateRings(buildShorelineOffsets(100_001, 1000)))).toBe('too_many_vertices');
 });
 
-test('refuses a polygon that is too intricate to check', () => {
+test('refuses a polygon that exceeds the chain pair limit', () => {
   const nestedRings = Array.from({ length: 1000 }, (_, index) =>
     buildSquareOffsets(5000 - 4 * index),
   );

@@ -1,6 +1,6 @@
 import { paintCrop, paintGrassland } from './groundCover';
 import { getCellRandom, sampleNoise } from './noise';
-import { getGridOffset, ramp, type Pixel } from './pixel';
+import { getGridOffset, mapRange, type Pixel } from './pixel';
 import { paintFarmstead } from './settlement';
 
 /** A quarter section of the US land survey. Roads run around every block of four. */
@@ -15,7 +15,7 @@ export function paintFenceLine(pixel: Pixel, distanceMeters: number): void {
     growth > -0.1 ? 0x35502f : 0x8a9062,
     0.75 * pixel.getLineCoverage(distanceMeters, 5, 2),
   );
-  const hedgeDensity = ramp(growth, 0.05, 0.45) * ramp(distanceMeters, 12, 4);
+  const hedgeDensity = mapRange(growth, 0.05, 0.45) * mapRange(distanceMeters, 12, 4);
   pixel.treeDensity = Math.max(pixel.treeDensity, hedgeDensity);
 }
 
@@ -61,5 +61,5 @@ export function paintRoads(pixel: Pixel): void {
   const roadDistance = Math.min(Math.abs(eastOfRoad), Math.abs(northOfRoad));
   pixel.paint(0x526d3e, pixel.getLineCoverage(roadDistance, 22, 2));
   pixel.paint(0xc9c2aa, pixel.getLineCoverage(roadDistance, 8, 1));
-  pixel.treeDensity *= ramp(roadDistance, 8, 18);
+  pixel.treeDensity *= mapRange(roadDistance, 8, 18);
 }

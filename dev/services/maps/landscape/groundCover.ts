@@ -1,5 +1,5 @@
 import { getCellRandom, sampleNoise } from './noise';
-import { ramp, type Pixel } from './pixel';
+import { mapRange, type Pixel } from './pixel';
 
 /** The colors of a thick stand and of a thin one. */
 const CROP_COLORS = [
@@ -23,8 +23,8 @@ export function paintCrop(pixel: Pixel, variety: number, rowOffset: number): voi
   const colors = CROP_COLORS[Math.floor(variety * CROP_COLORS.length)] ?? CROP_COLORS[0];
   const soil = sampleNoise(x, y, 230) + 0.35 * sampleNoise(x, y, 47);
   pixel.paint(colors[0]);
-  pixel.paint(colors[1], ramp(soil, -0.4, 0.9));
-  pixel.paint(0xb9ad84, 0.5 * ramp(soil, 0.6, 1.1));
+  pixel.paint(colors[1], mapRange(soil, -0.4, 0.9));
+  pixel.paint(0xb9ad84, 0.5 * mapRange(soil, 0.6, 1.1));
   pixel.brighten(
     0.07 * sampleNoise(rowOffset, variety * 9000, 38) +
       0.025 * pixel.getStripe(rowOffset, 18) +
@@ -37,10 +37,10 @@ export function paintGrassland(pixel: Pixel): void {
   const { x, y } = pixel;
   const dryness = sampleNoise(x, y, 240) + 0.5 * sampleNoise(x, y, 41);
   pixel.paint(0x5a7841);
-  pixel.paint(0x999a64, ramp(dryness, -0.2, 1.1));
-  pixel.paint(0x385a35, ramp(dryness, -0.2, -1));
+  pixel.paint(0x999a64, mapRange(dryness, -0.2, 1.1));
+  pixel.paint(0x385a35, mapRange(dryness, -0.2, -1));
   pixel.brighten(0.09 * sampleNoise(x, y, 11));
-  pixel.treeDensity = 0.004 + ramp(sampleNoise(x, y, 170), 0.58, 1);
+  pixel.treeDensity = 0.004 + mapRange(sampleNoise(x, y, 170), 0.58, 1);
 }
 
 /** Paints a lake or stream with its reeds and bank. `shoreMeters` is negative in the water. */
@@ -52,7 +52,7 @@ export function paintWater(pixel: Pixel, shoreMeters: number, bankMeters: number
   const bankCoverage = pixel.getCoverage(shoreMeters - bankMeters * (1 + 0.7 * patchiness), 4);
   const texture = sampleNoise(x, y, 23);
   pixel.paint(0x4d6b3b, bankCoverage);
-  pixel.paint(0x7d8a54, bankCoverage * ramp(texture, -0.3, 0.9));
+  pixel.paint(0x7d8a54, bankCoverage * mapRange(texture, -0.3, 0.9));
   pixel.paint(
     0x8f8c5e,
     0.7 * pixel.getCoverage(shoreMeters - bankMeters * 0.2 * (0.6 + texture), 3),
@@ -60,8 +60,12 @@ export function paintWater(pixel: Pixel, shoreMeters: number, bankMeters: number
 
   const waterCoverage = pixel.getCoverage(shoreMeters, 1);
   pixel.paint(0x435b43, waterCoverage);
-  pixel.paint(0x213c3e, waterCoverage * Math.sqrt(ramp(shoreMeters + 25 * patchiness, 15, -130)));
-  const bankTreeDensity = ramp(sampleNoise(x, y, 210), -0.3, 0.25) * ramp(shoreMeters, 3, 14);
+  pixel.paint(
+    0x213c3e,
+    waterCoverage * Math.sqrt(mapRange(shoreMeters + 25 * patchiness, 15, -130)),
+  );
+  const bankTreeDensity =
+    mapRange(sampleNoise(x, y, 210), -0.3, 0.25) * mapRange(shoreMeters, 3, 14);
   pixel.treeDensity += (bankTreeDensity - pixel.treeDensity) * bankCoverage;
 }
 
@@ -77,7 +81,7 @@ export function paintTrees(pixel: Pixel): void {
   for (let index = 0; index < 9; index += 1) {
     const column = firstColumn + (index % 3);
     const row = firstRow + 2 - Math.floor(index / 3);
-    const vigor = ramp(getCellRandom(column, row, 1) / treeDensity, 1, 0.6);
+    const vigor = mapRange(getCellRandom(column, row, 1) / treeDensity, 1, 0.6);
     if (vigor === 0) continue;
 
     const radius = vigor * (4 + 3 * getCellRandom(column, row, 2) + 1.1 * foliage);
@@ -92,6 +96,6 @@ export function paintTrees(pixel: Pixel): void {
     const light =
       (0.22 * (north - east)) / radius + 0.35 * foliage + 0.4 * getCellRandom(column, row, 5);
     pixel.paint(0x1f3a22, crownCoverage);
-    pixel.paint(0x5d7f42, crownCoverage * ramp(light, -0.25, 0.9));
+    pixel.paint(0x5d7f42, crownCoverage * mapRange(light, -0.25, 0.9));
   }
 }

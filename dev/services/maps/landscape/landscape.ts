@@ -6,7 +6,7 @@ import { SEED_FIELDS, type SeedField } from '../../../seed/sampleFields';
 import { paintFenceLine, paintParcels, paintRoads } from './farmland';
 import { paintCrop, paintGrassland, paintTrees, paintWater } from './groundCover';
 import { sampleNoise } from './noise';
-import { getGridOffset, ramp, type Pixel } from './pixel';
+import { getGridOffset, mapRange, type Pixel } from './pixel';
 import { paintSuburb } from './settlement';
 
 /** The landscape is painted on the Web Mercator plane, at true scale at 42 degrees of latitude. */
@@ -43,7 +43,7 @@ const SITES = [
   ),
   defineSite(SEED_FIELDS.oakRidge, pixel => {
     paintGrassland(pixel);
-    pixel.treeDensity = ramp(sampleNoise(pixel.x, pixel.y, 190), -0.75, -0.25);
+    pixel.treeDensity = mapRange(sampleNoise(pixel.x, pixel.y, 190), -0.75, -0.25);
   }),
 ];
 
@@ -82,7 +82,7 @@ function getSloughShoreDistance({ x, y }: Pixel): number {
 
 /** Returns 1 along the middle of a wooded valley. Valleys give a distant view its structure. */
 function getValleyDepth({ x, y }: Pixel): number {
-  return ramp(Math.abs(sampleNoise(x, y, 150_000) + 0.05 * sampleNoise(x, y, 9000)), 0.06, 0);
+  return mapRange(Math.abs(sampleNoise(x, y, 150_000) + 0.05 * sampleNoise(x, y, 9000)), 0.06, 0);
 }
 
 function paintCountryside(pixel: Pixel): void {
@@ -90,8 +90,8 @@ function paintCountryside(pixel: Pixel): void {
   paintParcels(pixel);
   const woodland =
     sampleNoise(x, y, 2700) + 0.12 * sampleNoise(x, y, 160) + 1.2 * getValleyDepth(pixel);
-  pixel.paint(0x4d6b3b, ramp(woodland, 0.52, 0.54));
-  pixel.treeDensity = Math.max(pixel.treeDensity, ramp(woodland, 0.52, 0.6));
+  pixel.paint(0x4d6b3b, mapRange(woodland, 0.52, 0.54));
+  pixel.treeDensity = Math.max(pixel.treeDensity, mapRange(woodland, 0.52, 0.6));
   paintRoads(pixel);
 
   let nearestSiteMeters = Infinity;
@@ -103,8 +103,8 @@ function paintCountryside(pixel: Pixel): void {
     if (site !== CREEK_FARM) nearestSiteMeters = Math.min(nearestSiteMeters, distance);
   }
 
-  // Creeks and lakes dry up near a sample field, so that none floods it.
-  const dryness = ramp(nearestSiteMeters, 700, 0);
+  // Creeks and lakes shrink near a sample field, so that none overlaps it.
+  const dryness = mapRange(nearestSiteMeters, 700, 0);
   const creekOffset = getGridOffset(getCreekCourse(x, y) - CREEK_FARM_COURSE, CREEK_SPACING_METERS);
   paintWater(pixel, Math.abs(creekOffset) - 7 + 90 * dryness, 55);
   const lakeLevel = 0.74 + dryness;
@@ -120,17 +120,20 @@ function paintClimate(pixel: Pixel, opacity: number): void {
   const { x, y } = pixel;
   const variation = sampleNoise(x, y, 2_300_000) + 0.3 * sampleNoise(x, y, 190_000);
   const poleward = Math.abs((2 * y) / WORLD_SIZE_METERS) + 0.05 * variation;
-  const aridity = ramp(Math.abs(poleward - 0.16), 0.12, 0) + 0.6 * variation;
+  const aridity = mapRange(Math.abs(poleward - 0.16), 0.12, 0) + 0.6 * variation;
   pixel.paint(0x42633a, opacity);
-  pixel.paint(0xb5a377, opacity * ramp(aridity, -0.2, 1.2));
-  pixel.paint(0x2b482b, 0.6 * opacity * getValleyDepth(pixel) * ramp(pixel.sizeMeters, 9000, 0));
+  pixel.paint(0xb5a377, opacity * mapRange(aridity, -0.2, 1.2));
+  pixel.paint(
+    0x2b482b,
+    0.6 * opacity * getValleyDepth(pixel) * mapRange(pixel.sizeMeters, 9000, 0),
+  );
   pixel.brighten(0.14 * opacity * sampleNoise(x, y, 70_000));
-  pixel.paint(0xdfe5e3, opacity * ramp(poleward, 0.46, 0.62));
+  pixel.paint(0xdfe5e3, opacity * mapRange(poleward, 0.46, 0.62));
 }
 
 export function paintLandscape(pixel: Pixel): void {
   // Parcels smaller than a few pixels would alias, so they fade into the color of the climate.
-  const climateOpacity = ramp(pixel.sizeMeters, 40, 500);
+  const climateOpacity = mapRange(pixel.sizeMeters, 40, 500);
   if (climateOpacity < 1) paintCountryside(pixel);
   if (climateOpacity > 0) paintClimate(pixel, climateOpacity);
 }

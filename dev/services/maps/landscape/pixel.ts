@@ -27,7 +27,7 @@ export class Pixel {
 
   /** Returns the share of this pixel inside a shape whose edge is `distanceMeters` away. */
   getCoverage(distanceMeters: number, blurMeters = 0.3): number {
-    return ramp(-distanceMeters / (this.sizeMeters + blurMeters), -0.5, 0.5);
+    return mapRange(-distanceMeters / (this.sizeMeters + blurMeters), -0.5, 0.5);
   }
 
   getLineCoverage(offsetMeters: number, widthMeters: number, blurMeters = 0.3): number {
@@ -39,7 +39,7 @@ export class Pixel {
 
   /** Returns a sine wave that fades out before it would alias. */
   getStripe(offsetMeters: number, periodMeters: number): number {
-    const amplitude = ramp(periodMeters / this.sizeMeters, 2, 4);
+    const amplitude = mapRange(periodMeters / this.sizeMeters, 2, 4);
     return (
       amplitude &&
       amplitude * Math.sin((2 * Math.PI * (offsetMeters % periodMeters)) / periodMeters)
@@ -48,7 +48,7 @@ export class Pixel {
 }
 
 /** Maps `value` linearly to 0 at `start` and 1 at `end`, and clamps the result. */
-export function ramp(value: number, start: number, end: number): number {
+export function mapRange(value: number, start: number, end: number): number {
   return Math.min(1, Math.max(0, (value - start) / (end - start)));
 }
 

@@ -1,5 +1,5 @@
 import { getCellRandom, sampleNoise } from './noise';
-import { getGridOffset, ramp, type Pixel } from './pixel';
+import { getGridOffset, mapRange, type Pixel } from './pixel';
 
 const ROOF_COLORS = [0xd8d8d2, 0x8b8f91, 0x6a6562, 0x94604c, 0xb3b5b0];
 const LOT_WIDTH_METERS = 42;
@@ -12,7 +12,7 @@ function getBoxDistance(east: number, north: number, width: number, depth: numbe
 
 function paintLawn(pixel: Pixel, coverage: number): void {
   pixel.paint(0x557a3f, coverage);
-  pixel.paint(0x8c9a5c, coverage * ramp(sampleNoise(pixel.x, pixel.y, 19), -0.4, 1.3));
+  pixel.paint(0x8c9a5c, coverage * mapRange(sampleNoise(pixel.x, pixel.y, 19), -0.4, 1.3));
 }
 
 /** `east` and `north` are the offset of the pixel from the building; `style` is from 0 to 1. */
@@ -45,7 +45,10 @@ export function paintFarmstead(pixel: Pixel, east: number, setback: number, styl
   paintBuilding(pixel, east - 12, north - 21, 32, 0.1);
   paintBuilding(pixel, east - 31, north + 15, 21, 0.99 - style * 0.9);
   pixel.treeDensity =
-    0.9 * ramp(yardDistance, -30, -16) * ramp(yardDistance, 0, -8) * ramp(north - east, -10, 30);
+    0.9 *
+    mapRange(yardDistance, -30, -16) *
+    mapRange(yardDistance, 0, -8) *
+    mapRange(north - east, -10, 30);
 }
 
 /** `east` and `north` are the offset from the middle of one back garden. */
@@ -75,5 +78,6 @@ export function paintSuburb(pixel: Pixel, east: number, north: number): void {
   pixel.paint(0xbdb9ab, pixel.getLineCoverage(streetDistance - 2.5, 1.2));
   pixel.paint(0x7d7f7c, pixel.getCoverage(streetDistance));
   paintBuilding(pixel, lotEast, houseNorth, 22 - 6 * style, style);
-  pixel.treeDensity = 0.16 * ramp(Math.abs(fenceOffset), 30, 16) * ramp(streetDistance, 0, 10);
+  pixel.treeDensity =
+    0.16 * mapRange(Math.abs(fenceOffset), 30, 16) * mapRange(streetDistance, 0, 10);
 }

@@ -22,11 +22,11 @@ import { spacing } from '@/theme';
 import type { FieldDraft } from '@domain/fields/fieldDraft';
 
 import { useDraftOutbox, useFieldDrafts } from '../hooks/useFieldDrafts';
-import { removeDraft, UNFINISHED_DRAFT } from '../services/fieldDrafts';
+import { removeDraft, UNFINISHED_DRAFT_REJECTION } from '../services/fieldDrafts';
 
 function getAppearance(rejection: Rejection | null) {
   if (!rejection) return { label: 'Pending', tone: 'amber', icon: CloudUpload } as const;
-  return rejection.reason === UNFINISHED_DRAFT.reason
+  return rejection.reason === UNFINISHED_DRAFT_REJECTION.reason
     ? ({ label: 'Draft', tone: 'neutral', icon: PenTool } as const)
     : ({ label: 'Not saved', tone: 'red', icon: CircleAlert } as const);
 }

@@ -17,15 +17,19 @@ interface DraftSender {
   queryClient: QueryClient;
 }
 
-/** Holds a draft back in the outbox until the user saves it. */
-export const UNFINISHED_DRAFT: Rejection = {
+/** The outbox never sends a rejected item, so this marks a draft that the user has not saved. */
+export const UNFINISHED_DRAFT_REJECTION: Rejection = {
   reason: 'unfinished_draft',
   userMessage: 'Tap to pick up where you left off.',
 };
 
 export function storeUnfinishedDraft(outbox: Outbox<FieldDraft>, draft: FieldDraft): Promise<void> {
   const id = draft.fieldId;
-  return outbox.updateItem(id, () => ({ id, payload: draft, rejection: UNFINISHED_DRAFT }));
+  return outbox.updateItem(id, () => ({
+    id,
+    payload: draft,
+    rejection: UNFINISHED_DRAFT_REJECTION,
+  }));
 }
 
 export function removeDraft(outbox: Outbox<FieldDraft>, fieldId: string): Promise<void> {

@@ -27,13 +27,13 @@ export function PinPanel({ editor, camera, onContinue }: PinPanelProps) {
   const { draft, shape } = editor;
   const radiusMeters = editor.visibleDraft.pinRadiusMeters;
   const stepIndex = PIN_RADII_METERS.indexOf(draft.pinRadiusMeters);
-  const getChanges = (index: number) => ({
+  const getRadiusChanges = (index: number) => ({
     pinRadiusMeters: PIN_RADII_METERS[index] ?? radiusMeters,
   });
 
   function selectStep(index: number) {
-    editor.updateDraft(getChanges(index));
-    camera.showPolygon(buildDraftPolygon({ ...draft, ...getChanges(index) }));
+    editor.updateDraft(getRadiusChanges(index));
+    camera.showPolygon(buildDraftPolygon({ ...draft, ...getRadiusChanges(index) }));
   }
 
   return (
@@ -57,7 +57,7 @@ export function PinPanel({ editor, camera, onContinue }: PinPanelProps) {
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.chipBorder}
           thumbTintColor={colors.primary}
-          onValueChange={index => editor.previewChanges(getChanges(index))}
+          onValueChange={index => editor.previewChanges(getRadiusChanges(index))}
           onSlidingComplete={selectStep}
           style={styles.slider}
         />

@@ -18,7 +18,7 @@ export function useDraft(initialDraft: FieldDraft) {
   const [preview, setPreview] = useState<Partial<FieldDraft> | null>(null);
   const [isModified, setIsModified] = useState(false);
   const [isResumed] = useState(() => outbox.getItem(initialDraft.fieldId) !== null);
-  // A walk or an earlier draft is too costly to lose on the way out, so it stays listed in Fields.
+  // A resumed draft or a recorded track stays in the outbox when the editor closes, with no prompt.
   const isKeptOnLeaving = isResumed || draft.track.length > 0;
 
   useEffect(() => {
@@ -54,8 +54,8 @@ export function useDraft(initialDraft: FieldDraft) {
     transformDraft,
     updateDraft: (changes: Partial<FieldDraft>) =>
       transformDraft(current => ({ ...current, ...changes })),
-    /** Looking at another mode is not a modification. */
-    selectMode: (mode: EditorMode) => setDraft({ ...draft, mode }),
+    /** Does not set `isModified`. */
+    selectMode: (mode: EditorMode) => setDraft(current => ({ ...current, mode })),
     /** Shows `changes` without storing them, until the next `updateDraft`. */
     previewChanges: setPreview,
   };

@@ -7,15 +7,15 @@ import { buildDraftPolygon, type FieldDraft } from '@domain/fields/fieldDraft';
 import { computeBounds, getOuterRing, type Polygon } from '@domain/geo/polygon';
 import type { Camera } from '@domain/geo/webMercator';
 
-/** Shows about 700 m across a phone. */
+/** A view 390 points wide spans about 700 m at this zoom. */
 export const PARCEL_ZOOM = 15;
 
-/** Below this zoom a fingertip covers kilometers, so a press zooms in instead of drawing. */
+/** Below this zoom a touch target spans kilometers, so a press zooms in instead of editing. */
 const MIN_EDITING_ZOOM = 8;
 const NEIGHBORHOOD_ZOOM = 13;
 const WORLD_CAMERA: CameraTarget = { center: [-75, 32], zoom: 1 };
 
-function framePolygon(polygon: Polygon): CameraTarget {
+function createPolygonTarget(polygon: Polygon): CameraTarget {
   return { bounds: computeBounds(getOuterRing(polygon)) };
 }
 
@@ -24,7 +24,7 @@ export function useEditorCamera(initialDraft: FieldDraft) {
   const [newestField] = useFields();
   const [initialPolygon] = useState(() => buildDraftPolygon(initialDraft));
   const [target, setTarget] = useState(() => {
-    if (initialPolygon) return framePolygon(initialPolygon);
+    if (initialPolygon) return createPolygonTarget(initialPolygon);
     return newestField ? { center: newestField.centroid, zoom: NEIGHBORHOOD_ZOOM } : WORLD_CAMERA;
   });
   const [locateRequest, setLocateRequest] = useState<'automatic' | 'manual' | null>(
@@ -52,7 +52,7 @@ export function useEditorCamera(initialDraft: FieldDraft) {
     handleMoveEnd: ({ zoom }: Camera) => setIsZoomedOut(zoom < MIN_EDITING_ZOOM),
     moveCamera,
     showPolygon: (polygon: Polygon | null) => {
-      if (polygon) moveCamera(framePolygon(polygon));
+      if (polygon) moveCamera(createPolygonTarget(polygon));
     },
     enableLocation: () => setIsLocationEnabled(true),
     locateUser: () => {

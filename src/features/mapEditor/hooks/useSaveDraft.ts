@@ -8,7 +8,7 @@ import type { FieldDraft } from '@domain/fields/fieldDraft';
 
 export interface SaveOutcome {
   draft: FieldDraft;
-  /** The server was out of reach, so the outbox sends the draft later. */
+  /** The request failed with a connection error, so the outbox sends the draft later. */
   isQueued: boolean;
 }
 

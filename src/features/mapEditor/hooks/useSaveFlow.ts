@@ -29,22 +29,16 @@ export function useSaveFlow(editor: DraftController, fileImport: ImportControlle
 
   return {
     isSheetOpen,
-    /** The save after which the file's next polygon is on offer. */
+    /** Set after saving an upload whose file has another polygon. */
     lastOutcome,
     closeEditor,
     openSheet: () => setIsSheetOpen(true),
     closeSheet: () => setIsSheetOpen(false),
     handleSaved: (outcome: SaveOutcome) => {
       setIsSheetOpen(false);
-      if (
-        outcome.draft.mode === 'upload' &&
-        outcome.draft.isNewField &&
-        fileImport.hasMorePolygons
-      ) {
-        setLastOutcome(outcome);
-      } else {
-        closeEditor(outcome);
-      }
+      const isNewUpload = outcome.draft.mode === 'upload' && outcome.draft.isNewField;
+      if (isNewUpload && fileImport.hasMorePolygons) setLastOutcome(outcome);
+      else closeEditor(outcome);
     },
     startNextField: () => {
       setLastOutcome(null);

@@ -9,7 +9,7 @@ import { SECOND_MS } from '@domain/time';
 
 const MAX_FIX_AGE_MS = 15 * SECOND_MS;
 
-/** Watches the GPS while the screen is visible, and passes fixes on while recording. */
+/** Watches the GPS while the screen is visible, and calls `onFix` while recording. */
 export function useWalkRecorder(onFix: (fix: LocationFix) => void) {
   const { location, wakeLock } = useDevice();
   const permission = usePermission('location');
@@ -19,7 +19,7 @@ export function useWalkRecorder(onFix: (fix: LocationFix) => void) {
   const [latestFix, setLatestFix] = useState<LocationFix | null>(null);
 
   const handleFix = useEffectEvent((fix: LocationFix) => {
-    // A new watch can start with a cached position from somewhere else.
+    // A new watch can first report a stale, cached fix.
     if (Date.now() - fix.timestampMs > MAX_FIX_AGE_MS) return;
     setLatestFix(fix);
     if (isRecording) onFix(fix);
