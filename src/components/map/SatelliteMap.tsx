@@ -43,6 +43,7 @@ interface SatelliteMapProps {
   /** Receives null for a press beside every pin. */
   onSelectPin?: (pinId: string | null) => void;
   onPress?: (position: Position, zoom: number) => void;
+  onMoveStart?: () => void;
   onMoveEnd?: (camera: Camera) => void;
   /** Renders views over the map for the viewport at which it last came to rest. */
   renderControls?: (viewport: Viewport) => ReactNode;
@@ -70,6 +71,7 @@ export function SatelliteMap({
   bottomInset = 0,
   onSelectPin,
   onPress,
+  onMoveStart,
   onMoveEnd,
   renderControls,
   style,
@@ -118,6 +120,7 @@ export function SatelliteMap({
             overlays={[outlineOverlay, ...overlays, ...markerOverlays]}
             camera={camera}
             onPress={handlePress}
+            onMoveStart={onMoveStart}
             onMoveEnd={handleMoveEnd}
           />
         )}
