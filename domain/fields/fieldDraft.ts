@@ -55,7 +55,11 @@ export function createEmptyDraft(fieldId: string, mode: EditorMode): FieldDraft 
 }
 
 /** Uses the outline, because the full boundary can have too many vertices to edit by touch. */
-export function createEditDraft({ id, name, encodedOutline }: Field): FieldDraft {
+export function createEditDraft({
+  id,
+  name,
+  encodedOutline,
+}: Pick<Field, 'id' | 'name' | 'encodedOutline'>): FieldDraft {
   const [vertices = [], ...holes] = decodePolygon(encodedOutline).coordinates.map(ring =>
     ring.slice(0, -1).map(position => wrapPosition(position)),
   );

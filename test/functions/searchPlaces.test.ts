@@ -1,6 +1,7 @@
 import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { PLACE_SEARCH_REFUSALS, searchPlacesContract } from '@domain/fields/placeSearch';
+import { getUtcDay } from '@domain/time';
 import { reserveRequestSlot } from '@functions/providers/nominatim/requestSlot';
 
 import { overrideSettings } from '../support/fakeServices';
@@ -33,7 +34,7 @@ test('converts a Nominatim result to a name, an address and bounds', async () =>
   expect(places).toEqual([{ name: '12 Mill Lane', address: 'Ames', bounds: [-94, 42, -93, 42.1] }]);
 });
 
-test('sends one request for two spellings of the same search', async () => {
+test('sends one request for queries that differ in case and whitespace', async () => {
   const query = createUniqueName();
   const receivedQueries: unknown[] = [];
 
@@ -55,6 +56,16 @@ test('reports a provider failure instead of an empty result', async () => {
   const call = runWithLocalServer((_request, response) => response.sendStatus(503), searchAt);
 
   await expectRefusal(call, PLACE_SEARCH_REFUSALS.unavailable);
+});
+
+test('refuses the 201st search of a day', async () => {
+  const user = await createTestUser();
+  const counterPath = `rateLimits/placeSearches_${getUtcDay(Date.now())}_${user.userId}`;
+  await FIXED_TIME_CONTEXT.firestore.doc(counterPath).set({ count: 200 });
+
+  const call = invokeCallable(user, searchPlacesContract, { query: 'Ames' });
+
+  await expectRefusal(call, PLACE_SEARCH_REFUSALS.dailyLimit);
 });
 
 test('spaces concurrent requests 1.1 s apart', async () => {

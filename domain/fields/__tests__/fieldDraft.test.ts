@@ -1,9 +1,15 @@
-import { buildSquareOffsets } from '@dev/samples/samplePolygons';
+import { buildPolygon, buildSquareOffsets } from '@dev/samples/samplePolygons';
 import { listSquareCorners, TEST_CENTER, toTestPosition } from '@test/support/boundaryFiles';
 import { recordTrack, simulateWalk } from '@test/support/simulatedWalk';
 
+import { encodePolygon } from '../../geo/polygonEncoding';
 import { evaluateDraft } from '../draftShape';
-import { createEmptyDraft, fieldDraftSchema, PIN_RADII_METERS } from '../fieldDraft';
+import {
+  createEditDraft,
+  createEmptyDraft,
+  fieldDraftSchema,
+  PIN_RADII_METERS,
+} from '../fieldDraft';
 import { insertVertex } from '../insertVertex';
 
 const CORNERS = listSquareCorners(400);
@@ -14,6 +20,23 @@ const ZOOM = 15;
 
 test('a stored draft without walkWarning parses', () => {
   expect(fieldDraftSchema.parse({ ...DRAWING, walkWarning: undefined })).toEqual(DRAWING);
+});
+
+describe('createEditDraft', () => {
+  const outline = buildPolygon(TEST_CENTER, buildSquareOffsets(400), buildSquareOffsets(100));
+  const draft = createEditDraft({
+    id: 'field',
+    name: 'Meadow',
+    encodedOutline: encodePolygon(outline),
+  });
+
+  test('omits the closing vertex of the outline', () => {
+    expect(draft.vertices).toHaveLength(4);
+  });
+
+  test('keeps the holes of the outline', () => {
+    expect(evaluateDraft(draft)?.areaHa).toBeCloseTo(15, 3);
+  });
 });
 
 describe('evaluateDraft', () => {
