@@ -18,8 +18,10 @@ import {
   createNativeWakeLock,
   nativeSplashScreen,
 } from './nativeSystem';
+import { trimTemporaryFiles } from './trimTemporaryFiles';
 
 export function createNativeDevice(crashReporter: CrashReporter): Device {
+  trimTemporaryFiles().catch(crashReporter.captureError);
   return {
     audioRecorder: createNativeAudioRecorder(),
     createAudioPlayer: createNativeAudioPlayer,

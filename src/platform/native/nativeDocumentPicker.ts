@@ -5,8 +5,10 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { unlink } from 'react-native-fs';
 
 import type { DocumentPicker } from '../files';
+import { toFilePath } from './fileUris';
 import { nativeFileStore } from './nativeFileStore';
 
 // A cloud provider's `content://` URI has no path, so the document is copied before it is read.
@@ -16,7 +18,11 @@ async function readDocumentBytes(uri: string): Promise<Uint8Array> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-  return nativeFileStore.readBytes(copy.localUri);
+  try {
+    return await nativeFileStore.readBytes(copy.localUri);
+  } finally {
+    await unlink(toFilePath(copy.localUri));
+  }
 }
 
 export const nativeDocumentPicker: DocumentPicker = {
