@@ -5,7 +5,7 @@ import type { AudioPlayer } from '../audio';
 import { toFilePath } from './fileUris';
 import { downloadToPath } from './nativeFileStore';
 
-const PROGRESS_INTERVAL_SECONDS = 0.2;
+const POSITION_REPORT_INTERVAL_SECONDS = 0.2;
 
 const downloadByPath = new Map<string, Promise<void>>();
 
@@ -37,11 +37,11 @@ export function createNativeAudioPlayer(): AudioPlayer {
       const filePath = await resolveLocalPath(uri);
       if (currentSound !== sound) return;
 
-      sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
+      sound.setSubscriptionDuration(POSITION_REPORT_INTERVAL_SECONDS);
       sound.addPlayBackListener(({ currentPosition }) => onProgress(currentPosition));
       sound.addPlaybackEndListener(onEnd);
       await sound.startPlayer(filePath);
-      // A `stop` during the start found nothing to stop.
+      // `stopPlayer` has no effect until `startPlayer` has resolved.
       if (currentSound !== sound) await sound.stopPlayer();
     },
     async pause() {

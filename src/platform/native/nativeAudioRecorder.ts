@@ -8,11 +8,9 @@ import { SECOND_MS } from '@domain/time';
 import type { AudioRecorder, RecordingProfile } from '../audio';
 import { toFilePath } from './fileUris';
 
-const PROGRESS_INTERVAL_SECONDS = 0.1;
+const METERING_INTERVAL_SECONDS = 0.1;
 const SILENCE_DECIBELS = -60;
-
-/** The library has no interruption event: during a phone call its progress reports just stop. */
-const INTERRUPTION_TIMEOUT_MS = 3 * SECOND_MS;
+const PROGRESS_TIMEOUT_MS = 3 * SECOND_MS;
 
 // Ten minutes at 64 kbit/s are 4.8 MB, within the media size limit.
 const AUDIO_SETTINGS: Record<RecordingProfile, AudioSet> = {
@@ -26,17 +24,28 @@ const AUDIO_SETTINGS: Record<RecordingProfile, AudioSet> = {
   },
 };
 
+/**
+ * Rejects when `sound` is not recording. The library has no interruption event, and on iOS its
+ * progress reports stop both during a phone call and while the user scrolls.
+ */
+async function requireActiveRecording(sound: ReturnType<typeof createSound>): Promise<void> {
+  // `pauseRecorder` is the library's only check of the recorder's state that cannot restart it.
+  await sound.pauseRecorder();
+  await sound.resumeRecorder();
+}
+
 export function createNativeAudioRecorder(): AudioRecorder {
   let stopSession: (() => Promise<string>) | null = null;
 
   return {
     async start(profile, onProgress, onInterruption) {
       const sound = createSound();
-      let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
-      sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
+      let progressTimer: ReturnType<typeof setTimeout> | undefined;
+      const handleProgressTimeout = () => void requireActiveRecording(sound).catch(onInterruption);
+      sound.setSubscriptionDuration(METERING_INTERVAL_SECONDS);
       sound.addRecordBackListener(({ currentPosition, currentMetering = SILENCE_DECIBELS }) => {
-        clearTimeout(interruptionTimer);
-        interruptionTimer = setTimeout(onInterruption, INTERRUPTION_TIMEOUT_MS);
+        clearTimeout(progressTimer);
+        progressTimer = setTimeout(handleProgressTimeout, PROGRESS_TIMEOUT_MS);
         onProgress({
           durationMs: currentPosition,
           level: clamp(1 - currentMetering / SILENCE_DECIBELS, 0, 1),
@@ -47,7 +56,7 @@ export function createNativeAudioRecorder(): AudioRecorder {
       const startup = sound.startRecorder(filePath, AUDIO_SETTINGS[profile], true);
       stopSession = async () => {
         sound.removeRecordBackListener();
-        clearTimeout(interruptionTimer);
+        clearTimeout(progressTimer);
         // Stopping before the start has finished would leave the microphone on.
         await startup;
         return sound.stopRecorder();

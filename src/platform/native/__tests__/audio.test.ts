@@ -8,6 +8,8 @@ const mockSound = {
   addRecordBackListener: jest.fn<void, [RecordListener]>(),
   removeRecordBackListener: jest.fn(),
   startRecorder: jest.fn(() => Promise.resolve('file:///caches/a.m4a')),
+  pauseRecorder: jest.fn(() => Promise.resolve('Recorder paused')),
+  resumeRecorder: jest.fn(() => Promise.resolve('Recorder resumed')),
   stopRecorder: jest.fn(() => Promise.resolve('file:///caches/a.m4a')),
   addPlayBackListener: jest.fn(),
   addPlaybackEndListener: jest.fn(),
@@ -79,21 +81,37 @@ test('rejects an empty recording file', async () => {
   await expect(recorder.stop()).rejects.toThrow('empty');
 });
 
-test('reports an interruption when progress stops', async () => {
+test('reports an interruption when progress stops and the recorder is inactive', async () => {
   const { onInterruption } = await startRecording();
+  mockSound.pauseRecorder.mockRejectedValueOnce(new Error('Recorder is not recording'));
 
-  jest.advanceTimersByTime(3000);
+  await jest.advanceTimersByTimeAsync(3000);
 
   expect(onInterruption).toHaveBeenCalledTimes(1);
 });
 
-test('reports no interruption after a stop', async () => {
-  const { recorder, onInterruption } = await startRecording();
+test('reports no interruption when progress stops and the recorder is active', async () => {
+  const { onInterruption } = await startRecording();
 
-  await recorder.stop();
-  jest.advanceTimersByTime(3000);
+  await jest.advanceTimersByTimeAsync(3000);
 
   expect(onInterruption).not.toHaveBeenCalled();
+});
+
+test('resumes an active recorder after checking its state', async () => {
+  await startRecording();
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(mockSound.resumeRecorder).toHaveBeenCalledTimes(1);
+});
+
+test('cancels the progress timeout on stop', async () => {
+  const { recorder } = await startRecording();
+
+  await recorder.stop();
+
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test('plays a URL from a downloaded file', async () => {
