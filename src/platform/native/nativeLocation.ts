@@ -1,8 +1,15 @@
-import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 
 import { SECOND_MS } from '@domain/time';
 
 import type { LocationFix, LocationProvider } from '../location';
+
+const RESTART_DELAY_MS = 3 * SECOND_MS;
+/** Android's errors for a watch that did not start because the phone's location is switched off. */
+const LOCATION_OFF_PATTERN = /FusedLocationProvider\/settings|No location provider available/;
 
 interface Watcher {
   onFix: (fix: LocationFix) => void;
@@ -17,7 +24,10 @@ function toLocationFix({ coords, timestamp }: GeolocationResponse): LocationFix 
   };
 }
 
-function startWatch(watchers: ReadonlySet<Watcher>): number {
+function startNativeWatch(
+  onFix: Watcher['onFix'],
+  onError: (error: GeolocationError) => void,
+): number {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     authorizationLevel: 'whenInUse',
@@ -27,8 +37,8 @@ function startWatch(watchers: ReadonlySet<Watcher>): number {
     locationProvider: 'playServices',
   });
   return Geolocation.watchPosition(
-    response => watchers.forEach(watcher => watcher.onFix(toLocationFix(response))),
-    () => watchers.forEach(watcher => watcher.onError()),
+    response => onFix(toLocationFix(response)),
+    onError,
     // The default `distanceFilter` of 100 m would suppress every refinement of the first fix.
     { enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0, interval: SECOND_MS },
   );
@@ -38,15 +48,34 @@ function startWatch(watchers: ReadonlySet<Watcher>): number {
 export function createNativeLocation(): LocationProvider {
   const watchers = new Set<Watcher>();
   let watchId: number;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function startWatch() {
+    watchId = startNativeWatch(fix => watchers.forEach(watcher => watcher.onFix(fix)), handleError);
+  }
+
+  function stopWatch() {
+    clearTimeout(restartTimer);
+    Geolocation.clearWatch(watchId);
+  }
+
+  function handleError({ message }: GeolocationError) {
+    if (LOCATION_OFF_PATTERN.test(message)) {
+      // Switching location on in the quick settings raises no event.
+      stopWatch();
+      restartTimer = setTimeout(startWatch, RESTART_DELAY_MS);
+    }
+    watchers.forEach(watcher => watcher.onError());
+  }
 
   return {
     watchPosition(onFix, onError) {
       const watcher = { onFix, onError };
       watchers.add(watcher);
-      if (watchers.size === 1) watchId = startWatch(watchers);
+      if (watchers.size === 1) startWatch();
       return () => {
         watchers.delete(watcher);
-        if (watchers.size === 0) Geolocation.clearWatch(watchId);
+        if (watchers.size === 0) stopWatch();
       };
     },
   };
