@@ -68,5 +68,8 @@ export function useAudioPlayback(locator: MediaLocator) {
   const locatorKey = 'uri' in locator ? locator.uri : locator.mediaId;
   useEffect(() => stopPlayback, [stopPlayback, locatorKey, isScreenActive]);
 
+  // The screen timeout would send the app to the background, which stops playback.
+  useEffect(() => (status === 'playing' ? device.wakeLock.acquire() : undefined), [device, status]);
+
   return { status, positionMs, startPlayback, stopPlayback, togglePlayback };
 }

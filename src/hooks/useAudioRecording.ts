@@ -32,6 +32,7 @@ export function useAudioRecording({ profile, maxDurationMs, onComplete }: Record
   const [{ durationMs, levels }, setMeasurements] = useState(NO_MEASUREMENTS);
   const [isInterrupted, setIsInterrupted] = useState(false);
   const isStartedRef = useRef(false);
+  const pendingFileRef = useRef<Promise<AudioFile | null>>(null);
 
   function handleProgress(progress: RecordingProgress) {
     setMeasurements(current => ({
@@ -62,7 +63,10 @@ export function useAudioRecording({ profile, maxDurationMs, onComplete }: Record
 
   function stopRecording() {
     if (!isStartedRef.current) return;
-    void stopRecorder().then(file => {
+    const pendingFile = stopRecorder();
+    pendingFileRef.current = pendingFile;
+    void pendingFile.then(file => {
+      if (pendingFileRef.current !== pendingFile) return;
       setStatus(file ? 'idle' : 'failed');
       if (!file) return;
       onComplete({ ...file, durationMs, waveform: resampleLevels(levels, WAVEFORM_LEVEL_COUNT) });
@@ -71,18 +75,20 @@ export function useAudioRecording({ profile, maxDurationMs, onComplete }: Record
 
   function discardRecording() {
     if (isStartedRef.current) void stopRecorder();
+    pendingFileRef.current = null;
     setMeasurements(NO_MEASUREMENTS);
     setStatus('idle');
   }
 
   const isRecording = status === 'recording';
-  const mustStop = isRecording && (durationMs >= maxDurationMs || isInterrupted || !isForeground);
+  const isStopRequired =
+    isRecording && (durationMs >= maxDurationMs || isInterrupted || !isForeground);
   const handleForcedStop = useEffectEvent(stopRecording);
   useEffect(() => {
-    if (mustStop) handleForcedStop();
-  }, [mustStop]);
+    if (isStopRequired) handleForcedStop();
+  }, [isStopRequired]);
 
-  // The screen locking would send the app to the background and end the recording.
+  // The screen timeout would send the app to the background, which ends the recording.
   useEffect(() => (isRecording ? wakeLock.acquire() : undefined), [wakeLock, isRecording]);
 
   const handleUnmount = useEffectEvent(discardRecording);

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const subscribe = (listener: () => void) => focusManager.subscribe(listener);
+const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }
 
 /** True while the calling screen is focused and the app is in the foreground. */

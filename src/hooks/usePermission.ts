@@ -7,7 +7,7 @@ import { useIsForeground } from './useIsForeground';
 
 export type PermissionState = 'pending' | 'granted' | 'denied';
 
-/** Requests `kind` once when `isEnabled`, and checks it again each time the app returns. */
+/** Requests `kind` once when `isEnabled`, and checks it again on each return to the foreground. */
 export function usePermission(kind: PermissionKind, isEnabled = true): PermissionState {
   const { permissions } = useDevice();
   const isForeground = useIsForeground();

@@ -1,4 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
+import { NavigationContainer } from '@react-navigation/native';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHookAsync } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
@@ -8,10 +9,15 @@ import type { Device } from '@/platform/device';
 /** Renders a hook that uses no dependency but `device`, with the app in the foreground. */
 export function renderDeviceHook<Result>(device: Device, useHook: () => Result) {
   const dependencies = { device } as AppDependencies;
+  const queryClient = new QueryClient();
   focusManager.setFocused(true);
   return renderHookAsync(useHook, {
     wrapper: ({ children }: { children: ReactNode }) => (
-      <DependenciesContext value={dependencies}>{children}</DependenciesContext>
+      <DependenciesContext value={dependencies}>
+        <QueryClientProvider client={queryClient}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </QueryClientProvider>
+      </DependenciesContext>
     ),
   });
 }

@@ -2,9 +2,11 @@ import { MINUTE_MS } from '@domain/time';
 import { createFakeDevice, type FakeDevice } from '@test/fakes/fakeDevice';
 import { renderDeviceHook, runAndFlush, setAppState } from '@test/support/renderDeviceHook';
 
+import { useAudioPlayback } from '../useAudioPlayback';
 import { useAudioRecording } from '../useAudioRecording';
 import { useDeviceLocation } from '../useDeviceLocation';
 import { usePermission } from '../usePermission';
+import { useSettledLocation } from '../useSettledLocation';
 
 let device: FakeDevice;
 
@@ -68,9 +70,25 @@ describe('useAudioRecording', () => {
     expect(completedDurationsMs).toEqual([]);
   });
 
-  test('holds a wake lock only while it records', async () => {
-    const { result } = await recordAudio(400);
+  test('does not complete a recording that is discarded while it stops', async () => {
+    const { result, completedDurationsMs } = await recordAudio(400);
+
+    await runAndFlush(() => {
+      result.current.stopRecording();
+      result.current.discardRecording();
+    });
+
+    expect(completedDurationsMs).toEqual([]);
+  });
+
+  test('holds a wake lock while it records', async () => {
+    await recordAudio(400);
+
     expect(device.outputs.wakeLockCount).toBe(1);
+  });
+
+  test('releases the wake lock on stop', async () => {
+    const { result } = await recordAudio(400);
 
     await runAndFlush(result.current.stopRecording);
 
@@ -83,6 +101,44 @@ describe('useAudioRecording', () => {
     await unmountAsync();
 
     expect(device.audioRecorder.isRecording()).toBe(false);
+  });
+});
+
+describe('useAudioPlayback', () => {
+  async function playAudio(uri = 'file:///first.m4a') {
+    const hook = await renderDeviceHook(device, () => useAudioPlayback({ uri }));
+    await runAndFlush(hook.result.current.startPlayback);
+    return hook;
+  }
+
+  test('holds a wake lock while it plays', async () => {
+    await playAudio();
+
+    expect(device.outputs.wakeLockCount).toBe(1);
+  });
+
+  test('releases the wake lock on pause', async () => {
+    const { result } = await playAudio();
+
+    await runAndFlush(result.current.togglePlayback);
+
+    expect(device.outputs.wakeLockCount).toBe(0);
+  });
+
+  test('stops when the app enters the background', async () => {
+    await playAudio();
+
+    await setAppState('background');
+
+    expect(device.audioOutput.listPlayingUris()).toEqual([]);
+  });
+
+  test('stops when another player starts', async () => {
+    await playAudio();
+
+    await playAudio('file:///second.m4a');
+
+    expect(device.audioOutput.listPlayingUris()).toEqual(['file:///second.m4a']);
   });
 });
 
@@ -150,4 +206,23 @@ describe('useDeviceLocation', () => {
 
     expect(result.current).toEqual({ status: 'locating', fix: null });
   });
+});
+
+describe('useSettledLocation', () => {
+  test.each([
+    { distanceMeters: 89, latitude: 0.0008, expectedLatitude: 0 },
+    { distanceMeters: 111, latitude: 0.001, expectedLatitude: 0.001 },
+  ])(
+    'returns latitude $expectedLatitude after a move of $distanceMeters m',
+    async ({ latitude, expectedLatitude }) => {
+      device.location.setFix({ position: [10, 0] });
+      const { result } = await renderDeviceHook(device, () => useSettledLocation(true));
+
+      await setAppState('background');
+      device.location.setFix({ position: [10, latitude] });
+      await setAppState('active');
+
+      expect(result.current.position).toEqual([10, expectedLatitude]);
+    },
+  );
 });
