@@ -6,7 +6,7 @@ import { toFileUri } from './fileUris';
 
 const JPEG_QUALITY = 85;
 
-/** Writes only the pixels of `image` to a new file, which leaves its EXIF data behind. */
+/** Encodes the pixels of `image` as a temporary JPEG, which has none of the source's EXIF data. */
 export async function encodePhoto(image: Image, rotationDegrees = 0): Promise<Photo> {
   const { width, height } = fitPhotoSize(image);
   const resizedImage = await image.resizeAsync(width, height);

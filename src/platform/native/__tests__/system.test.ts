@@ -22,6 +22,8 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 }));
 jest.mock('react-native-bootsplash', () => ({}));
 
+beforeEach(() => jest.clearAllMocks());
+
 test.each([
   [{ fine: 'denied', coarse: 'granted' }, 'granted'],
   [{ fine: 'denied', coarse: 'denied' }, 'requestable'],
@@ -62,10 +64,19 @@ test.each([
 test('keeps the screen on while any wake lock is held', () => {
   const wakeLock = createNativeWakeLock();
   wakeLock.acquire();
+  const releaseWakeLock = wakeLock.acquire();
 
-  wakeLock.acquire()();
+  releaseWakeLock();
 
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
+test('lets the screen time out when the last wake lock is released', () => {
+  const releaseWakeLock = createNativeWakeLock().acquire();
+
+  releaseWakeLock();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 test('a crash report keeps only the type and stack of an exception', () => {
