@@ -34,7 +34,7 @@ export function describeResolution({ kind, payload }: Snapshot, unitSystem: Unit
         ? `Regional: rainfall is modeled in ${formatSquares(50_000)}, and recent weeks are provisional.`
         : 'Regional: this is the driest class on the weekly map that touches your field.';
     case 'fire':
-      return `Satellites see heat in ${formatSquares(375)}, hours after it starts and not through cloud. A reported fire is marked by one point, so its edge can be nearer.`;
+      return `Satellites see heat in ${formatSquares(375)}, hours after it starts and not through cloud. A reported fire is pinned where it started. Distance and direction are to its nearest edge, once that is mapped.`;
     case 'occurrences':
       return 'It covers the land around your field, not only the field. Well-visited places have more records.';
     case 'landcover':

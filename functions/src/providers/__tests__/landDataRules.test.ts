@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 
+import { createRectangle } from '@domain/geo/polygon';
 import { DAY_MS, getUtcDay } from '@domain/time';
 import { buildSquareParcel } from '@test/support/landProviders';
 
@@ -51,6 +52,17 @@ describe('listNearbyIncidents', () => {
     expect(incidents.map(({ id }) => id)).toEqual(['large']);
   });
 
+  test('takes the bearing to the nearest point of the perimeter, not to the ignition point', () => {
+    const paths = createRectangle([0.05, -0.1, 0.1, 0.4]).coordinates;
+
+    const incidents = listIncidents({
+      position: [0.06, 0.39],
+      perimeters: [{ paths, isArea: true }],
+    });
+
+    expect(incidents).toMatchObject([{ distanceMeters: 4566, bearingDegrees: 90 }]);
+  });
+
   test.each<[string, boolean, Partial<IncidentRecord>]>([
     ['a large uncontained fire of two months ago', true, {}],
     [
@@ -65,13 +77,13 @@ describe('listNearbyIncidents', () => {
     expect(listIncidents(change)).toMatchObject([{ isActive }]);
   });
 
-  test('tells a prescribed burn from a wildfire', () => {
+  test('distinguishes a prescribed burn from a wildfire', () => {
     const incidents = listIncidents({ incidenttypecategory: 'RX' }, {});
 
     expect(incidents.map(({ type }) => type)).toEqual(['prescribed_burn', 'wildfire']);
   });
 
-  test('does not count a complex beside its child', () => {
+  test('omits a complex when a child incident is listed', () => {
     const incidents = listIncidents(
       { incidenttypecategory: 'CX' },
       { irwinid: 'child', iscpxchild: 1 },
@@ -82,18 +94,17 @@ describe('listNearbyIncidents', () => {
 });
 
 describe('clusterDetections', () => {
-  test('merges detections within 1 km and drops those beyond 50 km', () => {
-    const detections = [0.2, 0.105, 0.1, 0.47].map((longitude): Detection => [
-      longitude,
-      0,
-      NOW_MS,
-      1,
-    ]);
+  const buildDetection = (longitude: number): Detection => [longitude, 0, NOW_MS, 1];
 
-    expect(clusterDetections(PARCEL, detections)).toMatchObject([
+  test('merges detections within 1 km', () => {
+    expect(clusterDetections(PARCEL, [0.2, 0.105, 0.1].map(buildDetection))).toMatchObject([
       { position: [0.1, 0], detectionCount: 2 },
       { position: [0.2, 0], detectionCount: 1 },
     ]);
+  });
+
+  test('excludes a detection beyond 50 km', () => {
+    expect(clusterDetections(PARCEL, [buildDetection(0.47)])).toEqual([]);
   });
 
   test.each([
@@ -196,7 +207,7 @@ describe('averageSoilRows', () => {
     });
   });
 
-  test('leaves a missing value out of the mean', () => {
+  test('excludes a null value from the mean', () => {
     expect(averageRows({}, { cokey: 'a2', ph1to1h2o_r: null })?.ph).toBe(5);
   });
 });

@@ -10,19 +10,20 @@ import { createPointShape, type Shape } from './shape';
 
 /**
  * Returns a function that locates a fire relative to the boundary of `parcel`, or returns null
- * beyond `FIRE_RADIUS_METERS`. A large fire is as near as the nearest of its `perimeters`.
+ * beyond `FIRE_RADIUS_METERS`. Distance and bearing are those of the nearest point of `position`
+ * and `perimeters`.
  */
 export function createFireLocator(parcel: Parcel) {
   const index = createParcelIndex(parcel);
   return (position: Position, perimeters: Shape[] = []) => {
-    const distanceMeters = min([createPointShape(position), ...perimeters], shape =>
-      index.measureDistance(shape, FIRE_RADIUS_METERS),
-    );
+    const shapes = [createPointShape(position), ...perimeters];
+    const distanceMeters = min(shapes, shape => index.measureDistance(shape, FIRE_RADIUS_METERS));
     if (distanceMeters === undefined) return null;
+    const nearestPosition = index.findNearestPosition(shapes) ?? position;
     return {
       position,
       distanceMeters: Math.round(distanceMeters),
-      bearingDegrees: Math.round(bearing(parcel.centroid, position) + 360) % 360,
+      bearingDegrees: Math.round(bearing(parcel.centroid, nearestPosition) + 360) % 360,
     };
   };
 }

@@ -1,13 +1,15 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { min, pairs, sort, sum } from 'd3-array';
+import { least, min, pairs, sort, sum } from 'd3-array';
 import Flatbush from 'flatbush';
 
 import { createLocalProjection, type PlanePoint } from '@domain/geo/localProjection';
 import { createPolygon } from '@domain/geo/polygon';
+import type { Position } from '@domain/geo/position';
 
 import type { Parcel } from '../parcel';
 import {
   findCrossingFraction,
+  findNearestPoint,
   interpolateSegment,
   measureSegment,
   measureSegmentDistance,
@@ -19,6 +21,8 @@ interface ParcelIndex {
   /** Returns 0 for a shape that reaches the parcel, and null for one beyond `maxMeters`. */
   measureDistance: (shape: Shape, maxMeters: number) => number | null;
   measureLengthInside: (shape: Shape) => number;
+  /** Returns the position on the paths of `shapes` that is nearest to the parcel's centroid. */
+  findNearestPosition: (shapes: Shape[]) => Position | null;
 }
 
 function listSegments(paths: PlanePoint[][]): Segment[] {
@@ -45,7 +49,7 @@ function createContainmentTest(rings: PlanePoint[][]): (point: PlanePoint) => bo
 
 /** Indexes the edges of `parcel` to measure other shapes against it, in meters. */
 export function createParcelIndex({ polygon, centroid }: Parcel): ParcelIndex {
-  const { toPoint } = createLocalProjection(centroid);
+  const { toPoint, toPosition } = createLocalProjection(centroid);
   const projectPaths = (paths: Shape['paths']) => paths.map(path => path.map(toPoint));
   const rings = projectPaths(polygon.coordinates);
   const isInParcel = createContainmentTest(rings);
@@ -79,7 +83,18 @@ export function createParcelIndex({ polygon, centroid }: Parcel): ParcelIndex {
     return measureSegment(segment) * sum(insideSections, ([from, to]) => to - from);
   }
 
+  function findNearestPosition(shapes: Shape[]): Position | null {
+    const origin = toPoint(centroid);
+    const segments = listSegments(projectPaths(shapes.flatMap(shape => shape.paths)));
+    const nearestPoint = least(
+      segments.map(segment => findNearestPoint(origin, segment)),
+      point => measureSegment({ start: origin, end: point }),
+    );
+    return nearestPoint ? toPosition(nearestPoint) : null;
+  }
+
   return {
+    findNearestPosition,
     measureDistance,
     measureLengthInside: shape =>
       shape.isArea ? 0 : sum(listSegments(projectPaths(shape.paths)), measureSegmentInside),

@@ -36,13 +36,18 @@ export function findCrossingFraction(segment: Segment, other: Segment): number |
   return [fraction, otherFraction].every(value => value >= 0 && value <= 1) ? fraction : null;
 }
 
-function measurePointDistance(point: PlanePoint, segment: Segment): number {
+/** Returns the point of `segment` that is nearest to `point`. */
+export function findNearestPoint(point: PlanePoint, segment: Segment): PlanePoint {
   const direction = subtractPoints(segment.end, segment.start);
   const offset = subtractPoints(point, segment.start);
   const squaredLength = direction.x ** 2 + direction.y ** 2;
   const dotProduct = offset.x * direction.x + offset.y * direction.y;
   const fraction = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
-  return measureSegment({ start: point, end: interpolateSegment(segment, fraction) });
+  return interpolateSegment(segment, fraction);
+}
+
+function measurePointDistance(point: PlanePoint, segment: Segment): number {
+  return measureSegment({ start: point, end: findNearestPoint(point, segment) });
 }
 
 export function measureSegmentDistance(first: Segment, second: Segment): number {
