@@ -1,24 +1,17 @@
-import { buildSoil, buildWater } from '@test/fixtures/parcelPayloads';
+import {
+  buildFire,
+  buildHeatCluster,
+  buildIncident,
+  buildSoil,
+  buildWater,
+} from '@test/fixtures/parcelPayloads';
 import { buildSnapshots, PARCELS } from '@test/fixtures/parcels';
 
 import type { PayloadByKind } from '../payloads';
 import { formatHeadline, formatSnapshotDate, summarizePayload } from '../summary';
 
-type Fire = PayloadByKind['fire'];
-
 const PRAIRIE = PARCELS.intactPrairie;
-const WILDFIRE: NonNullable<Fire['incidents']>[number] = {
-  id: '1',
-  name: 'Sample fire',
-  type: 'wildfire',
-  isActive: true,
-  position: [-93.8, 42.3],
-  distanceMeters: 31_000,
-  bearingDegrees: 350,
-  areaHa: null,
-  containedPercent: null,
-  discoveredAtMs: null,
-};
+const RECURRING_CLUSTER = buildHeatCluster({ distanceMeters: 3000, isRecurring: true });
 
 test.each([
   ['vegetation', '89% plant cover'],
@@ -48,25 +41,45 @@ test.each([
 });
 
 test('locates the nearest wildfire in imperial units', () => {
-  const summary = summarizePayload('fire', { ...PRAIRIE.fire, incidents: [WILDFIRE] }, 'imperial');
+  const summary = summarizePayload('fire', buildFire([buildIncident()]), 'imperial');
 
   expect(summary.sentence).toBe('It is burning 19 mi north of here.');
 });
 
+test('gives no direction for a wildfire that intersects the field', () => {
+  const fire = buildFire([buildIncident({ distanceMeters: 0 })]);
+
+  expect(summarizePayload('fire', fire, 'metric').sentence).toBe('It is burning on this field.');
+});
+
+test('locates a new heat cluster rather than a nearer recurring one', () => {
+  const fire = buildFire([], [RECURRING_CLUSTER, buildHeatCluster({ distanceMeters: 8000 })]);
+
+  expect(summarizePayload('fire', fire, 'metric').sentence).toBe(
+    'Satellites saw heat 8 km east of here. It is not a confirmed wildfire.',
+  );
+});
+
+test('describes heat as industrial when every cluster is recurring', () => {
+  expect(summarizePayload('fire', buildFire([], [RECURRING_CLUSTER]), 'metric').sentence).toBe(
+    'Satellites saw heat 3 km east of here. It is likely industrial.',
+  );
+});
+
 test('does not count a prescribed burn as a wildfire', () => {
-  const fire: Fire = { ...PRAIRIE.fire, incidents: [{ ...WILDFIRE, type: 'prescribed_burn' }] };
+  const fire = buildFire([buildIncident({ type: 'prescribed_burn' })]);
 
   expect(summarizePayload('fire', fire, 'metric').figure).toBe('No active wildfire');
 });
 
-test('makes no claim about wildfires where no incident registry exists', () => {
-  const summary = summarizePayload('fire', { ...PRAIRIE.fire, incidents: null }, 'metric');
+test('omits wildfires from the summary where no incident registry exists', () => {
+  const summary = summarizePayload('fire', buildFire(null), 'metric');
 
   expect(summary.figure).toBe('No heat detected');
   expect(summary.facts).toEqual([{ label: 'Hot spots, last 7 days', value: '0' }]);
 });
 
-test('words the rainfall method as rainfall against usual', () => {
+test('summarizes the rainfall method as a comparison with the usual rainfall', () => {
   const summary = summarizePayload(
     'drought',
     {
@@ -85,7 +98,7 @@ test('words the rainfall method as rainfall against usual', () => {
   });
 });
 
-test('leads with a lake that is nearer than any stream', () => {
+test('uses the distance of a lake that is nearer than any stream', () => {
   const water: PayloadByKind['water'] = {
     ...buildWater([{ flowType: 'perennial', name: null, distanceMeters: 380 }]),
     nearestWaterBody: { type: 'lake', name: 'Willow Lake', distanceMeters: 20 },
@@ -102,12 +115,18 @@ test('omits soil properties that were not surveyed', () => {
   ]);
 });
 
-test('dates a snapshot by the day, year or period that it describes', () => {
-  const { drought, vegetation, solar } = PRAIRIE;
+test.each([
+  ['drought', '14 Jul 2026'],
+  ['vegetation', '2025'],
+  ['solar', '2001–2025 average'],
+] as const)('formats the date of a %s snapshot as "%s"', (kind, expectedDate) => {
+  expect(buildSnapshots({ [kind]: PRAIRIE[kind] }).map(formatSnapshotDate)).toEqual([expectedDate]);
+});
 
-  expect(buildSnapshots({ drought, vegetation, solar }).map(formatSnapshotDate)).toEqual([
-    '14 Jul 2026',
-    '2025',
-    '2001–2025 average',
+test('formats the retrieval date of a snapshot without an observation time', () => {
+  const times = { observedAtMs: null, fetchedAtMs: Date.UTC(2027, 0, 5) };
+
+  expect(buildSnapshots({ soil: PRAIRIE.soil }, times).map(formatSnapshotDate)).toEqual([
+    'Retrieved 5 Jan 2027',
   ]);
 });

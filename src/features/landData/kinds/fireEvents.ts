@@ -55,6 +55,14 @@ const CATEGORIES = {
   },
 } satisfies Record<string, FireCategory>;
 
+const CATEGORIES_BY_URGENCY: FireCategory[] = [
+  CATEGORIES.active,
+  CATEGORIES.heat,
+  CATEGORIES.prescribed,
+  CATEGORIES.recurring,
+  CATEGORIES.inactive,
+];
+
 /** An incident or a cluster of heat detections. */
 export interface FireEvent {
   id: string;
@@ -89,9 +97,9 @@ function convertHeatCluster(cluster: Fire['heatClusters'][number]): FireEvent {
   };
 }
 
-/** Returns active wildfires first, and otherwise the nearest first. */
+/** Sorts by category, most urgent first, and then by distance. */
 export function listFireEvents(fire: Fire, unitSystem: UnitSystem): FireEvent[] {
-  const getRank = (event: FireEvent) => (event.category === CATEGORIES.active ? 0 : 1);
+  const getRank = (event: FireEvent) => CATEGORIES_BY_URGENCY.indexOf(event.category);
   return [
     ...(fire.incidents ?? []).map(incident => convertIncident(incident, unitSystem)),
     ...fire.heatClusters.map(convertHeatCluster),
