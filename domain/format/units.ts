@@ -14,6 +14,7 @@ const MILLIMETERS_PER_INCH = 25.4;
 export function formatArea(areaHa: number, unitSystem: UnitSystem): string {
   const [area, unit] =
     unitSystem === 'metric' ? [areaHa, 'ha'] : [areaHa * ACRES_PER_HECTARE, 'ac'];
+  if (area > 0 && area < 0.005) return `<0.01 ${unit}`;
   if (area < 1) return `${formatNumber(area, 2)} ${unit}`;
   return `${formatNumber(area, area < 1000 ? 1 : 0)} ${unit}`;
 }

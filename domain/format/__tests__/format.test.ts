@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../time';
 import { formatAge, formatDuration, formatUtcDate } from '../dates';
+import { toFileBaseName } from '../fileNames';
 import { formatNumber, formatShare } from '../numbers';
 import { formatArea, formatAreaInBothUnits, formatLength } from '../units';
 
@@ -23,6 +24,10 @@ test('keeps two decimals for the minimum area', () => {
   expect(formatArea(0.01, 'metric')).toBe('0.01 ha');
 });
 
+test('does not round a small nonzero area to zero', () => {
+  expect(formatArea(0.004, 'metric')).toBe('<0.01 ha');
+});
+
 test.each([
   [380, 'metric', '380 m'],
   [999.7, 'metric', '1 km'],
@@ -36,6 +41,7 @@ test.each([
 test.each([
   [10_000, 'just now'],
   [2 * HOUR_MS, '2 h ago'],
+  [DAY_MS, '1 day ago'],
   [7 * DAY_MS, '7 days ago'],
 ])('formats an age of %d ms as %s', (ageMs, expected) => {
   expect(formatAge(0, ageMs)).toBe(expected);
@@ -47,4 +53,12 @@ test('pads the seconds of a duration', () => {
 
 test('formats the UTC date of a time near midnight', () => {
   expect(formatUtcDate(Date.parse('2026-07-14T23:59:00Z'))).toBe('14 Jul 2026');
+});
+
+test.each([
+  ['Peña Prairie', 'Peña-Prairie'],
+  ['North/South: lot #2', 'North-South-lot-2'],
+  ['???', 'field'],
+])('converts the name "%s" to the file base name %s', (name, expected) => {
+  expect(toFileBaseName(name)).toBe(expected);
 });
