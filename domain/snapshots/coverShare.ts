@@ -26,12 +26,18 @@ export function computeCoverShare(
   return clamp(sumValues(shares), 0, 1);
 }
 
-/** WorldCover has no pasture class, so its grass in a forest biome is returned as pasture. */
-export function resolveCoverClasses({ landcover, ecoregion }: LandData): CoverClassShares | null {
+/** WorldCover has no pasture class, and grass in a forest biome is usually cleared land. */
+export function isGrasslandPasture({ landcover, ecoregion }: LandData): boolean {
+  return (
+    landcover?.dataset === 'worldcover' && ecoregion !== undefined && isForestBiome(ecoregion.biome)
+  );
+}
+
+/** Returns the land cover classes, with grassland as pasture where `isGrasslandPasture`. */
+export function resolveCoverClasses(landData: LandData): CoverClassShares | null {
+  const { landcover } = landData;
   if (!landcover) return null;
-  if (landcover.dataset !== 'worldcover' || !ecoregion || !isForestBiome(ecoregion.biome)) {
-    return landcover.classes;
-  }
+  if (!isGrasslandPasture(landData)) return landcover.classes;
   return landcover.classes.map(({ coverClass, share }) => ({
     coverClass: coverClass === 'grassland' ? 'pasture' : coverClass,
     share,

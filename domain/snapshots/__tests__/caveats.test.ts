@@ -1,3 +1,4 @@
+import { buildLandcover } from '@test/fixtures/parcelPayloads';
 import { buildSnapshots, PARCELS } from '@test/fixtures/parcels';
 
 import { listCaveats } from '../caveats';
@@ -8,7 +9,7 @@ function listAllCaveats(landData: LandData): string[] {
 }
 
 test.each(['uplandRowCrops', 'suburbanGarden'] as const)(
-  'says on %s that the vegetation model was built for rangeland',
+  'adds the rangeland caveat to the vegetation of %s',
   parcelName => {
     expect(listAllCaveats(PARCELS[parcelName])).toEqual([
       expect.stringContaining('built for rangeland'),
@@ -26,4 +27,18 @@ test('labels the land cover of a very small field as a neighborhood estimate', (
   expect(listAllCaveats({ landcover })).toEqual([
     expect.stringContaining('estimate for the neighborhood'),
   ]);
+});
+
+describe('WorldCover grassland', () => {
+  const landcover = buildLandcover({ grassland: 1 }, 'worldcover');
+
+  test('has the pasture caveat in a forest biome', () => {
+    expect(listAllCaveats({ landcover, ecoregion: PARCELS.oldForest.ecoregion })).toEqual([
+      expect.stringContaining('count it as pasture'),
+    ]);
+  });
+
+  test('has no caveat in a grassland biome', () => {
+    expect(listAllCaveats({ landcover, ecoregion: PARCELS.intactPrairie.ecoregion })).toEqual([]);
+  });
 });
