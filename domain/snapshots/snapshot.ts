@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { HOUR_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { PAYLOAD_SCHEMAS, type PayloadByKind, type SnapshotKind } from './payloads';
 
 export const failureCauseSchema = z.enum([
@@ -80,9 +80,9 @@ const REFRESH_INTERVAL_MS: Record<SnapshotKind, number> = {
 };
 
 function getRefreshIntervalMs({ kind, payload }: Snapshot): number {
-  // The state name is missing after a failure of the geocoder, which must not be permanent.
-  const isIncomplete = kind === 'ecoregion' && payload?.stateName === null;
-  return isIncomplete ? 6 * HOUR_MS : REFRESH_INTERVAL_MS[kind];
+  if (kind !== 'ecoregion' || payload?.stateName !== null) return REFRESH_INTERVAL_MS[kind];
+  // `stateName` is null after a failure of the geocoder. A US plan needs it to select native plants.
+  return payload.countryCode === 'US' ? MINUTE_MS : 6 * HOUR_MS;
 }
 
 /** Returns true when `snapshot` is missing, failed, stale or of another boundary version. */
