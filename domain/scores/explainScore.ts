@@ -1,7 +1,7 @@
 import { formatShare } from '../format/numbers';
 import type { UnitSystem } from '../format/units';
 import { sumValues } from '../math';
-import { SNAPSHOT_KIND_LABELS } from '../snapshots/kinds';
+import { formatKindList } from '../snapshots/kinds';
 import { FACTORS } from './factors';
 import type { ScoreFactor, SuitabilityScore } from './score';
 import { SCORE_RULES } from './scoreRules';
@@ -50,10 +50,8 @@ export function listFactorRows({ factors }: SuitabilityScore): FactorRow[] {
 /** Returns null when every factor had data. */
 export function describeMissingData(score: SuitabilityScore): Explanation | null {
   if (score.factors.length === SCORE_RULES[score.landUse].factors.length) return null;
-  const subject = score.missingKinds
-    .map(kind => SNAPSHOT_KIND_LABELS[kind])
-    .map((label, index) => (index === 0 ? label : label.toLowerCase()))
-    .join(' and ');
+  const kindList = formatKindList(score.missingKinds);
+  const subject = kindList.charAt(0).toUpperCase() + kindList.slice(1);
   return {
     title: subject === '' ? 'Not every factor can be rated here' : `${subject} data is missing`,
     message:

@@ -23,3 +23,11 @@ export const SNAPSHOT_KIND_TITLES: Record<SnapshotKind, string> = {
   vegetation: 'Vegetation and forage',
   solar: 'Solar potential',
 };
+
+/** Lists `kinds` for use within a sentence: "soil, water and terrain". */
+export function formatKindList(kinds: readonly SnapshotKind[]): string {
+  const labels = kinds.map(kind => SNAPSHOT_KIND_LABELS[kind].toLowerCase());
+  return labels.length > 1
+    ? `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}`
+    : labels.join();
+}

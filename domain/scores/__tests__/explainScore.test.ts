@@ -54,6 +54,14 @@ test('names a missing kind once when it drops two factors', () => {
   });
 });
 
+test('separates three missing kinds with a comma and a conjunction', () => {
+  const landData = omitKinds(PARCELS.uplandRowCrops, ['soil', 'vegetation', 'terrain']);
+
+  expect(describeMissingData(computeScore('regenerative_agriculture', landData))?.title).toBe(
+    'Soil, vegetation and terrain data is missing',
+  );
+});
+
 test('names the kind that eligibility needs when eligibility is unknown', () => {
   const score = computeScore('riparian_restoration', omitKinds(PARCELS.creekRowCrops, ['water']));
 
