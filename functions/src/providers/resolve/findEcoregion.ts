@@ -8,6 +8,7 @@ import { DAY_MS } from '@domain/time';
 
 import { parseSettings } from '../../core/settings';
 import { queryLayer } from '../arcgis/queryLayer';
+import { ProviderError } from '../http';
 import { readThroughCache } from '../providerCache';
 import type { ProviderContext } from '../providerContext';
 
@@ -58,6 +59,12 @@ export function findEcoregion(context: ProviderContext, position: Position, sign
     if (!match || match.eco_id === ROCK_AND_ICE_ID) return null;
 
     const biome = biomeSchema.options[match.biome_num - 1];
-    return biome ? { ecoregionId: match.eco_id, ecoregionName: match.eco_name, biome } : null;
+    if (!biome) {
+      throw new ProviderError(
+        'invalid_response',
+        `RESOLVE sent unknown BIOME_NUM ${match.biome_num}`,
+      );
+    }
+    return { ecoregionId: match.eco_id, ecoregionName: match.eco_name, biome };
   });
 }
