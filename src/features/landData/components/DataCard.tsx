@@ -8,7 +8,7 @@ import type { Field } from '@domain/fields/field';
 import { SNAPSHOT_KIND_TITLES } from '@domain/snapshots/kinds';
 import type { LandData } from '@domain/snapshots/snapshot';
 
-import type { SnapshotState } from '../hooks/useSnapshotStates';
+import type { SnapshotState } from '../hooks/useSnapshotRefresh';
 import { SnapshotAgeTag } from './SnapshotAgeTag';
 import { SnapshotContent } from './SnapshotContent';
 
@@ -56,7 +56,7 @@ export function DataCard({ field, state, landData }: DataCardProps) {
       </Card>
     );
   }
-  // The whole card takes a tap, but only its header is the button: the content has its own controls.
+  // The whole card is pressable, but only the header has the button role: the content has buttons.
   return (
     <Touchable role="none" accessible={false} focusable={false} onPress={handlePress}>
       <Card gap="md">

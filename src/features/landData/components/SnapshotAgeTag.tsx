@@ -6,9 +6,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatAge } from '@domain/format/dates';
 
-import type { SnapshotState } from '../hooks/useSnapshotStates';
+import type { SnapshotState } from '../hooks/useSnapshotRefresh';
 
-/** The age of a value that cannot be refreshed. Renders nothing for any other. */
+/** The age of the payload. Renders only while offline or after a failed refresh. */
 export function SnapshotAgeTag({ state: { snapshot, failureMessage } }: { state: SnapshotState }) {
   const isOnline = useIsOnline();
   const nowMs = useNowMs();

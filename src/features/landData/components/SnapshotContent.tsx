@@ -9,7 +9,7 @@ import { listCaveats } from '@domain/snapshots/caveats';
 import type { LandData } from '@domain/snapshots/snapshot';
 import { summarizePayload } from '@domain/snapshots/summary';
 
-import type { SnapshotState } from '../hooks/useSnapshotStates';
+import type { SnapshotState } from '../hooks/useSnapshotRefresh';
 import { PayloadView } from '../kinds/PayloadView';
 import { Footnote } from './Footnote';
 import { SnapshotFailure } from './SnapshotFailure';

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { ActionButton, Notice } from '@/components/ui';
 import { SNAPSHOT_KIND_LABELS } from '@domain/snapshots/kinds';
 
-import type { SnapshotState } from '../hooks/useSnapshotStates';
+import type { SnapshotState } from '../hooks/useSnapshotRefresh';
 
 /** Renders nothing unless the latest attempt failed. */
 export function SnapshotFailure({ state }: { state: SnapshotState }) {

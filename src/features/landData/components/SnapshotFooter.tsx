@@ -5,7 +5,7 @@ import { AppText, Divider, Row } from '@/components/ui';
 import type { Snapshot } from '@domain/snapshots/snapshot';
 import { formatSnapshotDate } from '@domain/snapshots/summary';
 
-/** Air quality changes by the hour, so it alone is dated in the reader's own time. */
+/** Air quality is hourly, so only its date has a time of day, in the local time zone. */
 function formatObservationTime(snapshot: Snapshot): string {
   return snapshot.kind === 'air' && snapshot.observedAtMs !== null
     ? format(snapshot.observedAtMs, 'd MMM, HH:mm')

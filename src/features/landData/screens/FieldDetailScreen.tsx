@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { FieldGate } from '@/components/FieldGate';
 import { Column, QueryBoundary } from '@/components/ui';
+import { useScores } from '@/hooks/useScores';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import type { Field } from '@domain/fields/field';
@@ -11,7 +12,6 @@ import { FieldLayout } from '../components/FieldLayout';
 import { FieldShortcuts } from '../components/FieldShortcuts';
 import { LandDataHeader } from '../components/LandDataHeader';
 import { useSnapshotStates } from '../hooks/useSnapshotStates';
-import { refreshAllSnapshots } from '../services/refreshAllSnapshots';
 
 export function FieldDetailScreen({ route }: RootStackScreenProps<'FieldDetail'>) {
   return (
@@ -20,24 +20,22 @@ export function FieldDetailScreen({ route }: RootStackScreenProps<'FieldDetail'>
 }
 
 function FieldDetail({ field }: { field: Field }) {
-  const { query, states, landData } = useSnapshotStates(field);
+  // Persists the scores with the snapshots, so that the Scores screen opens offline.
+  useScores(field);
+  const { query, states, landData, refreshLandData } = useSnapshotStates(field);
   const regionName = landData.ecoregion?.stateName ?? landData.ecoregion?.countryName ?? null;
-  // A card without a snapshot draws its own skeleton.
+  // A card without a snapshot renders its own skeleton.
   const cards = states.map(state => (
     <DataCard key={state.kind} field={field} state={state} landData={landData} />
   ));
 
   return (
-    <FieldLayout
-      field={field}
-      regionName={regionName}
-      onRefresh={() => refreshAllSnapshots(states)}
-    >
+    <FieldLayout field={field} regionName={regionName} onRefresh={refreshLandData}>
       <FieldShortcuts fieldId={field.id} />
       <LandDataHeader
         lastIngestAtMs={field.lastIngestAtMs}
         isRefreshing={states.some(state => state.isRefreshing)}
-        onRefresh={() => void refreshAllSnapshots(states)}
+        onRefresh={() => void refreshLandData()}
       />
       <Column gap="md" style={styles.cards}>
         <QueryBoundary query={query} skeleton={cards}>

@@ -11,7 +11,6 @@ import { SnapshotSkeleton } from '../components/SnapshotSkeleton';
 import { SourceSections } from '../components/SourceSections';
 import { useSnapshotStates } from '../hooks/useSnapshotStates';
 import { PayloadView } from '../kinds/PayloadView';
-import { refreshAllSnapshots } from '../services/refreshAllSnapshots';
 
 export function SnapshotDetailScreen({ route }: RootStackScreenProps<'SnapshotDetail'>) {
   const { fieldId, kind } = route.params;
@@ -21,13 +20,13 @@ export function SnapshotDetailScreen({ route }: RootStackScreenProps<'SnapshotDe
 }
 
 function SnapshotDetail({ field, kind }: { field: Field; kind: SnapshotKind }) {
-  const { query, states, landData } = useSnapshotStates(field);
+  const { query, states, landData, refreshLandData } = useSnapshotStates(field);
   const state = states.find(candidate => candidate.kind === kind);
   const snapshot = state?.snapshot;
 
   return (
     <ScreenLayout title={SNAPSHOT_KIND_TITLES[kind]} subtitle={field.name}>
-      <ScreenScroll onRefresh={() => refreshAllSnapshots(states)}>
+      <ScreenScroll onRefresh={refreshLandData}>
         <Card gap="md">
           {state && <SnapshotAgeTag state={state} />}
           <QueryBoundary query={query} skeleton={<SnapshotSkeleton />}>

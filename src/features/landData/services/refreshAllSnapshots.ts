@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { showToast } from '@/components/ui';
 import { formatCount } from '@domain/format/numbers';
 
-import type { SnapshotState } from '../hooks/useSnapshotStates';
+import type { SnapshotState } from '../hooks/useSnapshotRefresh';
 
 /** Refreshes each snapshot that is due, and reports the outcome in a toast. */
 export async function refreshAllSnapshots(states: readonly SnapshotState[]): Promise<void> {

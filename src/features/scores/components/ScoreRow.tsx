@@ -20,7 +20,7 @@ export function ScoreRow({ score, onPress }: { score: SuitabilityScore; onPress:
   return (
     <Touchable
       aria-label={`${label}: ${result}, ${formatFactorCount(score)}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       <IconTile icon={LAND_USE_ICONS[landUse]} tone={points === null ? 'neutral' : 'green'} />
