@@ -141,7 +141,7 @@ describe('FIRMS', () => {
     expect(sum(clusters, cluster => cluster.detectionCount)).toBe(176);
   });
 
-  test('marks more than 80% of them as recurring industrial heat', async () => {
+  test('marks more than 80% of the detections as recurring industrial heat', async () => {
     const clusters = clusterDetections(LOS_ANGELES_PARCEL, (await fetchFeed()).detections);
 
     const recurringClusters = clusters.filter(cluster => cluster.isRecurring);
@@ -156,7 +156,8 @@ describe('FIRMS', () => {
 });
 
 describe('NHDPlus HR', () => {
-  async function fetchWater(site: 'cper' | 'konza', nonNetworkName: string) {
+  async function fetchWater(site: 'cper' | 'konza') {
+    const nonNetworkName = site === 'cper' ? 'cper_nonnetwork_flowlines' : 'empty';
     const handler = respondByPath({
       '/3/': readSample(`nhd/${site}_flowlines.geojson`),
       '/4/': readSample(`nhd/${nonNetworkName}.geojson`),
@@ -166,25 +167,34 @@ describe('NHDPlus HR', () => {
     return (await runAdapter(fetchNhdWater, SITE_PARCELS[site], 'NHD_BASE_URL', handler)).payload;
   }
 
-  test('cper contains a pond and 2.4 km of seasonal streams', async () => {
-    const water = await fetchWater('cper', 'cper_nonnetwork_flowlines');
-
-    expect(water.streams).toEqual([
+  test('cper contains an intermittent and an ephemeral stream', async () => {
+    expect((await fetchWater('cper')).streams).toEqual([
       { flowType: 'intermittent', name: 'Little Owl Creek', distanceMeters: 0 },
       { flowType: 'ephemeral', name: null, distanceMeters: 0 },
     ]);
-    expect(water.nearestWaterBody).toEqual({ type: 'lake', name: null, distanceMeters: 0 });
-    expect(water.streamLengthInFieldMeters).toBeCloseTo(2437, -1);
   });
 
-  test('konza contains 3.1 km of intermittent streams, 347 m from a pond', async () => {
-    const water = await fetchWater('konza', 'empty');
-
-    expect(water.streams).toEqual([
+  test('konza contains an intermittent stream', async () => {
+    expect((await fetchWater('konza')).streams).toEqual([
       { flowType: 'intermittent', name: 'North Branch Kings Creek', distanceMeters: 0 },
     ]);
-    expect(water.nearestWaterBody?.distanceMeters).toBeCloseTo(347, -1);
-    expect(water.streamLengthInFieldMeters).toBeCloseTo(3057, -1);
+  });
+
+  test.each([
+    ['cper', 2437],
+    ['konza', 3057],
+  ] as const)('%s contains %d m of streams', async (site, expectedMeters) => {
+    expect((await fetchWater(site)).streamLengthInFieldMeters).toBeCloseTo(expectedMeters, -1);
+  });
+
+  test('cper contains a pond', async () => {
+    const { nearestWaterBody } = await fetchWater('cper');
+
+    expect(nearestWaterBody).toEqual({ type: 'lake', name: null, distanceMeters: 0 });
+  });
+
+  test('konza is 347 m from a pond', async () => {
+    expect((await fetchWater('konza')).nearestWaterBody?.distanceMeters).toBeCloseTo(347, -1);
   });
 });
 

@@ -76,7 +76,7 @@ describe('WorldCover', () => {
     });
   });
 
-  test('turns the triangle into class shares', async () => {
+  test('computes the class shares of the triangle', async () => {
     expect((await fetchCover(TRIANGLE))?.payload.classes.slice(0, 2)).toEqual([
       { coverClass: 'tree', share: 51_770 / 106_275 },
       { coverClass: 'grassland', share: 49_649 / 106_275 },

@@ -74,7 +74,7 @@ describe('NASA POWER', () => {
     expect(solar?.monthlyKwhPerM2PerDay[5]).toBe(5.87);
   });
 
-  test('turns the daily mean precipitation into an annual total', async () => {
+  test('converts the daily mean precipitation to an annual total', async () => {
     const handler = serveRecording('climatology_temperature_precipitation');
 
     expect(await runAdapter(fetchClimate, KONZA_PARCEL, 'POWER_BASE_URL', handler)).toEqual({
@@ -143,7 +143,7 @@ describe('Soil Data Access', () => {
     expect(soil?.units).toHaveLength(unitCount);
   });
 
-  test('classifies the texture of Tomek silt loam as its name says', async () => {
+  test('classifies the texture of Tomek silt loam as silt_loam', async () => {
     expect(await fetchFromRows(readRows('mead_point_columnname_format'))).toMatchObject({
       texture: { textureClass: 'silt_loam', sandPercent: 6, siltPercent: 68, clayPercent: 26 },
       organicMatterPercent: 3.5,

@@ -23,7 +23,7 @@ export function createProviderContext(settings: Environment = {}): ProviderConte
   return createUncachedContext({ ...createDevDependencies().getEnvironment(), ...settings });
 }
 
-/** Runs `adapter` on `input` while `handler` answers at the address that `settingName` selects. */
+/** Runs `adapter` on `input` with the URL setting `settingName` pointing to `handler`. */
 export function runAdapter<Input, Result>(
   adapter: (context: ProviderContext, input: Input, signal: AbortSignal) => Promise<Result>,
   input: Input,
@@ -39,7 +39,7 @@ export function respondWith(body: unknown, status = 200): RequestHandler {
   return (_request, response) => response.status(status).send(body);
 }
 
-/** Answers with the body of the first key that the request path contains. */
+/** Responds with the body of the first key that the request path contains. */
 export function respondByPath(bodyByPathPart: Record<string, unknown>): RequestHandler {
   return (request, response) => {
     const entry = Object.entries(bodyByPathPart).find(([part]) => request.path.includes(part));

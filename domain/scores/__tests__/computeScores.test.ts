@@ -68,11 +68,11 @@ describe('contrasting parcels', () => {
     expect(findBestUse(computeScores(PARCELS[parcelName]))).toBe(expectedUse);
   });
 
-  test('no one or two failed snapshots make a desert suit reforestation', () => {
+  test('a desert never scores for reforestation with one or two failed snapshots', () => {
     expect(computeMaxScoreWithFailures('reforestation', PARCELS.mojaveDesert)).toBe(0);
   });
 
-  test('no one or two failed snapshots make a hilltop suit riparian restoration', () => {
+  test('a hilltop never scores for riparian restoration with one or two failed snapshots', () => {
     expect(computeMaxScoreWithFailures('riparian_restoration', PARCELS.dryHilltop)).toBe(0);
   });
 
@@ -121,7 +121,7 @@ describe('eligibility', () => {
   });
 });
 
-describe('measurements that carry no signal', () => {
+describe('uninformative measurements', () => {
   test('drops the drought factor in a normally dry season', () => {
     const landData: LandData = {
       ...PARCELS.intactPrairie,

@@ -29,7 +29,7 @@ describe('the provider check', () => {
     return failures;
   }
 
-  test('passes when every provider answers', async () => {
+  test('passes when every provider responds', async () => {
     expect(await listFailures(createProviderContext())).toEqual([]);
   });
 
@@ -67,20 +67,20 @@ describe('the live settings', () => {
     expect(() => getLiveSettings(addresses)).toThrow('OPERATOR_EMAIL');
   });
 
-  test('leave every land data address to its production default', () => {
+  test('omit every land data URL, so that the production default applies', () => {
     const settings = getLiveSettings(addresses);
 
     const settingNames = Object.keys(landDataService.getSettings(addresses));
     expect(settingNames.filter(name => name in settings)).toEqual([]);
   });
 
-  test('keep mail local, whatever .env says', () => {
+  test('ignore SMTP_URL in .env', () => {
     writeFileSync('.env', 'SMTP_URL=smtp://mail.wildacre.example');
 
     expect(getLiveSettings(addresses).SMTP_URL).toContain(`:${addresses.ports.smtp}`);
   });
 
-  test('point an adapter at the address in .env', async () => {
+  test('pass the provider URL in .env to its adapter', async () => {
     const url = `${addresses.servicesUrl}/open-meteo`;
     writeFileSync('.env', `OPEN_METEO_URL=${url}`);
     const settings = getLiveSettings(addresses);

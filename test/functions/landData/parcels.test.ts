@@ -76,7 +76,7 @@ test.each<[string, Position]>([
   expect(missingCards).toEqual(OUTSIDE_US_STATUSES);
 });
 
-test('every card loads while the geocoder is down', async () => {
+test('every card loads while the geocoder responds with HTTP 500', async () => {
   const outage = respondWith('', 500);
 
   expect(await runAdapter(listMissingCards, KONZA_PARCEL, 'GBIF_GEOCODER_URL', outage)).toEqual({});

@@ -27,7 +27,7 @@ describe('NLCD', () => {
   const fetchCover = (handler: RequestHandler, parcel = KONZA_PARCEL) =>
     runAdapter(fetchNlcdCover, parcel, 'NLCD_WCS_URL', handler);
 
-  test('repeats a request that got HTTP 404', async () => {
+  test('retries a request after HTTP 404', async () => {
     const handler = jest
       .fn(respondWith(GRASSLAND_RASTER))
       .mockImplementationOnce(respondWith('', 404));
@@ -93,6 +93,14 @@ describe('WorldCover', () => {
       { coverClass: 'tree', share: 0.75 },
       { coverClass: 'crop', share: 0.25 },
     ]);
+  });
+
+  test('rejects a response that ignores the Range header', async () => {
+    const handler = respondWith(Buffer.alloc(100_000));
+
+    const request = runAdapter(fetchWorldCover, KONZA_PARCEL, 'WORLDCOVER_BASE_URL', handler);
+
+    await expect(request).rejects.toThrow('ignored the Range header');
   });
 });
 

@@ -78,22 +78,24 @@ test('fields on two continents share a global fire file that exceeds one documen
 describe('while WFIGS is over its quota', () => {
   const CACHED_AT_MS = Date.UTC(2027, 0, 7);
 
-  function fetchAfter(elapsedMs: number) {
+  function fetchIncidentsAfter(elapsedMs: number) {
     const handler = jest.fn(redirectToFake('/wfigs'));
     return runWithCache('WFIGS_BASE_URL', handler, async context => {
-      const fetchAt = (nowMs: number) =>
+      const fetchIncidentsAt = (nowMs: number) =>
         fetchNationalIncidents({ ...context, getNowMs: () => nowMs }, createSourceSignal());
-      await fetchAt(CACHED_AT_MS);
+      await fetchIncidentsAt(CACHED_AT_MS);
       handler.mockImplementation(respondWith({ error: { code: 429, message: 'Quota' } }));
-      return fetchAt(CACHED_AT_MS + elapsedMs);
+      return fetchIncidentsAt(CACHED_AT_MS + elapsedMs);
     });
   }
 
-  test('a list of one hour ago is served with its own time', async () => {
-    expect((await fetchAfter(HOUR_MS)).retrievedAtMs).toBe(CACHED_AT_MS);
+  test('a cache entry aged one hour is served with its retrieval time', async () => {
+    expect((await fetchIncidentsAfter(HOUR_MS)).retrievedAtMs).toBe(CACHED_AT_MS);
   });
 
-  test('a list of four hours ago is not served', async () => {
-    await expect(fetchAfter(4 * HOUR_MS)).rejects.toMatchObject({ failureCause: 'rate_limited' });
+  test('a cache entry aged four hours is not served', async () => {
+    await expect(fetchIncidentsAfter(4 * HOUR_MS)).rejects.toMatchObject({
+      failureCause: 'rate_limited',
+    });
   });
 });

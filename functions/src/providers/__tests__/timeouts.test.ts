@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { once } from 'node:events';
 
 import { limitSignal } from '../timeouts';
 
@@ -6,7 +6,7 @@ test('a limited signal aborts after its own timeout, before its parent', async (
   const parent = new AbortController();
   const signal = limitSignal(parent.signal, 1);
 
-  await sleep(20);
+  await once(signal, 'abort');
 
   expect([signal.aborted, parent.signal.aborted]).toEqual([true, false]);
 });
