@@ -62,7 +62,7 @@ export function rateProtectionEligibility({ landcover }: LandData): Rating | nul
   return landcover ? FULL_ELIGIBILITY : null;
 }
 
-/** The best of the nearby streams, by flow type and distance. */
+/** Rates each stream by flow type and distance, and returns the highest rating. */
 export function rateStreamEligibility({ water }: LandData): Rating | null {
   if (!water) return null;
   const [bestRating] = water.streams

@@ -21,9 +21,8 @@ const DRAINAGE_VALUES: Record<DrainageClass, number> = {
 };
 
 const HEAT_CLUSTERS_PER_WILDFIRE = 4;
-const MANY_AT_RISK_SPECIES_COUNT = 10;
 
-/** The mean of organic matter, pH and drainage, over those that were surveyed. */
+/** Averages the ratings of organic matter, pH and drainage, excluding null properties. */
 export function rateSoilQuality({ soil }: LandData): Rating | null {
   if (!soil) return null;
   const { organicMatterPercent, ph, drainageClass } = soil;
@@ -105,9 +104,9 @@ export function rateInverseFireActivity({ fire }: LandData): Rating | null {
   const wildfireCount = listActiveWildfires(fire).length;
   const recurringCount = fire.heatClusters.filter(cluster => cluster.isRecurring).length;
   const clusterCount = fire.heatClusterCount - recurringCount;
-  const activity = wildfireCount + clusterCount / HEAT_CLUSTERS_PER_WILDFIRE;
+  const equivalentFireCount = wildfireCount + clusterCount / HEAT_CLUSTERS_PER_WILDFIRE;
   return createRating(
-    normalizeMeasurement(activity, { worst: 5, best: 0 }),
+    normalizeMeasurement(equivalentFireCount, { worst: 5, best: 0 }),
     () =>
       `${formatCount(wildfireCount, 'active fire')}, ${formatCount(clusterCount, 'new hot spot')}`,
   );
@@ -126,7 +125,7 @@ export function rateAtRiskSpecies({ occurrences }: LandData): Rating | null {
   if (!occurrences || occurrences.speciesCount === 0) return null;
   const speciesCount = occurrences.atRiskSpecies.length;
   return createRating(
-    normalizeMeasurement(speciesCount, { worst: 0, best: MANY_AT_RISK_SPECIES_COUNT }),
+    normalizeMeasurement(speciesCount, { worst: 0, best: 10 }),
     () => `${formatNumber(speciesCount)} recorded nearby`,
   );
 }

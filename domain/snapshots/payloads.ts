@@ -47,7 +47,7 @@ const droughtSchema = z.discriminatedUnion('method', [
     rainfallMm: z.number(),
     usualRainfallMm: z.number(),
     percentile: z.number(),
-    /** True when the window is normally almost rainless, so `percentile` carries no signal. */
+    /** True when the window is normally almost rainless, so `percentile` is uninformative. */
     isDrySeason: z.boolean(),
   }),
 ]);

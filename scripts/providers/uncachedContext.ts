@@ -11,6 +11,7 @@ const ABSENT_DOCUMENT = {
 /** Returns a context whose cache is always empty, so adapters run without a database. */
 export function createUncachedContext(environment: Environment): ProviderContext {
   return {
+    // The cast is safe because adapters use Firestore only through `readThroughCache`.
     firestore: { doc: () => ABSENT_DOCUMENT } as unknown as Firestore,
     getEnvironment: () => environment,
     getNowMs: Date.now,

@@ -23,7 +23,7 @@ const SAMPLE_DETECTIONS: Position[] = [
 ];
 
 /** Returns about `count` positions within `bounds`, away from the sample fields. */
-function scatterPositions(seed: string, count: number, [west, south, east, north]: Bounds) {
+function generateRandomPositions(seed: string, count: number, [west, south, east, north]: Bounds) {
   const random = createRandom(seed);
   return range(count)
     .map((): Position => [west + random() * (east - west), south + random() * (north - south)])
@@ -57,7 +57,7 @@ export function addFireRoutes(router: Router): void {
     return response.json(
       buildCollection([
         ...SAMPLE_INCIDENTS.map(incident => buildIncident(...incident)),
-        ...scatterPositions('incidents', 300, US_BOUNDS).map((position, index) =>
+        ...generateRandomPositions('incidents', 300, US_BOUNDS).map((position, index) =>
           buildIncident(position, `Ridge ${index}`, index % 3 === 0 ? 'RX' : 'WF', 5 + index),
         ),
       ]),
@@ -67,7 +67,7 @@ export function addFireRoutes(router: Router): void {
   router.get('/firms/:satellite/csv/:fileName', (request, response) => {
     const { satellite, fileName } = request.params;
     const bounds = fileName.includes('Global') ? WORLD_BOUNDS : US_BOUNDS;
-    const rows = [...SAMPLE_DETECTIONS, ...scatterPositions(satellite, 600, bounds)].map(
+    const rows = [...SAMPLE_DETECTIONS, ...generateRandomPositions(satellite, 600, bounds)].map(
       ([longitude, latitude]) => ({
         latitude: latitude.toFixed(5),
         longitude: longitude.toFixed(5),

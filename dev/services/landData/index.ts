@@ -9,7 +9,7 @@ import { addTerrainRoutes } from './terrain';
 import { addWaterwayRoutes } from './waterways';
 import { addWeatherRoutes } from './weather';
 
-/** Invented land data for any location, in the wire format of each provider. */
+/** Synthetic land data for any location, in the wire format of each provider. */
 export const landDataService: FakeService = {
   getSettings: ({ servicesUrl }) => ({
     FIRMS_BASE_URL: `${servicesUrl}/firms`,

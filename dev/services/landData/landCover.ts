@@ -27,7 +27,7 @@ function listSiteCodes(bounds: Bounds): number[] {
   );
 }
 
-/** Spreads 100 `codes` evenly, so that any field shows nearly their proportions. */
+/** Distributes 100 `codes` uniformly, so that any polygon has approximately their proportions. */
 function buildTile(size: number, codes: number[]): Uint8Array {
   return new Uint8Array(size * size).map(
     (_, index) => codes[(61 * (index % size) + 27 * Math.floor(index / size)) % 100] ?? 0,

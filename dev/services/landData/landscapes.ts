@@ -6,7 +6,7 @@ import type { SiteName } from './sites';
 /** Name, percent of the area, drainage, organic matter, pH, sand and clay. */
 type SoilUnit = [string, number, string, number, number, number, number];
 
-/** The invented conditions around a location. */
+/** The synthetic climate, soil and terrain around a location. */
 interface Landscape {
   longitude: number;
   latitude: number;

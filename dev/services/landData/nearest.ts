@@ -1,12 +1,15 @@
 import { computeDistanceMeters, type Position } from '@domain/geo/position';
 
-interface Located {
+interface Coordinates {
   longitude: number;
   latitude: number;
 }
 
 /** Returns the item of the non-empty `items` that is nearest to `position`. */
-export function findNearest<Item extends Located>(items: Item[], position: Position): Item {
-  const measure = (item: Item) => computeDistanceMeters([item.longitude, item.latitude], position);
-  return items.reduce((nearest, item) => (measure(item) < measure(nearest) ? item : nearest));
+export function findNearest<Item extends Coordinates>(items: Item[], position: Position): Item {
+  const measureDistance = (item: Item) =>
+    computeDistanceMeters([item.longitude, item.latitude], position);
+  return items.reduce((nearest, item) =>
+    measureDistance(item) < measureDistance(nearest) ? item : nearest,
+  );
 }

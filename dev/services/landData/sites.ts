@@ -3,7 +3,7 @@ import { computeDistanceMeters, type Position } from '@domain/geo/position';
 import { SEED_FIELDS } from '../../seed/sampleFields';
 import { findLandscape } from './landscapes';
 
-/** What lies on and beside a field. */
+/** The synthetic land cover, vegetation and water features of a field. */
 export interface Site {
   /** Percent of the area by NLCD class code. */
   coverPercentByCode: Record<number, number>;

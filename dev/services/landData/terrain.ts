@@ -19,8 +19,8 @@ export function encodeTerrainTile(getElevation: (x: number, y: number) => number
   return PNG.sync.write(png, { filterType: 0, deflateLevel: 1 });
 }
 
-/** Returns rolling hills between about -1.5 and 1.5, at Web Mercator meters `x` and `y`. */
-function computeHillHeight(x: number, y: number): number {
+/** Returns a smooth periodic height between about -1.5 and 1.5, at Web Mercator meters `x` and `y`. */
+function computeRelativeHeight(x: number, y: number): number {
   return Math.sin(x / 260) * Math.cos(y / 220) + 0.5 * Math.sin((x + 2 * y) / 260) ** 5;
 }
 
@@ -34,7 +34,7 @@ function renderTile(zoom: number, column: number, row: number): Buffer {
     ((tileIndex + pixel / TILE_SIZE) * EQUATOR_LENGTH_METERS) / tileCount;
   return encodeTerrainTile(
     (x, y) =>
-      elevationMeters + reliefMeters * computeHillHeight(toMeters(column, x), toMeters(row, y)),
+      elevationMeters + reliefMeters * computeRelativeHeight(toMeters(column, x), toMeters(row, y)),
   );
 }
 

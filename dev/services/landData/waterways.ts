@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { boundsSchema } from '@domain/geo/position';
 
-/** Answers the Overpass query for water with one river, and passes other queries on. */
+/** Responds to the Overpass water query with one river. Other queries go to the next handler. */
 export function addWaterwayRoutes(router: Router): void {
   router.post('/overpass', (request, response, next) => {
     const { data } = z.object({ data: z.string() }).parse(request.body);

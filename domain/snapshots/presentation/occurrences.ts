@@ -1,11 +1,10 @@
 import { formatNumber } from '../../format/numbers';
 import { formatLength, type UnitSystem } from '../../format/units';
+import { NEARBY_SPECIES_RADIUS_METERS } from '../../species/nearbySpecies';
 import type { PayloadByKind } from '../payloads';
 import { buildFacts, type SnapshotSummary } from './snapshotSummary';
 
 type Occurrences = PayloadByKind['occurrences'];
-
-const OCCURRENCE_RADIUS_METERS = 5000;
 
 function describeRisk({ speciesCount, atRiskSpecies }: Occurrences): string {
   if (speciesCount === 0) return 'Nobody has published a record here yet.';
@@ -19,7 +18,7 @@ export function summarizeOccurrences(
 ): SnapshotSummary {
   return {
     figure: formatNumber(occurrences.speciesCount),
-    qualifier: `species within ${formatLength(OCCURRENCE_RADIUS_METERS, unitSystem)}`,
+    qualifier: `species within ${formatLength(NEARBY_SPECIES_RADIUS_METERS, unitSystem)}`,
     sentence: describeRisk(occurrences),
     facts: buildFacts({
       'At-risk species': formatNumber(occurrences.atRiskSpecies.length),

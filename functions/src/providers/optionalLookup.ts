@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { ProviderError } from './http';
 
-/** Returns null when the provider of `lookup` fails. For data that a result can do without. */
+/** Returns null when the provider of `lookup` fails. Use it for optional data only. */
 export async function ignoreProviderError<Value>(lookup: Promise<Value>): Promise<Value | null> {
   try {
     return await lookup;

@@ -4,7 +4,7 @@ import type { Bounds, Position } from '@domain/geo/position';
 import { clamp } from '@domain/math';
 import type { PayloadByKind, SnapshotKind } from '@domain/snapshots/payloads';
 
-/** The geometry of a field, which is all that a land data provider learns about it. */
+/** The geometry of a field. An adapter receives no other field data. */
 export interface Parcel {
   polygon: Polygon;
   bounds: Bounds;
@@ -12,7 +12,7 @@ export interface Parcel {
   areaHa: number;
 }
 
-/** What an adapter found for a parcel. An adapter returns null instead where it has no coverage. */
+/** The result of an adapter for a parcel. Without coverage, the adapter returns null instead. */
 export interface Observation<Kind extends SnapshotKind> {
   payload: PayloadByKind[Kind];
   /** Null for a survey that carries no date. */

@@ -30,7 +30,7 @@ async function commitScores(context: FunctionDependencies, fieldId: string): Pro
   const fieldChanges = {
     bestUse: findBestUse(fieldScores.scores),
     lastIngestAtMs: findLastIngestAtMs(snapshots),
-    // A write that changes no value keeps `updateTime`, which would let an older result through.
+    // A write that changes no value keeps `updateTime`, so a stale writer's precondition would pass.
     scoreRevision: FieldValue.increment(1),
   };
   await firestore
@@ -42,7 +42,7 @@ async function commitScores(context: FunctionDependencies, fieldId: string): Pro
 
 /**
  * Stores the scores, `bestUse` and `lastIngestAtMs` of a field. Call it after a snapshot commits.
- * The transaction is optimistic, because read locks would delay the other snapshots' writes.
+ * It uses a write precondition, because a transaction's read locks would delay the other snapshots' writes.
  */
 export function recomputeScores(context: FunctionDependencies, fieldId: string): Promise<void> {
   return retryOnWriteConflict(() => commitScores(context, fieldId));

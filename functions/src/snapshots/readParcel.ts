@@ -7,10 +7,7 @@ import type { FunctionDependencies } from '../core/context';
 import { readFieldBoundary } from '../fields/readFieldBoundary';
 import type { Parcel } from '../providers/parcel';
 
-/**
- * These kinds mask a raster in the function, so they can use more detail than a request
- * carries.
- */
+/** These kinds mask a raster locally, so the vertex limit of a request does not apply. */
 const RASTER_KINDS: SnapshotKind[] = ['landcover', 'terrain'];
 /** The memory of a scanline mask grows with the product of its edges and rows. */
 const MAX_MASK_VERTEX_COUNT = 2000;

@@ -66,7 +66,7 @@ export async function refreshSnapshot(
   }
 
   const status = await ingestSnapshot(context, field, kind);
-  // A second transaction, so that contention on the scores never delays or loses a card.
+  // A separate commit, so that contention on the scores never delays or aborts the snapshot write.
   await recomputeScores(context, fieldId);
   return { isAlreadyCurrent: false, status };
 }

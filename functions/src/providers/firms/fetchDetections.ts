@@ -86,10 +86,7 @@ function fetchBand(context: ProviderContext, url: string, bandIndex: number, sig
   });
 }
 
-/**
- * Returns the detections of both satellites within `bounds`, and the time of the oldest
- * download.
- */
+/** Returns both satellites' detections within `bounds`, and the time of the oldest download. */
 export async function fetchDetections(
   context: ProviderContext,
   feed: DetectionFeed,

@@ -13,10 +13,7 @@ type HeatCluster = PayloadByKind['fire']['heatClusters'][number];
 
 const CLUSTER_RADIUS_METERS = 1000;
 const MIN_RECURRING_DAY_COUNT = 4;
-/**
- * Industrial heat is typically about 1 MW. A wildfire also recurs for days, with far more
- * power.
- */
+/** Industrial heat is typically about 1 MW. A wildfire also recurs, at a much higher power. */
 const MAX_RECURRING_POWER_MW = 10;
 
 function isRecurring(members: { timeMs: number; powerMw: number }[]): boolean {
@@ -31,27 +28,27 @@ function isRecurring(members: { timeMs: number; powerMw: number }[]): boolean {
 export function clusterDetections(parcel: Parcel, detections: Detection[]): HeatCluster[] {
   const locateFire = createFireLocator(parcel);
   const { toPoint } = createLocalProjection(parcel.centroid);
-  const nearestFirst = sort(
+  const sortedDetections = sort(
     detections.flatMap(([longitude, latitude, timeMs, powerMw]) => {
       const location = locateFire([longitude, latitude]);
       return location ? { location, point: toPoint(location.position), timeMs, powerMw } : [];
     }),
     detection => detection.location.distanceMeters,
   );
-  if (nearestFirst.length === 0) return [];
+  if (sortedDetections.length === 0) return [];
 
-  const pointIndex = new Flatbush(nearestFirst.length);
-  for (const { point } of nearestFirst) pointIndex.add(point.x, point.y);
+  const pointIndex = new Flatbush(sortedDetections.length);
+  for (const { point } of sortedDetections) pointIndex.add(point.x, point.y);
   pointIndex.finish();
 
   const clusters: HeatCluster[] = [];
-  const unassigned = new Set(nearestFirst);
-  for (const { location, point } of unassigned) {
+  const unclusteredDetections = new Set(sortedDetections);
+  for (const { location, point } of unclusteredDetections) {
     const members = pointIndex
       .neighbors(point.x, point.y, Infinity, CLUSTER_RADIUS_METERS)
-      .flatMap(index => nearestFirst[index] ?? [])
-      .filter(neighbor => unassigned.has(neighbor));
-    for (const member of members) unassigned.delete(member);
+      .flatMap(index => sortedDetections[index] ?? [])
+      .filter(neighbor => unclusteredDetections.has(neighbor));
+    for (const member of members) unclusteredDetections.delete(member);
     clusters.push({
       ...location,
       detectionCount: members.length,

@@ -26,10 +26,7 @@ const elementSchema = z.object({
 });
 type Element = z.infer<typeof elementSchema>;
 
-/**
- * Values of the `water` tag for channels, which have a `waterway` line, and for constructed
- * basins.
- */
+/** `water` tag values of channels, which have a `waterway` line, and of constructed basins. */
 const EXCLUDED_WATER_TAGS = ['river', 'stream', 'canal', 'ditch', 'drain', 'basin', 'wastewater'];
 
 function buildQuery(parcel: Parcel): string {
@@ -64,7 +61,7 @@ function toPosition({ lon, lat }: z.infer<typeof vertexSchema>): Position {
   return [lon, lat];
 }
 
-/** A closed way within the box is an area. Anything else is the lines that the box leaves of it. */
+/** Converts a closed, unclipped way to an area, and any other element to its line segments. */
 function toShape({ tags, geometry, members }: Element): Shape {
   const ring = geometry.filter(vertex => vertex !== null).map(toPosition);
   const isClosed = ring.length > 3 && String(ring[0]) === String(ring.at(-1));

@@ -41,10 +41,7 @@ const DRAINAGE_CLASS_BY_NAME: Record<string, DrainageClass> = {
   'Very poorly drained': 'very_poor',
 };
 
-/**
- * Groups `rows` by `column`. The first row of a group stands for the values that its rows
- * share.
- */
+/** Groups `rows` by `column`. Each group takes its shared column values from its first row. */
 function groupRows(rows: SoilRow[], column: 'mukey' | 'cokey') {
   return groups(rows, row => row[column]).flatMap(([, members]) =>
     members.slice(0, 1).map(firstRow => ({ ...firstRow, rows: members })),

@@ -52,13 +52,13 @@ export function listNearbyIncidents(
   nowMs: number,
 ): Incident[] {
   const locateFire = createFireLocator(parcel);
-  const nearby = records.flatMap(record => {
+  const locatedRecords = records.flatMap(record => {
     const location = locateFire(record.position, record.perimeters);
     return location ? { record, location } : [];
   });
   // A complex repeats the fires that are its children.
-  const hasComplexChild = nearby.some(({ record }) => record.iscpxchild === 1);
-  return sort(nearby, ({ location }) => location.distanceMeters)
+  const hasComplexChild = locatedRecords.some(({ record }) => record.iscpxchild === 1);
+  return sort(locatedRecords, ({ location }) => location.distanceMeters)
     .filter(({ record }) => !(hasComplexChild && record.incidenttypecategory === 'CX'))
     .map(({ record, location }) => ({ ...location, ...describeIncident(record, nowMs) }));
 }

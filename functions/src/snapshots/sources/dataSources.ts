@@ -22,10 +22,7 @@ export interface DataSource<Kind extends SnapshotKind = SnapshotKind> {
   /** Displayed on the card. */
   name: string;
   territories: Territory[];
-  /**
-   * Returns null on evidence that the source has no data for the parcel. Throws
-   * `ProviderError`.
-   */
+  /** Returns null when the source has no data for `parcel`. Throws `ProviderError` on failure. */
   fetchObservation: (
     context: ProviderContext,
     parcel: Parcel,

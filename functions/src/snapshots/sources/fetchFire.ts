@@ -10,10 +10,7 @@ import { listNearbyIncidents } from '../../providers/wfigs/nearbyIncidents';
 
 const MAX_HEAT_CLUSTER_COUNT = 100;
 
-/**
- * Combines heat detections with US incidents. Either alone could read as "no fire", so both
- * must succeed.
- */
+/** Combines FIRMS detections with US incidents. Both must succeed, or a fire could be missed. */
 export async function fetchFire(
   context: ProviderContext,
   parcel: Parcel,
@@ -22,16 +19,17 @@ export async function fetchFire(
   const territory = await findTerritory(parcel.centroid);
   const hasUsFeed = territory === 'contiguous_us' || territory === 'hawaii';
   const feed = hasUsFeed ? DETECTION_FEEDS.unitedStates : DETECTION_FEEDS.global;
-  const [heat, registry] = await Promise.all([
+  const [detectionList, incidentList] = await Promise.all([
     fetchDetections(context, feed, padBounds(parcel.bounds, FIRE_RADIUS_METERS), signal),
     territory === 'other' ? null : fetchNationalIncidents(context, signal),
   ]);
 
-  const clusters = clusterDetections(parcel, heat.detections);
+  const clusters = clusterDetections(parcel, detectionList.detections);
   return {
-    observedAtMs: Math.min(heat.retrievedAtMs, registry?.retrievedAtMs ?? Infinity),
+    observedAtMs: Math.min(detectionList.retrievedAtMs, incidentList?.retrievedAtMs ?? Infinity),
     payload: {
-      incidents: registry && listNearbyIncidents(parcel, registry.records, context.getNowMs()),
+      incidents:
+        incidentList && listNearbyIncidents(parcel, incidentList.records, context.getNowMs()),
       heatClusters: clusters.slice(0, MAX_HEAT_CLUSTER_COUNT),
       heatClusterCount: clusters.length,
       detectionWindowHours: feed.windowHours,

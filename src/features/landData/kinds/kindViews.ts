@@ -14,6 +14,6 @@ export interface KindViews<Kind extends SnapshotKind> {
   CardGraphic: ComponentType<PayloadProps<Kind>>;
   /** Replaces `CardGraphic` on the detail screen. */
   DetailGraphic: ComponentType<PayloadProps<Kind>>;
-  /** Follow the first card of the detail screen. */
+  /** Rendered below the first card of the detail screen. */
   Sections: ComponentType<PayloadProps<Kind>>;
 }

@@ -65,11 +65,13 @@ function SpeciesRow({ species, position }: { species: NearbySpecies; position: P
 
 /** Groups after the first `groupCount` share one bar. */
 function GroupBars({ payload, groupCount }: Pick<Props, 'payload'> & { groupCount: number }) {
-  const bars = payload.groups.map(({ group, speciesCount }) => ({
+  const bars = payload.groups.slice(0, groupCount).map(({ group, speciesCount }) => ({
     label: SPECIES_GROUP_LABELS[group],
     value: speciesCount,
   }));
-  const remainingCount = sumValues(bars.splice(groupCount).map(bar => bar.value));
+  const remainingCount = sumValues(
+    payload.groups.slice(groupCount).map(group => group.speciesCount),
+  );
   if (remainingCount > 0) bars.push({ label: 'All others', value: remainingCount });
   if (bars.length === 0) return null;
   return <BarList bars={bars.map(bar => ({ ...bar, valueLabel: formatNumber(bar.value) }))} />;

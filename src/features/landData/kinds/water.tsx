@@ -14,7 +14,7 @@ import { RowSection } from '../components/DetailSection';
 import { FactTiles } from '../components/FactTiles';
 import type { KindViews, PayloadProps } from './kindViews';
 
-function WaterFigures({ payload }: PayloadProps<'water'>) {
+function WaterFactTiles({ payload }: PayloadProps<'water'>) {
   return <FactTiles facts={summarizeWater(payload, useUnitSystem()).facts} />;
 }
 
@@ -44,7 +44,7 @@ function WaterFeatures({ payload }: PayloadProps<'water'>) {
 }
 
 export const WATER_VIEWS: KindViews<'water'> = {
-  CardGraphic: WaterFigures,
-  DetailGraphic: WaterFigures,
+  CardGraphic: WaterFactTiles,
+  DetailGraphic: WaterFactTiles,
   Sections: WaterFeatures,
 };
