@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { FieldGate } from '@/components/FieldGate';
 import { Column, QueryBoundary } from '@/components/ui';
+import { useOfflinePlan } from '@/hooks/usePlan';
 import { useScores } from '@/hooks/useScores';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { SCREEN_MARGIN, spacing } from '@/theme';
@@ -20,8 +21,9 @@ export function FieldDetailScreen({ route }: RootStackScreenProps<'FieldDetail'>
 }
 
 function FieldDetail({ field }: { field: Field }) {
-  // Persists the scores with the snapshots, so that the Scores screen opens offline.
+  // Persists the scores and the plan with the snapshots, so that their screens open offline.
   useScores(field);
+  useOfflinePlan(field.id);
   const { query, states, landData, refreshLandData } = useSnapshotStates(field);
   const regionName = landData.ecoregion?.stateName ?? landData.ecoregion?.countryName ?? null;
   // A card without a snapshot renders its own skeleton.
