@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 
@@ -19,6 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Firestore's React Native build needs XMLHttpRequest. xhr2 warns about a GET with an empty body.
 globalThis.XMLHttpRequest = class extends jest.requireActual<typeof XMLHttpRequest>('xhr2') {
+  // With keep-alive, xhr2 destroys sockets that later requests use, and Firestore backs off for 10 s.
+  readonly nodejsHttpAgent = new Agent({ keepAlive: false });
+
   override send(body?: XMLHttpRequestBodyInit | null) {
     super.send(body || undefined);
   }
@@ -32,6 +37,9 @@ const logError = console.error;
 console.error = (...args: unknown[]) => {
   if (!/not (wrapped in|configured to support) act\(/.test(String(args[0]))) logError(...args);
 };
+
+// React captures a stack for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
 
 // Firestore logs a connection error whenever a test closes the app or takes it offline.
 setLogLevel('silent');
