@@ -4,7 +4,7 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/v2/https';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { userSchema } from '@domain/accounts/user';
 import { DEFAULT_TIMEOUT_SECONDS, type CallableContract } from '@domain/callable';
@@ -12,9 +12,8 @@ import { COMMON_REFUSALS } from '@domain/refusal';
 
 import type { AccountContext, FunctionDependencies, UserContext } from './context';
 import { parseDocument } from './documents';
+import { parseInput } from './parseInput';
 import { RefusalError } from './RefusalError';
-
-const MAX_VALIDATION_MESSAGE_LENGTH = 500;
 
 export interface FunctionDefinition<CloudFunction = unknown> {
   name: string;
@@ -52,13 +51,6 @@ async function resolveUserContext(
   const user = parseDocument(userSchema, await context.firestore.doc(userPath).get());
   if (!user) throw new RefusalError(COMMON_REFUSALS.profileRequired, `${userPath} does not exist`);
   return { ...context, user };
-}
-
-function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
-  const result = schema.safeParse(data);
-  if (result.success) return result.data;
-  const message = z.prettifyError(result.error).slice(0, MAX_VALIDATION_MESSAGE_LENGTH);
-  throw new RefusalError(COMMON_REFUSALS.invalidInput, message);
 }
 
 function createCallableFactory<Context>(resolveContext: ContextResolver<Context>) {
