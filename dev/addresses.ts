@@ -5,7 +5,8 @@ export const LOOPBACK_HOST = '127.0.0.1';
 /** The addresses of one development stack. Stacks with different offsets run side by side. */
 export function getDevAddresses(host: string, portOffset: number) {
   const ports = {
-    metro: 8081 + portOffset,
+    // Port 8081 is left to the React Native CLI, whose server a debug build needs.
+    metro: 8089 + portOffset,
     preview: 8090 + portOffset,
     services: 8091 + portOffset,
     smtp: 8092 + portOffset,
