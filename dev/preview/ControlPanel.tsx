@@ -8,6 +8,7 @@ import { getSwitches, setSwitches, subscribeToSwitches, type Switches } from './
 
 const SWITCH_LABELS: [keyof Switches, string][] = [
   ['online', 'Connected'],
+  ['gps', 'GPS signal'],
   ['camera', 'Camera allowed'],
   ['microphone', 'Microphone allowed'],
   ['location', 'Location allowed'],

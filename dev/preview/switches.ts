@@ -1,7 +1,13 @@
-const DEFAULT_SWITCHES = { online: true, camera: true, microphone: true, location: true };
+const DEFAULT_SWITCHES = {
+  online: true,
+  gps: true,
+  camera: true,
+  microphone: true,
+  location: true,
+};
 const STORAGE_KEY = 'previewSwitches';
 
-/** The simulated connection and permissions. They survive a reload, as a phone's do. */
+/** The simulated signals and permissions. They survive a reload, as a phone's do. */
 export type Switches = typeof DEFAULT_SWITCHES;
 
 const listeners = new Set<() => void>();

@@ -42,6 +42,7 @@ export function BrowserMapView(props: MapViewProps) {
   const [loadedMap, setLoadedMap] = useState<MapLibre.Map | null>(null);
   const [isBusy, setIsBusy] = useState(true);
   const handlePress = useEffectEvent(props.onPress);
+  const handleMoveStart = useEffectEvent(() => props.onMoveStart?.());
   const handleMoveEnd = useEffectEvent(props.onMoveEnd);
 
   const createMap = useEffectEvent((container: HTMLElement, elements: HTMLImageElement[]) => {
@@ -59,6 +60,7 @@ export function BrowserMapView(props: MapViewProps) {
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.on('click', event => handlePress(event.lngLat.wrap().toArray()));
+    map.on('movestart', () => handleMoveStart());
     map.on('moveend', () =>
       handleMoveEnd({ center: map.getCenter().toArray(), zoom: map.getZoom() }),
     );

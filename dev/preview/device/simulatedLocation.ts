@@ -2,6 +2,7 @@ import type { LocationFix, LocationProvider } from '@/platform/location';
 import { SECOND_MS } from '@domain/time';
 
 import type { PreviewApi } from '../previewApi';
+import { getSwitches } from '../switches';
 
 const WALK_RADIUS_DEGREES = 0.0004;
 const WALK_STEP_COUNT = 150;
@@ -28,7 +29,9 @@ export function startSimulatedWalk(): void {
 
 export const simulatedLocation: LocationProvider = {
   watchPosition(onFix) {
-    const reportFix = () => onFix({ ...currentFix, timestampMs: Date.now() });
+    function reportFix() {
+      if (getSwitches().gps) onFix({ ...currentFix, timestampMs: Date.now() });
+    }
     const timer = setInterval(reportFix, SECOND_MS);
     listeners.add(onFix);
     queueMicrotask(reportFix);
