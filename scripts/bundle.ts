@@ -16,6 +16,10 @@ const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
+function runTool(command: string, args: string[]): void {
+  execFileSync(command, args, { stdio: ['ignore', 'ignore', 'inherit'] });
+}
+
 function requireNoTooling(bundleName: string, sourcePaths: string[]): void {
   const toolingPaths = sourcePaths.filter(sourcePath =>
     /^(dev|test|benchmarks)\//.test(path.relative('.', sourcePath)),
@@ -36,7 +40,7 @@ function bundleApp(platform: 'android' | 'ios'): void {
   const bundlePath = `build/${platform}.js`;
   const bytecodePath = `build/${platform}.hbc`;
   mkdirSync('build', { recursive: true });
-  execFileSync('react-native', [
+  runTool('react-native', [
     'bundle',
     '--entry-file=index.js',
     `--platform=${platform}`,
@@ -49,8 +53,8 @@ function bundleApp(platform: 'android' | 'ios'): void {
   const sourceMap = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
   requireNoTooling(bundlePath, sourceMap.sources);
 
-  const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
-  execFileSync(hermesc, [
+  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+  runTool(hermescPath, [
     '-w',
     '-O',
     '-emit-binary',
@@ -59,10 +63,13 @@ function bundleApp(platform: 'android' | 'ios'): void {
     bytecodePath,
     bundlePath,
   ]);
-  const { size } = statSync(bytecodePath);
-  console.log(`${bytecodePath}: ${(size / 1e6).toFixed(2)} MB`);
-  if (size > MAX_BYTECODE_BYTES)
-    throw new Error(`${bytecodePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
+  const sizeBytes = statSync(bytecodePath).size;
+  console.log(`${bytecodePath}: ${(sizeBytes / 1e6).toFixed(2)} MB`);
+  if (sizeBytes > MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `${bytecodePath} must be at most ${MAX_BYTECODE_BYTES} bytes, got ${sizeBytes}`,
+    );
+  }
 }
 
 bundleFunctions();
