@@ -13,6 +13,7 @@ import {
 import { FIELD_ACCESS_REFUSALS } from '@domain/fields/field';
 import { COMMON_REFUSALS } from '@domain/refusal';
 import { HOUR_MS } from '@domain/time';
+import { advanceStatus } from '@functions/consultations/advanceStatus';
 import { retryDueDeliveries } from '@functions/consultations/delivery';
 import type { FunctionDependencies } from '@functions/core/context';
 import { parseDocuments } from '@functions/core/documents';
@@ -49,12 +50,16 @@ function requestConsultation(input = {}, overrides?: Partial<FunctionDependencie
   return invokeCallable(user, requestConsultationContract, { ...defaults, ...input }, overrides);
 }
 
-async function listStatuses() {
+async function listRequests() {
   const requests = await dependencies.firestore
     .collection('consultationRequests')
     .where('userId', '==', user.userId)
     .get();
-  return parseDocuments(consultationRequestSchema, requests).map(request => request.status);
+  return parseDocuments(consultationRequestSchema, requests);
+}
+
+async function listStatuses() {
+  return (await listRequests()).map(request => request.status);
 }
 
 async function readPartnerMail(): Promise<string> {
@@ -134,6 +139,17 @@ test('retries a failed delivery', async () => {
   await retryDueDeliveries({ ...dependencies, getNowMs: () => Date.now() + HOUR_MS });
 
   expect(await listStatuses()).toEqual(['sent']);
+});
+
+test('schedules no retry when the partner advances the request during a failed delivery', async () => {
+  async function sendMail() {
+    await advanceStatus(dependencies, (await readUser(user)).openRequestId ?? '', 'scheduled');
+    throw new Error('ETIMEDOUT');
+  }
+
+  await requestConsultation({}, { mailer: { sendMail } });
+
+  expect(await listRequests()).toMatchObject([{ status: 'scheduled', nextDeliveryAtMs: null }]);
 });
 
 test('signs the body of a webhook request', async () => {

@@ -7,7 +7,7 @@ import {
 import type { FunctionDependencies } from '../core/context';
 import { parseDocument } from '../core/documents';
 
-/** Moves a request forward to `status`, never back. Returns its status, or null if it is gone. */
+/** Advances a request to at least `status`. Returns its status, or null if it was deleted. */
 export function advanceStatus(
   { firestore }: FunctionDependencies,
   requestId: string,

@@ -7,7 +7,7 @@ import {
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
 
 import type { FunctionDependencies } from '../core/context';
-import { parseDocuments } from '../core/documents';
+import { parseDocument, parseDocuments } from '../core/documents';
 import { advanceStatus } from './advanceStatus';
 import { sendToPartner } from './sendToPartner';
 
@@ -17,6 +17,19 @@ const RETRY_BATCH_SIZE = 20;
 
 export function computeRetryDelayMs(previousAttemptCount: number): number {
   return Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** previousAttemptCount);
+}
+
+function scheduleRetry(context: FunctionDependencies, requestId: string): Promise<void> {
+  const reference = context.firestore.doc(`consultationRequests/${requestId}`);
+  return context.firestore.runTransaction(async transaction => {
+    const request = parseDocument(consultationRequestSchema, await transaction.get(reference));
+    // A partner can receive the request and advance its status although the delivery times out.
+    if (request?.status !== 'requested') return;
+    transaction.update(reference, {
+      deliveryAttemptCount: request.deliveryAttemptCount + 1,
+      nextDeliveryAtMs: context.getNowMs() + computeRetryDelayMs(request.deliveryAttemptCount),
+    });
+  });
 }
 
 /** Sends `request` once. A failure schedules the next attempt, without limit. */
@@ -29,10 +42,7 @@ export async function attemptDelivery(
     await advanceStatus(context, request.id, 'sent');
   } catch (error) {
     logger.warn(`Delivery of consultation request ${request.id} failed`, String(error));
-    await context.firestore.doc(`consultationRequests/${request.id}`).update({
-      deliveryAttemptCount: request.deliveryAttemptCount + 1,
-      nextDeliveryAtMs: context.getNowMs() + computeRetryDelayMs(request.deliveryAttemptCount),
-    });
+    await scheduleRetry(context, request.id);
   }
 }
 

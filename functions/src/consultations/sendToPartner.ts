@@ -27,7 +27,7 @@ async function buildPayload(context: FunctionDependencies, request: Consultation
 }
 type PartnerPayload = Awaited<ReturnType<typeof buildPayload>>;
 
-/** Marks each line as the user's, so that none can pass for Wildacre's own text or links. */
+/** Quotes each line of `text`, so that user input cannot spoof the template's text or links. */
 function quoteLines(text: string): string {
   return text.replace(/^/gm, '> ');
 }

@@ -34,7 +34,7 @@ export function buildStatusLink(
   return `${readPartnerSettings(context).CONSULTATION_STATUS_URL}?${query}`;
 }
 
-/** `heading` and `bodyHtml` are not escaped, so they must hold no text from a user. */
+/** `heading` and `bodyHtml` are not escaped, so they must contain no user input. */
 function renderPage(httpStatus: number, heading: string, bodyHtml: string) {
   const html = `<!doctype html>
 <html lang="en">
