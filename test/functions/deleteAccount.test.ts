@@ -62,21 +62,21 @@ async function saveNote(author: TestUser, fieldId: string): Promise<string> {
 
 describe('deleting an account that used every feature', () => {
   let user: TestUser;
-  let neighbor: TestUser;
+  let collaborator: TestUser;
   let ownFieldId: string;
-  let neighborNoteId: string;
-  let neighborStoryId: string;
+  let collaboratorNoteId: string;
+  let collaboratorStoryId: string;
 
   async function createFieldData() {
-    const sharedFieldId = (await createTestField(neighbor)).id;
+    const sharedFieldId = (await createTestField(collaborator)).id;
     ownFieldId = (await createTestField(user)).id;
     await ingestTestField(user, ownFieldId, ['drought']);
-    await addEditor(user, ownFieldId, neighbor);
-    await addEditor(neighbor, sharedFieldId, user);
+    await addEditor(user, ownFieldId, collaborator);
+    await addEditor(collaborator, sharedFieldId, user);
     await inviteEditor(user, ownFieldId, await createTestUser());
-    await inviteEditor(neighbor, (await createTestField(neighbor)).id, user);
+    await inviteEditor(collaborator, (await createTestField(collaborator)).id, user);
     await saveNote(user, sharedFieldId);
-    neighborNoteId = await saveNote(neighbor, ownFieldId);
+    collaboratorNoteId = await saveNote(collaborator, ownFieldId);
     await collectSpecies(user, 'Danaus plexippus');
     await invokeCallable(user, askAdvisorContract, {
       fieldId: sharedFieldId,
@@ -88,12 +88,12 @@ describe('deleting an account that used every feature', () => {
   }
 
   async function createCommunityData() {
-    neighborStoryId = (await publishSampleStory(neighbor)).story.id;
-    await castVote(user, neighborStoryId, 1);
-    await castVote(neighbor, (await publishSampleStory(user)).story.id, 1);
-    await createFriendship(user, neighbor);
+    collaboratorStoryId = (await publishSampleStory(collaborator)).story.id;
+    await castVote(user, collaboratorStoryId, 1);
+    await castVote(collaborator, (await publishSampleStory(user)).story.id, 1);
+    await createFriendship(user, collaborator);
     await blockUser(await createTestUser(), user);
-    await invokeCallable(neighbor, reportContentContract, {
+    await invokeCallable(collaborator, reportContentContract, {
       target: { type: 'profile', id: user.userId },
       reason: 'spam',
       details: '',
@@ -109,18 +109,20 @@ describe('deleting an account that used every feature', () => {
   }
 
   beforeAll(async () => {
-    [user, neighbor] = await Promise.all([createTestUser(), createTestUser()]);
+    [user, collaborator] = await Promise.all([createTestUser(), createTestUser()]);
     await createFieldData();
     await createCommunityData();
     await deleteAccount(user);
   });
 
-  test('leaves no document that names the user or their field', async () => {
+  test('leaves no document that references the user or their field', async () => {
     const dump = await dumpDatabase();
 
-    const remainingIds = [user.userId, ownFieldId, neighbor.userId].filter(id => dump.includes(id));
+    const remainingIds = [user.userId, ownFieldId, collaborator.userId].filter(id =>
+      dump.includes(id),
+    );
 
-    expect(remainingIds).toEqual([neighbor.userId]);
+    expect(remainingIds).toEqual([collaborator.userId]);
   });
 
   test('leaves no object in the bucket', async () => {
@@ -134,13 +136,13 @@ describe('deleting an account that used every feature', () => {
   });
 
   test('keeps the entry of a collaborator, without a field', async () => {
-    const note = await dependencies.firestore.doc(`journalRecords/${neighborNoteId}`).get();
+    const note = await dependencies.firestore.doc(`journalRecords/${collaboratorNoteId}`).get();
 
     expect(note.data()).toMatchObject({ text: 'Mowed', fieldId: null });
   });
 
   test('withdraws the votes of the user', async () => {
-    const story = await dependencies.firestore.doc(`stories/${neighborStoryId}`).get();
+    const story = await dependencies.firestore.doc(`stories/${collaboratorStoryId}`).get();
 
     expect(story.data()).toMatchObject({ upvoteCount: 0 });
   });
@@ -150,12 +152,30 @@ describe('deleting an account that used every feature', () => {
   });
 });
 
-test('the scheduler finishes a deletion that failed midway', async () => {
-  const user = await createTestUser();
-  const loadBucket = () => Promise.reject(new Error('Storage is unavailable'));
-  await expect(deleteAccount(user, { loadBucket })).rejects.toThrow('unavailable');
+describe('resumeAccountDeletions', () => {
+  const storageError = new Error('Storage is unavailable');
 
-  await resumeAccountDeletions(dependencies);
+  async function createPartlyDeletedUser(): Promise<TestUser> {
+    const user = await createTestUser();
+    const loadBucket = () => Promise.reject(storageError);
+    await expect(deleteAccount(user, { loadBucket })).rejects.toThrow(storageError);
+    return user;
+  }
 
-  expect(await hasAccount(user)).toBe(false);
+  test('finishes an interrupted deletion', async () => {
+    const user = await createPartlyDeletedUser();
+
+    await resumeAccountDeletions(dependencies);
+
+    expect(await hasAccount(user)).toBe(false);
+  });
+
+  test('continues with the next deletion when one fails', async () => {
+    const users = await Promise.all([createPartlyDeletedUser(), createPartlyDeletedUser()]);
+    const loadBucket = jest.fn(dependencies.loadBucket).mockRejectedValueOnce(storageError);
+
+    await expect(resumeAccountDeletions({ ...dependencies, loadBucket })).rejects.toThrow();
+
+    expect(await Promise.all(users.map(hasAccount))).toContain(false);
+  });
 });

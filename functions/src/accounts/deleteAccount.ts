@@ -43,7 +43,7 @@ async function deleteCredentials(context: AccountContext): Promise<void> {
   await context.auth.deleteUser(account.uid);
 }
 
-/** Every step can be repeated. A marker lets the scheduler finish a deletion that was cut short. */
+/** Every step is idempotent. A marker lets the scheduler resume an interrupted deletion. */
 export async function deleteAccount(context: AccountContext): Promise<null> {
   const { firestore, userId } = context;
   const marker = firestore.doc(`accountDeletions/${userId}`);
@@ -61,10 +61,14 @@ export async function deleteAccount(context: AccountContext): Promise<null> {
   return null;
 }
 
+/** Attempts every interrupted deletion, and then rejects if any of them failed. */
 export async function resumeAccountDeletions(dependencies: FunctionDependencies): Promise<void> {
-  for (const marker of await dependencies.firestore
-    .collection('accountDeletions')
-    .listDocuments()) {
-    await deleteAccount({ ...dependencies, userId: marker.id });
+  const markers = await dependencies.firestore.collection('accountDeletions').listDocuments();
+  const errors: unknown[] = [];
+  for (const marker of markers) {
+    await deleteAccount({ ...dependencies, userId: marker.id }).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${markers.length} deletions failed`);
   }
 }

@@ -66,7 +66,7 @@ export async function requestSignInCode(
   try {
     await context.mailer.sendMail(buildCodeMessage(email, code));
   } catch (error) {
-    // An undelivered code must not start the resend interval or use up a send.
+    // An undelivered code must not start the resend interval or count toward `sendCount`.
     await getSignInStateReference(context, email).update({
       codeHash: null,
       sentAtMs: 0,
