@@ -13,7 +13,7 @@ function listCitedKinds(modelText: string): string[] {
   return extractCitations(modelText, promptCitations).citations.map(citation => citation.kind);
 }
 
-test('a citation holds the id, source, date and value of its snapshot', () => {
+test('a citation contains the id, source, date and value of its snapshot', () => {
   expect(promptCitations[0]).toMatchObject({
     snapshotId: 'drought-1',
     source: 'Synthetic source',

@@ -27,7 +27,7 @@ export interface AdvisorPrompt {
   nowMs: number;
 }
 
-/** About 2,500 tokens. Earlier turns get what the instructions and the question leave. */
+/** About 2,500 tokens. Earlier turns use the remainder after the instructions and the question. */
 const MAX_PROMPT_LENGTH = 9500;
 const MAX_EARLIER_ANSWER_LENGTH = 1200;
 const MAX_TASK_COUNT = 12;

@@ -49,7 +49,7 @@ export async function generateAnswer(
 
   const answer = extractCitations(await context.chatModel.generateText(request), citations);
   if (answer.text === '') {
-    throw new RefusalError(MODEL_REFUSALS.invalidResponse, 'Answer holds only source tags');
+    throw new RefusalError(MODEL_REFUSALS.invalidResponse, 'Answer contains only source tags');
   }
   return answer;
 }

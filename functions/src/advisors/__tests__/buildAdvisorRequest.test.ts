@@ -46,11 +46,12 @@ test('each agent has its own role', () => {
   ]);
 });
 
-test('the instructions carry the scores and the plan', () => {
-  const { instructions } = buildRequest();
+test('the instructions contain the scores', () => {
+  expect(buildRequest().instructions).toMatch(/"Pollinator habitat":\d+/);
+});
 
-  expect(instructions).toMatch(/"Pollinator habitat":\d+/);
-  expect(instructions).toContain('Sow a native wildflower mix (fall)');
+test('the instructions contain the plan', () => {
+  expect(buildRequest().instructions).toContain('Sow a native wildflower mix (fall)');
 });
 
 test('failed data is stated as missing, without its older value', () => {
@@ -74,7 +75,7 @@ test('the field name and the question reach the model only as JSON values', () =
   expect(instructions).not.toContain('Tom’s');
 });
 
-test('the request holds no coordinates', () => {
+test('the request contains no coordinates', () => {
   expect(JSON.stringify(buildRequest())).not.toMatch(/124\.0|40\.8/);
 });
 
