@@ -12,11 +12,14 @@ const CROPS_IN_DROUGHT: LandData = {
   drought: { method: 'drought_monitor', level: 'severe' },
 };
 
-test('there are at least 30 rules, each with its own id', () => {
-  const rules = new Set([...FIELD_RULES, ...GARDEN_RULES]);
+const ALL_RULES = [...new Set([...FIELD_RULES, ...GARDEN_RULES])];
 
-  expect(rules.size).toBeGreaterThanOrEqual(30);
-  expect(new Set([...rules].map(rule => rule.id)).size).toBe(rules.size);
+test('there are at least 30 rules', () => {
+  expect(ALL_RULES.length).toBeGreaterThanOrEqual(30);
+});
+
+test('rule ids are unique', () => {
+  expect(new Set(ALL_RULES.map(rule => rule.id)).size).toBe(ALL_RULES.length);
 });
 
 test.each([
@@ -81,10 +84,15 @@ test('trees are planted in winter where summers are dry', () => {
   expect(findAction(plan, 'plant_native_trees')?.season).toBe('winter');
 });
 
-test('drought moves every sowing to the end of the plan', () => {
+test('in drought the drought action comes first', () => {
   const plan = buildTestPlan(CROPS_IN_DROUGHT, 'regenerative_agriculture');
 
   expect(plan.actions[0]?.id).toBe('wait_out_drought');
+});
+
+test('drought moves every sowing to the end of the plan', () => {
+  const plan = buildTestPlan(CROPS_IN_DROUGHT, 'regenerative_agriculture');
+
   expect(plan.actions.slice(-3)).toMatchObject([
     { id: 'sow_cover_crop', season: 'after_drought' },
     { id: 'grass_waterways', season: 'after_drought' },
@@ -109,27 +117,41 @@ test('a normal dry season is not a drought', () => {
   );
 });
 
-test('a US farm is told to talk to NRCS first, and gets practice codes', () => {
+describe('the plan of a US farm', () => {
   const plan = buildTestPlan(PARCELS.uplandRowCrops, 'regenerative_agriculture');
 
-  expect(plan.actions[0]?.title).toBe('Talk to NRCS before you start');
-  expect(findAction(plan, 'sow_cover_crop')?.practice).toEqual({ code: 340, name: 'Cover Crop' });
+  test('starts with the NRCS action', () => {
+    expect(plan.actions[0]?.title).toBe('Talk to NRCS before you start');
+  });
+
+  test('has practice codes', () => {
+    expect(findAction(plan, 'sow_cover_crop')?.practice).toEqual({ code: 340, name: 'Cover Crop' });
+  });
 });
 
-test('a farm outside the US hears nothing of NRCS', () => {
+describe('the plan of a farm outside the US', () => {
   const landData = { ...PARCELS.uplandRowCrops, ecoregion: buildEcoregion({ countryCode: 'CA' }) };
-
   const plan = buildTestPlan(landData, 'regenerative_agriculture');
 
-  expect(listActionIds(plan)).not.toContain('contact_nrcs');
-  expect(plan.actions.filter(action => action.practice)).toEqual([]);
+  test('omits the NRCS action', () => {
+    expect(listActionIds(plan)).not.toContain('contact_nrcs');
+  });
+
+  test('has no practice codes', () => {
+    expect(plan.actions.filter(action => action.practice)).toEqual([]);
+  });
 });
 
-test('a reforestation goal in a grassland biome is explained and redirected', () => {
+describe('a reforestation plan in a grassland biome', () => {
   const plan = buildTestPlan(PARCELS.uplandRowCrops, 'reforestation');
 
-  expect(plan.goalCaveat).toContain('not naturally forest');
-  expect(listActionIds(plan)).toContain('restore_native_cover');
+  test('has a caveat', () => {
+    expect(plan.goalCaveat).toContain('not naturally forest');
+  });
+
+  test('restores native cover', () => {
+    expect(listActionIds(plan)).toContain('restore_native_cover');
+  });
 });
 
 describe('regeneration', () => {
@@ -153,11 +175,11 @@ describe('regeneration', () => {
 describe('listChangedKinds', () => {
   const plan = buildTestPlan(omitKinds(PARCELS.uplandRowCrops, ['soil']), 'pollinator_habitat');
 
-  test('lists a changed drought level and data that has arrived', () => {
+  test('lists the changed and the added kinds', () => {
     expect(listChangedKinds(plan, CROPS_IN_DROUGHT)).toEqual(['drought', 'soil']);
   });
 
-  test('ignores unchanged data and a failed refresh', () => {
+  test('ignores a kind whose refresh failed', () => {
     expect(listChangedKinds(plan, omitKinds(PARCELS.uplandRowCrops, ['soil', 'drought']))).toEqual(
       [],
     );

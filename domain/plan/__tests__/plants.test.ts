@@ -4,7 +4,7 @@ import {
   buildOccurrences,
   buildSoil,
 } from '@test/fixtures/parcelPayloads';
-import { omitKinds, PARCELS } from '@test/fixtures/parcels';
+import { PARCELS } from '@test/fixtures/parcels';
 import { buildTestPlan, listActionIds, listPlantNames } from '@test/fixtures/plans';
 
 import { PLANT_CATALOG } from '../../plants/catalog';
@@ -16,8 +16,19 @@ function listNamesOfAllGoals(landData: LandData): string[] {
   return landUseSchema.options.flatMap(goal => listPlantNames(buildTestPlan(landData, goal)));
 }
 
-test('the catalog has at least 200 distinct species', () => {
+test('the catalog has at least 200 species', () => {
   expect(PLANT_CATALOG.length).toBeGreaterThanOrEqual(200);
+});
+
+test('the bloom months of each species are consecutive', () => {
+  const speciesWithGaps = PLANT_CATALOG.filter(
+    ({ bloomMonths }) => Math.max(...bloomMonths) - Math.min(...bloomMonths) >= bloomMonths.length,
+  );
+
+  expect(speciesWithGaps).toEqual([]);
+});
+
+test('scientific names are unique', () => {
   expect(new Set(PLANT_CATALOG.map(plant => plant.scientificName)).size).toBe(PLANT_CATALOG.length);
 });
 
@@ -88,14 +99,17 @@ test.each(Object.entries(PARCELS))(
   },
 );
 
-test('a species recorded nearby displaces one that is not', () => {
+test('a species recorded nearby outranks one that is not', () => {
   const occurrences = { ...buildOccurrences(0), plantNames: ['Echinacea pallida'] };
 
-  const planWithout = buildTestPlan(PARCELS.uplandRowCrops, 'pollinator_habitat');
-  const planWith = buildTestPlan({ ...PARCELS.uplandRowCrops, occurrences }, 'pollinator_habitat');
+  const planWithoutRecord = buildTestPlan(PARCELS.uplandRowCrops, 'pollinator_habitat');
+  const planWithRecord = buildTestPlan(
+    { ...PARCELS.uplandRowCrops, occurrences },
+    'pollinator_habitat',
+  );
 
-  expect(listPlantNames(planWithout)).not.toContain('Echinacea pallida');
-  expect(listPlantNames(planWith)).toContain('Echinacea pallida');
+  expect(listPlantNames(planWithoutRecord)).not.toContain('Echinacea pallida');
+  expect(listPlantNames(planWithRecord)).toContain('Echinacea pallida');
 });
 
 test.each([
@@ -109,20 +123,24 @@ test.each([
   expect(names.filter(name => name.startsWith('Asclepias'))).toEqual([expectedName]);
 });
 
-test('a region outside the catalog is not covered, and keeps its actions', () => {
+describe('a plan for a region outside the catalog', () => {
   const ecoregion = buildEcoregion({ ecoregionId: 8, countryCode: 'KE', stateName: 'Nakuru' });
-
   const plan = buildTestPlan({ ...PARCELS.uplandRowCrops, ecoregion }, 'regenerative_agriculture');
 
-  expect(plan).toMatchObject({ plantCoverage: 'not_covered', plants: [] });
-  expect(listActionIds(plan)).toContain('sow_cover_crop');
+  test('reports not_covered', () => {
+    expect(plan).toMatchObject({ plantCoverage: 'not_covered', plants: [] });
+  });
+
+  test('keeps its actions', () => {
+    expect(listActionIds(plan)).toContain('sow_cover_crop');
+  });
 });
 
-test('a missing ecoregion is reported as unknown, not as uncovered', () => {
-  const plan = buildTestPlan(
-    omitKinds(PARCELS.uplandRowCrops, ['ecoregion']),
-    'pollinator_habitat',
-  );
+test.each([
+  ['a missing ecoregion', undefined],
+  ['a US ecoregion without a state', buildEcoregion({ stateName: null })],
+])('%s is reported as region_unknown', (_, ecoregion) => {
+  const plan = buildTestPlan({ ...PARCELS.uplandRowCrops, ecoregion }, 'pollinator_habitat');
 
   expect(plan.plantCoverage).toBe('region_unknown');
 });

@@ -58,7 +58,8 @@ export function selectPlants({
   ecoregion,
   ...otherData
 }: Site): Pick<Plan, 'plantCoverage' | 'plants'> {
-  if (!ecoregion) return { plantCoverage: 'region_unknown', plants: [] };
+  const isStateMissing = ecoregion?.countryCode === 'US' && ecoregion.stateName === null;
+  if (!ecoregion || isStateMissing) return { plantCoverage: 'region_unknown', plants: [] };
   const site = { ...otherData, ecoregion };
   const nativePlants = listNativePlants(site);
   if (nativePlants.length === 0) return { plantCoverage: 'not_covered', plants: [] };
