@@ -24,24 +24,27 @@ interface CodeFormProps {
   password: string | null;
   onSubmit?: () => void;
   onSignedIn?: () => void;
+  onError?: () => void;
 }
 
 /** Takes a code that was just mailed to `email`, and signs in with it. */
-export function CodeForm({ email, password, onSubmit, onSignedIn }: CodeFormProps) {
+export function CodeForm({ email, password, onSubmit, onSignedIn, onError }: CodeFormProps) {
   const backend = useBackend();
   const nowMs = useNowMs(SECOND_MS);
   const [code, setCode] = useState('');
   const [sentAtMs, setSentAtMs] = useState(nowMs);
-  const resendDelaySeconds = Math.ceil(
-    (sentAtMs + SIGN_IN_CODE_RESEND_INTERVAL_MS - nowMs) / SECOND_MS,
-  );
+  const elapsedMs = Math.max(0, nowMs - sentAtMs);
+  const resendDelaySeconds = Math.ceil((SIGN_IN_CODE_RESEND_INTERVAL_MS - elapsedMs) / SECOND_MS);
 
   const signIn = useMutation({
     mutationFn: (completeCode: string) =>
       signInWithCode(backend, { email, code: completeCode, password }),
     onMutate: onSubmit,
     onSuccess: onSignedIn,
-    onError: error => classifyError(error) === 'refused' && setCode(''),
+    onError(error) {
+      if (classifyError(error) === 'refused') setCode('');
+      onError?.();
+    },
   });
   const resend = useCallable(requestSignInCodeContract, {
     onMutate: signIn.reset,

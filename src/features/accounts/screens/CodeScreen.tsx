@@ -15,6 +15,7 @@ export function CodeScreen({ route }: SignInScreenProps<'Code'>) {
           email={email}
           password={password}
           onSubmit={() => setIsResetPending(isPasswordReset)}
+          onError={() => setIsResetPending(false)}
         />
       </ScreenScroll>
     </ScreenLayout>

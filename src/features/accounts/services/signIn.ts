@@ -28,7 +28,7 @@ function rethrowAuthError(error: unknown): never {
   throw userMessage ? new UserFacingError(userMessage, `Firebase Auth failed: ${code}`) : error;
 }
 
-/** Makes sure that a current code is in the inbox: one sent seconds ago is still valid. */
+/** Requests a code. A `resendInterval` refusal is ignored, because the previous code is valid. */
 export async function ensureSignInCode(backend: Backend, email: string): Promise<void> {
   try {
     await callFunction(backend, requestSignInCodeContract, { email });
@@ -51,7 +51,13 @@ export async function signInWithPassword(
   password: string,
 ): Promise<void> {
   requireConnection('signInWithPassword');
-  await signInWithEmailAndPassword(auth, email, password).catch(rethrowAuthError);
+  const { user } = await signInWithEmailAndPassword(auth, email, password).catch(rethrowAuthError);
+  if (!user.emailVerified) {
+    throw new UserFacingError(
+      'This address isn’t confirmed yet. Choose “I’m new here” to confirm it.',
+      'user.emailVerified is false',
+    );
+  }
 }
 
 export async function changePassword({ auth }: Backend, password: string): Promise<void> {
