@@ -1,21 +1,44 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Column, IconTile, Row } from '@/components/ui';
+import {
+  AppText,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  SkeletonBlock,
+  SkeletonGroup,
+} from '@/components/ui';
 import { useNowMs } from '@/hooks/useNowMs';
 import { AGENT_LABELS, type Agent } from '@domain/advisors/agent';
-import type { ChatMessage } from '@domain/advisors/chat';
 
 import { ADVISOR_PROFILES } from '../advisorProfiles';
 import { formatMessageTime } from '../formatMessageTime';
+import { useLatestAnswers } from '../hooks/useLatestAnswers';
 import { extractFirstParagraph } from '../markdownParser';
 
 interface RecentChatsProps {
-  answers: ChatMessage[];
+  fieldId: string;
   onSelect: (agent: Agent) => void;
 }
 
-export function RecentChats({ answers, onSelect }: RecentChatsProps) {
+export function RecentChats({ fieldId, onSelect }: RecentChatsProps) {
   const nowMs = useNowMs();
+  const { answers, isLoading } = useLatestAnswers(fieldId);
+
+  if (answers.length === 0) {
+    return isLoading ? (
+      <SkeletonGroup>
+        <SkeletonBlock height={74} radius="card" />
+      </SkeletonGroup>
+    ) : (
+      <Card>
+        <AppText color="textSecondary">
+          Choose an advisor to start. Other members of this field can’t see your chats.
+        </AppText>
+      </Card>
+    );
+  }
 
   return answers.map(({ agent, text, createdAtMs }) => (
     <Card

@@ -13,7 +13,7 @@ import { askAdvisorContract, CHAT_REFUSALS } from '@domain/advisors/chat';
 import { useChatMessages } from './useChatMessages';
 import { useChatQuota } from './useChatQuota';
 
-/** A question that is not in the thread yet. It is waiting for its answer while `error` is null. */
+/** A question that is not in the thread yet. Its request is pending while `error` is null. */
 export interface OpenQuestion {
   text: string;
   error: Error | null;
@@ -26,7 +26,8 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
   const isOnline = useIsOnline();
   const quota = useChatQuota();
   const { messagesQuery, loadEarlierMessages } = useChatMessages(fieldId, agent);
-  const [draft, setDraft] = useState('');
+  // While this is null, the input shows the question of a failed request, if any.
+  const [editedDraft, setEditedDraft] = useState<string | null>(null);
 
   function isAnswered(requestId: string): boolean {
     return messagesQuery.data?.some(message => message.requestId === requestId) ?? false;
@@ -39,12 +40,11 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
       void quota.setRemainingCount(remainingCount);
       if (!isAnswered(answer.requestId)) void messagesQuery.refetch();
     },
-    onError(failure, { requestId, question }) {
-      if (isRefusal(failure, CHAT_REFUSALS.dailyLimit)) void quota.setRemainingCount(0);
-      if (!isAnswered(requestId)) setDraft(currentDraft => currentDraft || question);
+    onError(error) {
+      if (isRefusal(error, CHAT_REFUSALS.dailyLimit)) void quota.setRemainingCount(0);
     },
   });
-  // The mutation cache outlives the screen, so a question survives leaving and coming back.
+  // The mutation cache outlives the screen, so a request persists across a remount.
   const lastRequest = useMutationState({
     filters: { mutationKey, predicate: mutation => mutation.state.status !== 'idle' },
     select: ({ state }) => ({
@@ -53,13 +53,15 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
     }),
   }).at(-1);
   const openRequest = lastRequest && !isAnswered(lastRequest.requestId) ? lastRequest : null;
-  const isWaiting = openRequest?.error === null;
+  const isPending = openRequest?.error === null;
+  const draft = editedDraft ?? (openRequest?.error ? openRequest.question : '');
 
   function sendQuestion(text: string) {
     const question = text.trim();
     // A retry keeps its id, so an answer whose response was lost is not generated twice.
     const requestId = openRequest?.question === question ? openRequest.requestId : createUuid();
-    if (draft.trim() === question) setDraft('');
+    const hasOtherText = draft.trim() !== '' && draft.trim() !== question;
+    if (!hasOtherText) setEditedDraft(null);
     Keyboard.dismiss();
     mutate({ fieldId, agent, requestId, question, unitSystem });
   }
@@ -68,9 +70,9 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
     messagesQuery,
     loadEarlierMessages,
     openQuestion: openRequest && { text: openRequest.question, error: openRequest.error },
-    canSend: isOnline && !quota.isUsedUp && !isWaiting && messagesQuery.data !== undefined,
+    canSend: isOnline && !quota.isUsedUp && !isPending && messagesQuery.data !== undefined,
     draft,
-    setDraft,
+    setDraft: setEditedDraft,
     sendQuestion,
   };
 }

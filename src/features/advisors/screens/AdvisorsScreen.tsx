@@ -1,5 +1,5 @@
 import { FieldGate } from '@/components/FieldGate';
-import { AppText, Card, Column, ScreenLayout, ScreenScroll, SectionHeader } from '@/components/ui';
+import { AppText, Column, ScreenLayout, ScreenScroll, SectionHeader } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { RootStackScreenProps } from '@/navigation/types';
 import type { Agent } from '@domain/advisors/agent';
@@ -9,7 +9,6 @@ import { AdvisorGrid } from '../components/AdvisorGrid';
 import { ChatAvailabilityNotice } from '../components/ChatAvailabilityNotice';
 import { RecentChats } from '../components/RecentChats';
 import { useChatQuota } from '../hooks/useChatQuota';
-import { useLatestAnswers } from '../hooks/useLatestAnswers';
 
 export function AdvisorsScreen({ route }: RootStackScreenProps<'Advisors'>) {
   return (
@@ -20,7 +19,6 @@ export function AdvisorsScreen({ route }: RootStackScreenProps<'Advisors'>) {
 function AdvisorPicker({ field }: { field: Field }) {
   const navigation = useAppNavigation();
   const { remainingLabel } = useChatQuota();
-  const latestAnswers = useLatestAnswers(field.id);
 
   function handleSelect(agent: Agent) {
     navigation.navigate('AdvisorChat', { fieldId: field.id, agent });
@@ -38,14 +36,7 @@ function AdvisorPicker({ field }: { field: Field }) {
         <ChatAvailabilityNotice />
         <AdvisorGrid onSelect={handleSelect} />
         <SectionHeader title="Recent chats" caption={remainingLabel} />
-        <RecentChats answers={latestAnswers} onSelect={handleSelect} />
-        {latestAnswers.length === 0 && (
-          <Card>
-            <AppText color="textSecondary">
-              Choose an advisor to start. Other members of this field can’t see your chats.
-            </AppText>
-          </Card>
-        )}
+        <RecentChats fieldId={field.id} onSelect={handleSelect} />
       </ScreenScroll>
     </ScreenLayout>
   );

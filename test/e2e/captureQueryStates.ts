@@ -1,0 +1,29 @@
+import { expect, type AppDriver } from './fixtures';
+
+/**
+ * Saves the loading, offline and error states of the screen that `openScreen` opens, under
+ * `screenshotPrefix`, and then retries and waits for `loadedText`.
+ */
+export async function captureQueryStates(
+  app: AppDriver,
+  options: { screenshotPrefix: string; openScreen: () => Promise<void>; loadedText: string },
+): Promise<void> {
+  const { screenshotPrefix, openScreen, loadedText } = options;
+  await app.network.stallReads();
+  await openScreen();
+  await expect(app.page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await app.saveScreenshot(`${screenshotPrefix}-loading`);
+
+  await app.setSwitches({ online: false });
+  await app.expectText('It will load when you reconnect.');
+  await app.saveScreenshot(`${screenshotPrefix}-offline`);
+
+  await app.network.failReads();
+  await app.setSwitches({ online: true });
+  await app.expectText('Couldn’t load this');
+  await app.saveScreenshot(`${screenshotPrefix}-error`);
+
+  await app.network.clear();
+  await app.pressButton('Retry');
+  await app.expectText(loadedText);
+}
