@@ -42,7 +42,7 @@ export function ConsultationForm() {
   const [requestId] = useState(() => createUuid());
   const [fieldId, setFieldId] = useState<string | null>(null);
   const field = useField(fieldId);
-  const { data: summary, error: summaryError } = useFieldSummary(field);
+  const summaryQuery = useFieldSummary(field);
   const request = useCallable(requestConsultationContract);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { message: '' } });
   useDiscardGuard({
@@ -51,7 +51,9 @@ export function ConsultationForm() {
     message: 'It hasn’t been sent, and you keep your points.',
   });
 
-  const attachment = field && summary ? { id: field.id, summary } : null;
+  const attachment =
+    field && summaryQuery.data ? { id: field.id, summary: summaryQuery.data } : null;
+  const isSummaryMissing = field !== null && attachment === null;
   const submitForm = form.handleSubmit(({ message }) =>
     request.mutate({ requestId, message, field: attachment }),
   );
@@ -64,11 +66,13 @@ export function ConsultationForm() {
           {!isOnline && (
             <Notice tone="amber" icon={CloudOff} message="Reconnect to send your request." />
           )}
-          <ErrorNotice error={request.error ?? summaryError} />
+          <ErrorNotice error={request.error} />
           <ActionButton
-            label="Send request"
-            accessory={<Tag label={`${CONSULTATION_COST_POINTS} points`} tone="gold" />}
-            isDisabled={!isOnline || (field !== null && attachment === null)}
+            label={isSummaryMissing ? 'Waiting for the summary' : 'Send request'}
+            accessory={
+              !isSummaryMissing && <Tag label={`${CONSULTATION_COST_POINTS} points`} tone="gold" />
+            }
+            isDisabled={!isOnline || isSummaryMissing}
             isLoading={request.isPending}
             onPress={() => void submitForm()}
           />
@@ -94,9 +98,9 @@ export function ConsultationForm() {
           placeholder="Your goals, and what you have tried"
           multiline
         />
-        <FieldAttachment field={field} summary={summary} onChange={setFieldId} />
+        <FieldAttachment field={field} summaryQuery={summaryQuery} onChange={setFieldId} />
         <AppText variant="caption" color="textMuted">
-          They also receive your name, your region and your address, {email}. Your boundary and
+          They also receive your name, your region and your e-mail, {email}. Your boundary and
           journal stay private.
         </AppText>
       </ScreenScroll>

@@ -1,8 +1,12 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
 import {
+  ActionButton,
   Card,
+  ErrorNotice,
   IconTile,
   ListRow,
   OptionSheet,
@@ -16,12 +20,33 @@ import { TextCard } from './TextCard';
 
 interface FieldAttachmentProps {
   field: Field | null;
-  /** Undefined while it loads. */
-  summary: string | undefined;
+  summaryQuery: UseQueryResult<string>;
   onChange: (fieldId: string | null) => void;
 }
 
-export function FieldAttachment({ field, summary, onChange }: FieldAttachmentProps) {
+function SummaryPreview({ query }: { query: UseQueryResult<string> }) {
+  if (query.isSuccess) return <TextCard title="What the ecologist will see" text={query.data} />;
+  if (query.isError) {
+    return (
+      <>
+        <ErrorNotice title="Couldn’t load this field’s summary" error={query.error} />
+        <ActionButton
+          label="Retry"
+          variant="outline"
+          icon={RefreshCw}
+          onPress={() => void query.refetch()}
+        />
+      </>
+    );
+  }
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock height={160} radius="card" />
+    </SkeletonGroup>
+  );
+}
+
+export function FieldAttachment({ field, summaryQuery, onChange }: FieldAttachmentProps) {
   const fields = useFields();
   const [isChoosing, setIsChoosing] = useState(false);
 
@@ -36,12 +61,7 @@ export function FieldAttachment({ field, summary, onChange }: FieldAttachmentPro
           onPress={() => setIsChoosing(true)}
         />
       </Card>
-      {summary !== undefined && <TextCard title="What the ecologist will see" text={summary} />}
-      {field && summary === undefined && (
-        <SkeletonGroup>
-          <SkeletonBlock height={160} radius="card" />
-        </SkeletonGroup>
-      )}
+      {field && <SummaryPreview query={summaryQuery} />}
       {isChoosing && (
         <OptionSheet
           title="Attach a field"
