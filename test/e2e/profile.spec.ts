@@ -1,10 +1,11 @@
+import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { renderSpeciesPicture } from '@dev/samples/pictures';
 import { SEED_USERS } from '@dev/seed/seedUsers';
+import { grantReward, type Award } from '@functions/points/grantReward';
 
 import { readSignInCode } from '../support/fakeServices';
-import { createTestField } from '../support/testFields';
-import { ingestTestField } from '../support/testSnapshots';
-import { createTestUser, setPoints } from '../support/testUsers';
+import { createTestUser } from '../support/testUsers';
+import { captureQueryStates } from './captureQueryStates';
 import { expect, test } from './fixtures';
 
 test('shows points, badges, history and credits', async ({ app }) => {
@@ -16,9 +17,19 @@ test('shows points, badges, history and credits', async ({ app }) => {
   await app.getButton('Delete account').scrollIntoViewIfNeeded();
   await app.saveScreenshot('profile/settings');
 
+  await app.pressButton(/^Units/);
+  await app.expectText('Acres, miles and °F');
+  await app.saveScreenshot('profile/units');
+  await app.pressButton('Close');
+
   await app.pressButton('Points history');
   await app.expectText(/^\+\d+$/);
-  await app.saveScreenshot('profile/points-history');
+  await app.saveScreenshot('profile/points-history', { includeSmall: true });
+
+  await app.pressButton('How to earn points');
+  await app.expectText('Up to 10 points a day');
+  await app.saveScreenshot('profile/points-rules');
+  await app.pressButton('Close');
 
   await app.pressButton('Back');
   await app.pressButton('Data credits');
@@ -41,8 +52,24 @@ test('edits the name and the avatar', async ({ app }) => {
   });
   await expect(app.getButton('Change photo')).toBeEnabled();
   await app.typeText('Name', 'Maximiliana Wolfeschlegelstein-Featherstonehaugh de la Cruz');
-  await app.saveScreenshot('profile/editor');
+  await app.saveScreenshot('profile/editor', { includeSmall: true });
 
+  await app.pressButton('Remove');
+  await app.expectText('Remove your photo?');
+  await app.saveScreenshot('profile/editor-remove-photo');
+  await app.pressButton('Close');
+
+  await app.pressButton('Back');
+  await app.expectText('Discard your changes?');
+  await app.saveScreenshot('profile/editor-discard');
+  await app.pressButton('Keep editing');
+
+  await app.network.failCallable('saveProfile');
+  await app.pressButton('Save profile');
+  await app.expectText('We couldn’t reach Wildacre.');
+  await app.saveScreenshot('profile/editor-failed');
+
+  await app.network.clear();
   await app.pressButton('Save profile');
   await app.expectText('Your profile is saved.');
   await app.saveScreenshot('profile/new-user-long-name', { includeSmall: true });
@@ -51,31 +78,39 @@ test('edits the name and the avatar', async ({ app }) => {
 test('explains how to earn the first points', async ({ app }) => {
   await app.signIn(await createTestUser());
   await app.pressTab('Profile');
-  await app.pressButton('Points history');
 
-  await app.expectText('No points yet');
+  await captureQueryStates(app, {
+    screenshotPrefix: 'profile/points-history',
+    openScreen: () => app.pressButton('Points history'),
+    loadedText: 'No points yet',
+  });
   await app.saveScreenshot('profile/points-history-empty');
 });
 
-test('redeems a consultation with a field summary', async ({ app }) => {
+test('offers a retry when older point events fail to load', async ({ app }) => {
   const user = await createTestUser();
-  await ingestTestField(user, (await createTestField(user, { name: 'Low Meadow' })).id);
-  await setPoints(user, 640);
+  const context = { ...createDevDependencies(), userId: user.userId };
+  const awards = Array.from({ length: 31 }, (_, index): Award => ({
+    reason: 'sighting',
+    idempotencyKey: String(index),
+  }));
+  await context.firestore.runTransaction(transaction =>
+    grantReward(transaction, context, { awards }),
+  );
   await app.signIn(user);
   await app.pressTab('Profile');
-  await app.pressButton('Redeem consultation');
-  await app.typeText(
-    'What would you like help with?',
-    'Reed canary grass is taking over the wet end.',
-  );
-  await app.pressButton(/^Attach a field/);
-  await app.pressButton('Low Meadow');
-  await app.expectText('What the ecologist will see');
-  await app.saveScreenshot('profile/consultation-form', { includeSmall: true });
+  await app.pressButton('Points history');
+  await app.expectText('Sighting');
+  await app.network.failReads();
 
-  await app.pressButton('Send request');
-  await app.expectText('Your request');
-  await app.saveScreenshot('profile/consultation-status');
+  await app.page.mouse.move(195, 400);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 2000);
+    await expect(app.getText('We couldn’t reach Wildacre.')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
+
+  await app.getButton('Load older points').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('profile/points-history-next-page-error');
 });
 
 test('changes the password with a mailed code', async ({ app }) => {
@@ -88,6 +123,7 @@ test('changes the password with a mailed code', async ({ app }) => {
 
   await app.pressButton('Send me a code');
   await app.expectText('Check your e-mail');
+  await app.saveScreenshot('profile/password-code');
   await app.typeText('Six-digit code', await readSignInCode(user.email));
   await app.expectText('Your password is saved.');
 });
@@ -99,6 +135,12 @@ test('deletes the account', async ({ app }) => {
   await app.typeText('Type DELETE to confirm', 'delete ');
   await app.saveScreenshot('profile/delete-account', { includeSmall: true });
 
+  await app.network.failCallable('deleteAccount');
+  await app.pressButton('Delete my account');
+  await app.expectText('The deletion didn’t finish');
+  await app.saveScreenshot('profile/delete-account-failed');
+
+  await app.network.clear();
   await app.pressButton('Delete my account');
   await app.expectText('Your account has been deleted.');
 });

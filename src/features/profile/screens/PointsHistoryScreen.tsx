@@ -4,8 +4,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
+  ActionButton,
   AppText,
   Card,
+  Column,
+  ErrorNotice,
   IconButton,
   QueryBoundary,
   ScreenLayout,
@@ -15,6 +18,7 @@ import {
   SkeletonRows,
   usePullToRefresh,
 } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCurrentUser } from '@/hooks/useUser';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import { formatDate } from '@domain/format/dates';
@@ -37,11 +41,32 @@ function renderEvent({ item }: { item: PointEvent }) {
   );
 }
 
+function NextPageFooter({ query }: { query: ReturnType<typeof usePointEvents> }) {
+  const isOnline = useIsOnline();
+  if (!query.hasNextPage) return null;
+  return (
+    <Column gap="sm">
+      <ErrorNotice error={isOnline ? query.error : null} />
+      <ActionButton
+        label={isOnline ? 'Load older points' : 'Reconnect to load older points'}
+        variant="text"
+        isDisabled={!isOnline}
+        isLoading={query.isFetching}
+        onPress={() => void query.fetchNextPage()}
+      />
+    </Column>
+  );
+}
+
 export function PointsHistoryScreen() {
   const { points, lifetimePoints } = useCurrentUser();
   const eventsQuery = usePointEvents();
   const refreshControl = usePullToRefresh(eventsQuery.refetch);
   const [areRulesOpen, setAreRulesOpen] = useState(false);
+
+  function handleEndReached() {
+    if (eventsQuery.hasNextPage && !eventsQuery.isFetching) void eventsQuery.fetchNextPage();
+  }
 
   return (
     <ScreenLayout
@@ -63,8 +88,9 @@ export function PointsHistoryScreen() {
               data={events}
               keyExtractor={event => event.id}
               renderItem={renderEvent}
+              ListFooterComponent={<NextPageFooter query={eventsQuery} />}
               refreshControl={refreshControl}
-              onEndReached={() => void eventsQuery.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={handleEndReached}
               contentContainerStyle={styles.list}
             />
           ) : (
