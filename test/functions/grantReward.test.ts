@@ -2,7 +2,7 @@ import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { DAY_MS } from '@domain/time';
 import { grantReward, type Award } from '@functions/points/grantReward';
 
-import { createTestUser } from '../support/testUsers';
+import { createTestUser, createUniqueName } from '../support/testUsers';
 
 const START_MS = Date.parse('2027-03-01T08:00:00Z');
 
@@ -19,11 +19,8 @@ function runGrant(request: Parameters<typeof grantReward>[2], nowMs = START_MS) 
   );
 }
 
-function buildJournalAwards(keyPrefix: string, awardCount: number): Award[] {
-  return Array.from({ length: awardCount }, (_, index) => ({
-    reason: 'journal',
-    idempotencyKey: `${keyPrefix}${index}`,
-  }));
+function buildAwards(reason: Award['reason'], awardCount: number): Award[] {
+  return Array.from({ length: awardCount }, () => ({ reason, idempotencyKey: createUniqueName() }));
 }
 
 test('awards a key once', async () => {
@@ -35,17 +32,19 @@ test('awards a key once', async () => {
 });
 
 test('caps journal awards at 10 points a day', async () => {
-  await runGrant({ awards: buildJournalAwards('first', 3) });
+  await runGrant({ awards: buildAwards('journal', 3) });
 
-  expect((await runGrant({ awards: buildJournalAwards('second', 6) })).points).toBe(4);
+  expect((await runGrant({ awards: buildAwards('journal', 6) })).points).toBe(4);
 });
 
 test('resets the journal cap on the next UTC day', async () => {
-  await runGrant({ awards: buildJournalAwards('first', 5) });
+  await runGrant({ awards: buildAwards('journal', 5) });
 
-  expect(
-    (await runGrant({ awards: buildJournalAwards('second', 1) }, START_MS + DAY_MS)).points,
-  ).toBe(2);
+  expect((await runGrant({ awards: buildAwards('journal', 1) }, START_MS + DAY_MS)).points).toBe(2);
+});
+
+test('caps task awards at 20 a day', async () => {
+  expect((await runGrant({ awards: buildAwards('task_done', 21) })).points).toBe(300);
 });
 
 test('awards a badge once', async () => {

@@ -74,7 +74,7 @@ test('stores neither the code nor the address', async () => {
   expect(JSON.stringify(state)).not.toMatch(new RegExp(`"${code}"|${email}`));
 });
 
-test('a code works once', async () => {
+test('refuses a code that was already used', async () => {
   const code = await requestCode();
   await verifyCode(code);
 
@@ -112,6 +112,15 @@ describe('after 10 failures in a day', () => {
 
     await expect(verifyCode(await requestCode())).resolves.toHaveProperty('customToken');
   });
+});
+
+test('refuses the 11th code of a day', async () => {
+  await requestCode();
+  await getSignInStateReference(dependencies, email).update({ sendCount: 9, sentAtMs: 0 });
+  await requestCode();
+  nowMs += MINUTE_MS;
+
+  await expectRefusal(requestCode(), SIGN_IN_REFUSALS.dailyLimit);
 });
 
 test('refuses a resend within 30 seconds', async () => {
