@@ -2,37 +2,51 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Image, Linking } from 'react-native';
 
 import { AnswerMarkdown } from '@/features/advisors/components/AnswerMarkdown';
-import { invokeCallable } from '@dev/functions/invokeCallable';
-import { generatePlanContract } from '@domain/plan/contracts';
 
-import { buildSnapshots, PARCELS } from '../fixtures/parcels';
+import { buildTestPlan } from '../fixtures/plans';
 import { runWithFault } from '../support/fakeServices';
 import { pressButton, renderApp, setOnline, typeText } from '../support/renderApp';
-import { storeSnapshots } from '../support/storeFieldData';
+import { storeChatThread, storePlan, storeUnavailableSnapshots } from '../support/storeAdvice';
 import { createTestField } from '../support/testFields';
 import { createTestUser, createUniqueName, readUser } from '../support/testUsers';
 
-async function openFieldWithPlan() {
+const TASK_TITLE = 'Take your “before” photos';
+
+/** The field has no chart, no plant and one task, which keeps the rendered tree small. */
+async function openFieldDetail() {
   const user = await createTestUser();
-  const { id: fieldId } = await createTestField(user);
-  await storeSnapshots(fieldId, buildSnapshots(PARCELS.uplandRowCrops));
-  await invokeCallable(user, generatePlanContract, { fieldId, goal: null });
+  const field = await createTestField(user);
+  await Promise.all([
+    storeUnavailableSnapshots(field.id),
+    storePlan(field.id, buildTestPlan({}, 'reforestation')),
+    storeChatThread(field, 'soil_water', ['Is it dry?', 'It is dry.']),
+  ]);
   const { device } = await renderApp({ user });
   await pressButton(/North Meadow/);
   return { user, device };
 }
 
 async function openChat() {
-  const { device } = await openFieldWithPlan();
+  const { device } = await openFieldDetail();
   await pressButton('Advisors');
-  await pressButton(/^Soil and water scientist/);
+  await pressButton('Continue with the soil and water scientist');
   return { device };
 }
 
-test('a task checked offline survives a restart and earns its points on reconnect', async () => {
-  const { user, device } = await openFieldWithPlan();
+test('the plan is available offline once Field Detail has been opened', async () => {
+  const { device } = await openFieldDetail();
+  await waitFor(() => expect([...device.storage.values.values()].join()).toContain(TASK_TITLE));
+  setOnline(device, false);
+
   await pressButton('Plan');
-  const checkbox = await screen.findByRole('checkbox', { name: 'Sow a cover crop' });
+
+  expect(await screen.findByText(TASK_TITLE)).toBeOnTheScreen();
+});
+
+test('a task checked offline syncs after a restart', async () => {
+  const { user, device } = await openFieldDetail();
+  await pressButton('Plan');
+  const checkbox = await screen.findByRole('checkbox', { name: TASK_TITLE });
   setOnline(device, false);
   fireEvent.press(checkbox);
   await screen.findByText('Pending');
@@ -40,7 +54,7 @@ test('a task checked offline survives a restart and earns its points on reconnec
   await renderApp({ device });
   await pressButton(/North Meadow/);
   await pressButton('Plan');
-  await screen.findByRole('checkbox', { name: 'Sow a cover crop', checked: true });
+  await screen.findByRole('checkbox', { name: TASK_TITLE, checked: true });
   setOnline(device, true);
 
   await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
@@ -48,13 +62,15 @@ test('a task checked offline survives a restart and earns its points on reconnec
 });
 
 test('checking a task offers a journal entry that starts with its title', async () => {
-  await openFieldWithPlan();
+  const { device } = await openFieldDetail();
   await pressButton('Plan');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Test the soil' }));
+  const checkbox = await screen.findByRole('checkbox', { name: TASK_TITLE });
+  setOnline(device, false);
+  fireEvent.press(checkbox);
 
   await pressButton('Log it in the journal');
 
-  expect(await screen.findByDisplayValue('Test the soil')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue(TASK_TITLE)).toBeOnTheScreen();
 });
 
 test('a failed question keeps its typed text', async () => {
@@ -73,6 +89,16 @@ test('a failed question keeps its typed text', async () => {
   expect(screen.getByLabelText('Your question')).toHaveDisplayValue(question);
 });
 
+test('the thread is read-only while offline', async () => {
+  const { device } = await openChat();
+
+  setOnline(device, false);
+  await typeText('Your question', 'And the soil?');
+
+  expect(screen.getByText('Is it dry?')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 test('an answer renders its text without its image', () => {
   render(<AnswerMarkdown markdown="See ![map](https://images.example/a.png) **this**." />);
 
@@ -87,16 +113,4 @@ test('pressing a link in an answer opens nothing', () => {
   fireEvent.press(screen.getByText('this guide'));
 
   expect(openUrl).not.toHaveBeenCalled();
-});
-
-test('offline, the thread is readable and sending is disabled', async () => {
-  const { device } = await openChat();
-  await pressButton('Is drought a problem here?');
-  await screen.findByText('Based on');
-
-  setOnline(device, false);
-  await typeText('Your question', 'And the soil?');
-
-  expect(screen.getByText(/On 14 Jul 2026/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
