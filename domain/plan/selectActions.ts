@@ -4,7 +4,7 @@ import { FIELD_RULES, GARDEN_RULES } from './rules';
 import type { ActionRule } from './rules/actionRule';
 import { resolveSeason } from './seasons';
 import { isGarden, isInDrought, isInUnitedStates, type Site } from './site';
-import { quoteSiteFact } from './siteFacts';
+import { formatSiteFact } from './siteFacts';
 import { buildInEachUnitSystem, resolveUnits } from './unitText';
 
 function buildAction(rule: ActionRule, site: Site): PlanAction {
@@ -17,7 +17,7 @@ function buildAction(rule: ActionRule, site: Site): PlanAction {
     season: rule.isDeferredByDrought && isInDrought(site) ? 'after_drought' : season,
     seasonMonths,
     reason: buildInEachUnitSystem(
-      unitSystem => `${quoteSiteFact(rule.facts, site, unitSystem)} ${rule.benefit}`,
+      unitSystem => `${formatSiteFact(rule.facts, site, unitSystem)} ${rule.benefit}`,
     ),
     steps: buildInEachUnitSystem(unitSystem =>
       rule.steps.map(step => resolveUnits(step, unitSystem)),

@@ -5,7 +5,7 @@ import type { CoverClass } from '../snapshots/payloads';
 import { listActiveWildfires } from '../snapshots/presentation/fire';
 import type { LandData } from '../snapshots/snapshot';
 
-/** Everything that the rules know about a field. A condition is false when its data is missing. */
+/** The input of the rules. A condition is false when its data is missing. */
 export interface Site extends LandData {
   goal: LandUse;
   areaHa: number;
@@ -14,7 +14,7 @@ export interface Site extends LandData {
 
 /** Runoff from a field still reaches water at this distance. */
 const RUNOFF_DISTANCE_METERS = 100;
-/** Mapped water this close is taken to touch the field. */
+/** Mapped water within this distance counts as adjacent to the field. */
 const BANK_DISTANCE_METERS = 30;
 const WILDFIRE_DISTANCE_METERS = 25_000;
 /** The upper limit of moderate drought in the US Drought Monitor's percentile scale. */

@@ -128,7 +128,7 @@ const SITE_FACTS = {
 export type SiteFactName = keyof typeof SITE_FACTS;
 
 /** Returns the first of `names` that `site` has data for. The area is always known. */
-export function quoteSiteFact(
+export function formatSiteFact(
   names: readonly SiteFactName[],
   site: Site,
   unitSystem: UnitSystem,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { PasswordResetContext } from '@/features/accounts/hooks/usePasswordReset';
+import { PasswordResetContext } from '@/features/accounts/hooks/usePendingPasswordReset';
 import { useSession } from '@/features/accounts/hooks/useSession';
 import { AccountContext } from '@/hooks/useAccount';
 import { SignInNavigator } from '@/navigation/AccountNavigators';

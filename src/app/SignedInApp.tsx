@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { ActionButton, QueryBoundary } from '@/components/ui';
-import { usePasswordReset } from '@/features/accounts/hooks/usePasswordReset';
+import { usePendingPasswordReset } from '@/features/accounts/hooks/usePendingPasswordReset';
 import { useSignOut, useSignOutIfDeleted } from '@/features/accounts/hooks/useSignOut';
 import { useAccount } from '@/hooks/useAccount';
 import { useDevice } from '@/hooks/useDependencies';
@@ -16,7 +16,7 @@ import { UserProviders } from './UserProviders';
 /** Loads the profile, completes any remaining account step, and then renders the main app. */
 export function SignedInApp() {
   const { splashScreen } = useDevice();
-  const { isResetPending } = usePasswordReset();
+  const { isResetPending } = usePendingPasswordReset();
   const userQuery = useUser(useAccount().userId);
   const signOut = useSignOut();
   const user = userQuery.data;

@@ -13,7 +13,7 @@ import {
   type Site,
 } from '../site';
 
-/** A job in a planting, to be filled by up to `count` species. */
+/** A category of the plant list, with at most `count` species. */
 export interface PlantRole {
   /** Starts the reason: "A nest-cover grass". */
   label: string;

@@ -2,7 +2,7 @@ import { landUseSchema } from '../../scores/landUse';
 import { findNearbyStream, hasWetEdge, isArid, isIntact, sumCover } from '../site';
 import type { ActionRule } from './actionRule';
 
-/** A garden's water, soil and energy. */
+/** Rules for the water, soil and energy of a garden. */
 export const GARDEN_RESOURCE_RULES: ActionRule[] = [
   {
     id: 'leave_waterside_strip',

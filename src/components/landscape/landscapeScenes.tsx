@@ -146,5 +146,5 @@ function PondScene({ palette }: SceneProps) {
   );
 }
 
-/** What stands on the middle hill. */
+/** Each scene is drawn between the field and the near hill. */
 export const LANDSCAPE_SCENES = [OakScene, BarnScene, WindmillScene, PondScene] as const;

@@ -46,6 +46,7 @@ const SNAPSHOT_SENTENCES: Record<SnapshotKind, (snapshot: PromptSnapshot) => str
 
 /** Answers an `advisor_answer` request with canned advice around the figures in its prompt. */
 export function buildAdvisorAnswer({ instructions, userText }: FakePrompt): string {
+  // `buildAdvisorRequest` serializes this JSON from the same type, which has no schema.
   const field = JSON.parse(instructions.split(FIELD_DATA_HEADING)[1] ?? '') as FieldDescription;
   const { question } = userTurnSchema.parse(JSON.parse(userText));
   const topic = ADVISOR_TOPICS.find(({ pattern }) => pattern.test(question)) ?? FALLBACK_TOPIC;

@@ -10,7 +10,7 @@ interface CodeBoxesProps {
   onChange: (code: string) => void;
 }
 
-/** One transparent input lies over the boxes, so typing, pasting and autofill all work. */
+/** One transparent input overlays the boxes, so typing, pasting and autofill all work. */
 export function CodeBoxes({ code, isInvalid, onChange }: CodeBoxesProps) {
   return (
     <View>

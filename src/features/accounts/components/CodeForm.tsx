@@ -27,7 +27,7 @@ interface CodeFormProps {
   onError?: () => void;
 }
 
-/** Takes a code that was just mailed to `email`, and signs in with it. */
+/** Signs in with the code that was mailed to `email`. */
 export function CodeForm({ email, password, onSubmit, onSignedIn, onError }: CodeFormProps) {
   const backend = useBackend();
   const nowMs = useNowMs(SECOND_MS);

@@ -2,11 +2,11 @@ import { ScreenLayout, ScreenScroll } from '@/components/ui';
 import type { SignInScreenProps } from '@/navigation/types';
 
 import { CodeForm } from '../components/CodeForm';
-import { usePasswordReset } from '../hooks/usePasswordReset';
+import { usePendingPasswordReset } from '../hooks/usePendingPasswordReset';
 
 export function CodeScreen({ route }: SignInScreenProps<'Code'>) {
   const { email, password, isPasswordReset } = route.params;
-  const { setIsResetPending } = usePasswordReset();
+  const { setIsResetPending } = usePendingPasswordReset();
 
   return (
     <ScreenLayout title="Enter your code">

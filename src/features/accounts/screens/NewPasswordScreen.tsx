@@ -4,12 +4,12 @@ import { ActionButton, ScreenLayout, ScreenScroll, showToast } from '@/component
 import { useBackend } from '@/hooks/useDependencies';
 
 import { NewPasswordForm } from '../components/NewPasswordForm';
-import { usePasswordReset } from '../hooks/usePasswordReset';
+import { usePendingPasswordReset } from '../hooks/usePendingPasswordReset';
 import { changePassword } from '../services/signIn';
 
 export function NewPasswordScreen() {
   const backend = useBackend();
-  const { setIsResetPending } = usePasswordReset();
+  const { setIsResetPending } = usePendingPasswordReset();
   const passwordChange = useMutation({
     mutationFn: (password: string) => changePassword(backend, password),
     onSuccess() {

@@ -24,7 +24,7 @@ export async function deleteAccount(
   await deleteLocalData(device, userId);
 }
 
-/** Ends the session and clears this phone if the account was deleted from another one. */
+/** Signs out and deletes the local data if another device deleted the account. */
 export async function signOutIfDeleted(
   { backend, device }: AppDependencies,
   userId: string,

@@ -5,13 +5,13 @@ import { Notice } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { DAILY_MESSAGE_LIMIT } from '@domain/advisors/chat';
 
-import { formatTimeOfDay } from '../formatMessageTime';
+import { formatClockTime } from '../formatMessageTime';
 import { useChatQuota } from '../hooks/useChatQuota';
 
 /** Says why no question can be sent. Renders nothing when one can. */
 export function ChatAvailabilityNotice() {
   const isOnline = useIsOnline();
-  const { isUsedUp, resetsAtMs } = useChatQuota();
+  const { isExhausted, resetsAtMs } = useChatQuota();
 
   if (!isOnline) {
     return (
@@ -23,12 +23,12 @@ export function ChatAvailabilityNotice() {
       />
     );
   }
-  if (!isUsedUp) return null;
+  if (!isExhausted) return null;
   return (
     <Notice
       icon={Clock}
       title={`You’ve used today’s ${DAILY_MESSAGE_LIMIT} messages`}
-      message={`You can ask again at ${formatTimeOfDay(resetsAtMs)}.`}
+      message={`You can ask again at ${formatClockTime(resetsAtMs)}.`}
     />
   );
 }

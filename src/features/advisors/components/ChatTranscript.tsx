@@ -18,7 +18,7 @@ import { QuestionBubble } from './MessageBubbles';
 import { OpenQuestionStatus } from './OpenQuestionStatus';
 import { SuggestedQuestions } from './SuggestedQuestions';
 
-interface ChatThreadProps {
+interface ChatTranscriptProps {
   field: Field;
   agent: Agent;
   /** Newest first. */
@@ -26,7 +26,7 @@ interface ChatThreadProps {
   chat: AdvisorChat;
 }
 
-export function ChatTranscript({ field, agent, messages, chat }: ChatThreadProps) {
+export function ChatTranscript({ field, agent, messages, chat }: ChatTranscriptProps) {
   const { openQuestion, canSend, sendQuestion } = chat;
   const nowMs = useNowMs();
   const listRef = useRef<FlatList<ChatMessage>>(null);
@@ -55,7 +55,7 @@ export function ChatTranscript({ field, agent, messages, chat }: ChatThreadProps
     );
   }
 
-  const threadEnd = (
+  const threadFooter = (
     <>
       {openQuestion && (
         <OpenQuestionStatus
@@ -79,7 +79,7 @@ export function ChatTranscript({ field, agent, messages, chat }: ChatThreadProps
     return (
       <ScreenScroll>
         <AdvisorIntroduction agent={agent} />
-        {threadEnd}
+        {threadFooter}
       </ScreenScroll>
     );
   }
@@ -93,7 +93,7 @@ export function ChatTranscript({ field, agent, messages, chat }: ChatThreadProps
         data={messages}
         keyExtractor={message => message.id}
         renderItem={renderMessage}
-        ListHeaderComponent={threadEnd}
+        ListHeaderComponent={threadFooter}
         onEndReached={chat.loadEarlierMessages}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

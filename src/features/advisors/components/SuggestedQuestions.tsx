@@ -4,8 +4,8 @@ import { AppText, Column, Notice, Touchable } from '@/components/ui';
 import { useSnapshots } from '@/hooks/useSnapshots';
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { Agent } from '@domain/advisors/agent';
-import { listMissingTopics } from '@domain/advisors/agentTopics';
 import type { ChatMessage } from '@domain/advisors/chat';
+import { listMissingKinds } from '@domain/advisors/missingKinds';
 import { listSuggestedQuestions } from '@domain/advisors/suggestedQuestions';
 import type { Field } from '@domain/fields/field';
 import { SNAPSHOT_KIND_LABELS } from '@domain/snapshots/kinds';
@@ -24,7 +24,7 @@ export function SuggestedQuestions({ field, agent, messages, onSelect }: Suggest
   if (!query.data) return null;
 
   const landData = selectLandData(snapshots, field.boundaryVersion);
-  const missingLabels = listMissingTopics(agent, landData).map(kind => SNAPSHOT_KIND_LABELS[kind]);
+  const missingLabels = listMissingKinds(agent, landData).map(kind => SNAPSHOT_KIND_LABELS[kind]);
   const questions = listSuggestedQuestions(agent, landData)
     .filter(question => !messages.some(message => message.text.startsWith(question)))
     .slice(0, messages.length === 0 ? 3 : 2);

@@ -70,7 +70,7 @@ export function useAdvisorChat(fieldId: string, agent: Agent) {
     messagesQuery,
     loadEarlierMessages,
     openQuestion: openRequest && { text: openRequest.question, error: openRequest.error },
-    canSend: isOnline && !quota.isUsedUp && !isPending && messagesQuery.data !== undefined,
+    canSend: isOnline && !quota.isExhausted && !isPending && messagesQuery.data !== undefined,
     draft,
     setDraft: setEditedDraft,
     sendQuestion,

@@ -7,7 +7,7 @@ import { getChatQuotaContract } from '@domain/advisors/chat';
 import { formatCount } from '@domain/format/numbers';
 import { DAY_MS, getUtcDay } from '@domain/time';
 
-/** Today's message allowance. `remainingLabel` is undefined until the server has answered. */
+/** The daily message quota. `remainingLabel` is undefined until the server has answered. */
 export function useChatQuota() {
   const backend = useBackend();
   const queryClient = useQueryClient();
@@ -29,7 +29,7 @@ export function useChatQuota() {
       remainingCount === undefined
         ? undefined
         : `${formatCount(remainingCount, 'message')} left today`,
-    isUsedUp: remainingCount === 0,
+    isExhausted: remainingCount === 0,
     resetsAtMs: Date.parse(utcDay) + DAY_MS,
     setRemainingCount,
   };

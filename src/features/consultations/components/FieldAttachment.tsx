@@ -48,7 +48,7 @@ function SummaryPreview({ query }: { query: UseQueryResult<string> }) {
 
 export function FieldAttachment({ field, summaryQuery, onChange }: FieldAttachmentProps) {
   const fields = useFields();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   if (fields.length === 0) return null;
   return (
@@ -58,11 +58,11 @@ export function FieldAttachment({ field, summaryQuery, onChange }: FieldAttachme
           title={field?.name ?? 'Attach a field'}
           subtitle={field ? 'Attached' : 'Optional. Sends a summary of its land data.'}
           leading={<IconTile icon={MapIcon} />}
-          onPress={() => setIsChoosing(true)}
+          onPress={() => setIsPickerOpen(true)}
         />
       </Card>
       {field && <SummaryPreview query={summaryQuery} />}
-      {isChoosing && (
+      {isPickerOpen && (
         <OptionSheet
           title="Attach a field"
           options={[{ id: null, name: 'No field' }, ...fields].map(({ id, name }) => ({
@@ -70,7 +70,7 @@ export function FieldAttachment({ field, summaryQuery, onChange }: FieldAttachme
             isSelected: id === (field?.id ?? null),
             onSelect: () => onChange(id),
           }))}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

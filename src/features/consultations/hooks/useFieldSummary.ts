@@ -8,7 +8,7 @@ import { buildFieldSummary } from '@domain/consultations/fieldSummary';
 import type { Field } from '@domain/fields/field';
 import { snapshotSchema } from '@domain/snapshots/snapshot';
 
-/** Read once and not kept live, so the text cannot change between being seen and being sent. */
+/** Fetched once, with no listener, so the submitted summary equals the displayed one. */
 export function useFieldSummary(field: Field | null) {
   const { firestore } = useBackend();
   const unitSystem = useUnitSystem();

@@ -25,8 +25,8 @@ export function FirstPlanForm({ field }: { field: Field }) {
   const isOnline = useIsOnline();
   const { scores } = useScores(field);
   const generation = useGeneratePlan(field.id);
-  const [chosenGoal, setChosenGoal] = useState<LandUse | null>(null);
-  const goal = chosenGoal ?? field.bestUse;
+  const [selectedGoal, setSelectedGoal] = useState<LandUse | null>(null);
+  const goal = selectedGoal ?? field.bestUse;
 
   return (
     <ScreenScroll>
@@ -39,7 +39,7 @@ export function FirstPlanForm({ field }: { field: Field }) {
         </AppText>
       </Column>
       <Card style={styles.goals}>
-        <GoalPicker scores={scores} goal={goal} onChange={setChosenGoal} />
+        <GoalPicker scores={scores} goal={goal} onChange={setSelectedGoal} />
       </Card>
       <ErrorNotice title="Couldn’t make the plan" error={generation.error} />
       {!isOnline && (

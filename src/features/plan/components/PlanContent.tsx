@@ -24,7 +24,7 @@ interface PlanContentProps {
 export function PlanContent({ field, plan, isOwner, onRefresh }: PlanContentProps) {
   const isOnline = useIsOnline();
   const { tasks, toggleTask } = useTasks(field.id, plan);
-  const [isChoosingGoal, setIsChoosingGoal] = useState(false);
+  const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
 
   return (
     <ScreenScroll onRefresh={onRefresh}>
@@ -32,7 +32,7 @@ export function PlanContent({ field, plan, isOwner, onRefresh }: PlanContentProp
       <NewerDataNotice
         field={field}
         plan={plan}
-        onUpdate={isOwner && isOnline ? () => setIsChoosingGoal(true) : null}
+        onUpdate={isOwner && isOnline ? () => setIsGoalSheetOpen(true) : null}
       />
       {plan.goalCaveat !== null && <Notice tone="amber" message={plan.goalCaveat} />}
 
@@ -46,18 +46,18 @@ export function PlanContent({ field, plan, isOwner, onRefresh }: PlanContentProp
           variant="outline"
           icon={RefreshCw}
           isDisabled={!isOnline}
-          onPress={() => setIsChoosingGoal(true)}
+          onPress={() => setIsGoalSheetOpen(true)}
         />
       )}
       <AppText variant="caption" color="textMuted" align="center">
         {`Made on ${formatDate(plan.createdAtMs)} from public data. Check it against what you see on the ground.`}
       </AppText>
-      {isChoosingGoal && (
+      {isGoalSheetOpen && (
         <NewPlanSheet
           field={field}
           currentGoal={plan.goal}
           openTaskCount={tasks.filter(task => !task.isDone).length}
-          onClose={() => setIsChoosingGoal(false)}
+          onClose={() => setIsGoalSheetOpen(false)}
         />
       )}
     </ScreenScroll>

@@ -19,18 +19,18 @@ interface TaskTimelineProps {
 
 export function TaskTimeline({ fieldId, tasks, isOwner, onToggle }: TaskTimelineProps) {
   const navigation = useAppNavigation();
-  const [openTaskId, setOpenTaskId] = useState<string | null>(null);
+  const [selectedTaskId, setSelectedTaskId] = useState<string | null>(null);
   const [lastToggledId, setLastToggledId] = useState<string | null>(null);
-  const openTask = tasks.find(task => task.id === openTaskId);
+  const selectedTask = tasks.find(task => task.id === selectedTaskId);
 
   function handleToggle(task: Task) {
-    setOpenTaskId(null);
+    setSelectedTaskId(null);
     setLastToggledId(task.id);
     onToggle(task);
   }
 
   function handleLogEvidence({ evidenceType, title }: Task) {
-    setOpenTaskId(null);
+    setSelectedTaskId(null);
     setLastToggledId(null);
     navigation.navigate('JournalEditor', { type: evidenceType, fieldId, initialText: title });
   }
@@ -44,7 +44,7 @@ export function TaskTimeline({ fieldId, tasks, isOwner, onToggle }: TaskTimeline
           isLast={index === tasks.length - 1}
           canToggle={isOwner}
           onToggle={() => handleToggle(task)}
-          onOpen={() => setOpenTaskId(task.id)}
+          onOpen={() => setSelectedTaskId(task.id)}
         >
           {task.isDone && task.id === lastToggledId && (
             <ActionButton
@@ -57,13 +57,13 @@ export function TaskTimeline({ fieldId, tasks, isOwner, onToggle }: TaskTimeline
           )}
         </TaskRow>
       ))}
-      {openTask && (
+      {selectedTask && (
         <TaskSheet
-          task={openTask}
+          task={selectedTask}
           canToggle={isOwner}
-          onToggle={() => handleToggle(openTask)}
-          onLogEvidence={() => handleLogEvidence(openTask)}
-          onClose={() => setOpenTaskId(null)}
+          onToggle={() => handleToggle(selectedTask)}
+          onLogEvidence={() => handleLogEvidence(selectedTask)}
+          onClose={() => setSelectedTaskId(null)}
         />
       )}
     </Card>

@@ -16,7 +16,7 @@ export function useGeneratePlan(fieldId: string) {
 
   return useMutation({
     async mutationFn(goal: LandUse) {
-      // The server keeps only the completed tasks that it knows of.
+      // Regeneration keeps only the completed tasks that have synced.
       await outbox.flush();
       if (outbox.getItems().some(item => item.payload.fieldId === fieldId)) {
         throw new ConnectionError(`Task updates of field ${fieldId} are still pending`);

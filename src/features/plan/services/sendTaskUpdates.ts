@@ -10,7 +10,7 @@ import { FIELD_ACCESS_REFUSALS } from '@domain/fields/field';
 import { PLAN_REFUSALS, updateTaskContract, type TaskUpdate } from '@domain/plan/contracts';
 
 /** The task or its field no longer exists, so no retry can succeed. */
-const FINAL_REFUSALS = [PLAN_REFUSALS.taskNotFound, ...Object.values(FIELD_ACCESS_REFUSALS)];
+const PERMANENT_REFUSALS = [PLAN_REFUSALS.taskNotFound, ...Object.values(FIELD_ACCESS_REFUSALS)];
 
 export async function sendTaskUpdates(
   { backend, queryClient }: { backend: Backend; queryClient: QueryClient },
@@ -26,7 +26,7 @@ export async function sendTaskUpdates(
       queryClient.setQueryData(getPlanQueryKey(payload.fieldId), plan);
       showRewardToast(reward);
     } catch (error) {
-      if (!FINAL_REFUSALS.some(refusal => isRefusal(error, refusal))) throw error;
+      if (!PERMANENT_REFUSALS.some(refusal => isRefusal(error, refusal))) throw error;
       showErrorToast(error);
     }
     await acknowledge();

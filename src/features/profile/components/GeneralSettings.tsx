@@ -24,7 +24,7 @@ export function GeneralSettings() {
   const { userId } = useAccount();
   const { permissions } = useDevice();
   const { unitSystem, setUnitSystem } = useUnitSystemSetting();
-  const [isChoosingUnits, setIsChoosingUnits] = useState(false);
+  const [isUnitPickerOpen, setIsUnitPickerOpen] = useState(false);
 
   return (
     <Card padding="rows">
@@ -44,7 +44,7 @@ export function GeneralSettings() {
         icon={Ruler}
         title="Units"
         subtitle={UNIT_SYSTEM_OPTIONS[unitSystem].label}
-        onPress={() => setIsChoosingUnits(true)}
+        onPress={() => setIsUnitPickerOpen(true)}
       />
       <Divider />
       <SettingRow
@@ -59,7 +59,7 @@ export function GeneralSettings() {
         title="Data credits"
         onPress={() => navigation.navigate('DataCredits')}
       />
-      {isChoosingUnits && (
+      {isUnitPickerOpen && (
         <OptionSheet
           title="Units"
           options={unitSystemSchema.options.map(option => ({
@@ -67,7 +67,7 @@ export function GeneralSettings() {
             isSelected: option === unitSystem,
             onSelect: () => setUnitSystem(option),
           }))}
-          onClose={() => setIsChoosingUnits(false)}
+          onClose={() => setIsUnitPickerOpen(false)}
         />
       )}
     </Card>

@@ -6,5 +6,5 @@ interface PasswordReset {
   setIsResetPending: (isResetPending: boolean) => void;
 }
 
-export const [PasswordResetContext, usePasswordReset] =
+export const [PasswordResetContext, usePendingPasswordReset] =
   createRequiredContext<PasswordReset>('PasswordResetContext');

@@ -10,6 +10,6 @@ const AGENT_SNAPSHOT_KINDS: Record<Agent, SnapshotKind[]> = {
 };
 
 /** Returns the kinds that `agent` relies on most and that `landData` lacks. */
-export function listMissingTopics(agent: Agent, landData: LandData): SnapshotKind[] {
+export function listMissingKinds(agent: Agent, landData: LandData): SnapshotKind[] {
   return AGENT_SNAPSHOT_KINDS[agent].filter(kind => !landData[kind]);
 }
