@@ -68,4 +68,8 @@ test('offers a retry when the field summary fails to load', async ({ app }) => {
 
   await expect(app.getButton('Retry')).toBeVisible();
   await app.saveScreenshot('consultation/summary-error');
+
+  await app.network.clear();
+  await app.pressButton('Retry');
+  await app.expectText('What the ecologist will see');
 });

@@ -132,7 +132,10 @@ test('reports an unknown region and a changed boundary', async ({ app }) => {
   const user = await createTestUser();
   const { id: fieldId } = await createTestField(user);
   const landData = omitKinds(PARCELS.uplandRowCrops, ['ecoregion']);
-  await storePlan(fieldId, buildTestPlan(landData, 'reforestation'));
+  await storePlan(fieldId, {
+    ...buildTestPlan(landData, 'reforestation'),
+    createdAtMs: Date.now(),
+  });
   await invokeCallable(user, updateFieldContract, {
     fieldId,
     name: 'North Meadow and the long wet hollow below the old hay barns',

@@ -1,15 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
 import {
-  ActionButton,
   Card,
-  ErrorNotice,
   IconTile,
   ListRow,
   OptionSheet,
+  QueryBoundary,
   SkeletonBlock,
   SkeletonGroup,
 } from '@/components/ui';
@@ -22,28 +20,6 @@ interface FieldAttachmentProps {
   field: Field | null;
   summaryQuery: UseQueryResult<string>;
   onChange: (fieldId: string | null) => void;
-}
-
-function SummaryPreview({ query }: { query: UseQueryResult<string> }) {
-  if (query.isSuccess) return <TextCard title="What the ecologist will see" text={query.data} />;
-  if (query.isError) {
-    return (
-      <>
-        <ErrorNotice title="Couldn’t load this field’s summary" error={query.error} />
-        <ActionButton
-          label="Retry"
-          variant="outline"
-          icon={RefreshCw}
-          onPress={() => void query.refetch()}
-        />
-      </>
-    );
-  }
-  return (
-    <SkeletonGroup>
-      <SkeletonBlock height={160} radius="card" />
-    </SkeletonGroup>
-  );
 }
 
 export function FieldAttachment({ field, summaryQuery, onChange }: FieldAttachmentProps) {
@@ -61,7 +37,19 @@ export function FieldAttachment({ field, summaryQuery, onChange }: FieldAttachme
           onPress={() => setIsPickerOpen(true)}
         />
       </Card>
-      {field && <SummaryPreview query={summaryQuery} />}
+      {field && (
+        <QueryBoundary
+          query={summaryQuery}
+          offlineMessage="This field’s summary will load when you reconnect."
+          skeleton={
+            <SkeletonGroup>
+              <SkeletonBlock height={160} radius="card" />
+            </SkeletonGroup>
+          }
+        >
+          {summary => <TextCard title="What the ecologist will see" text={summary} />}
+        </QueryBoundary>
+      )}
       {isPickerOpen && (
         <OptionSheet
           title="Attach a field"
