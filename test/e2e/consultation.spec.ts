@@ -38,9 +38,16 @@ test('redeems a consultation with a field summary', async ({ app }) => {
   await app.expectText('We couldn’t reach Wildacre.');
   await app.saveScreenshot('consultation/send-failed');
 
-  await app.network.clear();
+  await app.network.stallCallable('requestConsultation');
   await app.pressButton('Send request');
-  await app.expectText('Your request');
+  await expect(app.getButton('Send request')).toBeDisabled();
+  await app.saveScreenshot('consultation/sending');
+  await app.pressButton('Back');
+  await app.expectText('it may still arrive and use your points');
+  await app.pressButton('Keep editing');
+
+  await app.network.clear();
+  await app.expectText('Sent to the ecologist');
   await app.saveScreenshot('consultation/status', { includeSmall: true });
 
   await app.pressButton('Back');

@@ -46,9 +46,11 @@ export function ConsultationForm() {
   const request = useCallable(requestConsultationContract);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { message: '' } });
   useDiscardGuard({
-    hasUnsavedWork: form.formState.isDirty,
+    hasUnsavedWork: form.formState.isDirty && !request.isSuccess,
     title: 'Discard this request?',
-    message: 'It hasn’t been sent, and you keep your points.',
+    message: request.isPending
+      ? 'It’s being sent now, so it may still arrive and use your points.'
+      : 'It hasn’t been sent, and you keep your points.',
   });
 
   const attachment =
