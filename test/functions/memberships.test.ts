@@ -3,14 +3,11 @@ import { invokeCallable } from '@dev/functions/invokeCallable';
 import { addEditor, inviteEditor, removeEditor } from '@dev/functions/memberships';
 import { USER_UNAVAILABLE_REFUSAL } from '@domain/community/block';
 import { fieldSchema } from '@domain/fields/field';
-import {
-  MAX_MEMBER_COUNT,
-  MEMBER_REFUSALS,
-  updateMembershipContract,
-} from '@domain/members/member';
+import { MEMBER_REFUSALS, updateMembershipContract } from '@domain/members/member';
 import { deleteUserMemberships } from '@functions/members/deleteUserMemberships';
 import { getMembershipReferences } from '@functions/members/membershipReferences';
 
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { expectRefusal } from '../support/refusals';
 import { blockUser } from '../support/testBlocks';
 import { createTestField } from '../support/testFields';
@@ -124,14 +121,24 @@ test('an invitee whom the owner has since blocked cannot accept', async () => {
   await expectRefusal(sendAction(invitee, 'accept'), USER_UNAVAILABLE_REFUSAL);
 });
 
-test('refuses an invitation beyond the member limit', async () => {
+test('refuses member 26 of a field, counting the owner and invitees', async () => {
   const batch = firestore.batch();
-  for (let index = 1; index < MAX_MEMBER_COUNT; index++) {
+  for (let index = 0; index < 23; index++) {
     batch.create(firestore.doc(`fields/${fieldId}/members/editor${index}`), {});
   }
   await batch.commit();
+  await inviteEditor(owner, fieldId, await createTestUser());
 
   await expectRefusal(inviteEditor(owner, fieldId, editor), MEMBER_REFUSALS.memberLimit);
+});
+
+test('refuses invitation 101 of a day', async () => {
+  const inviter = await createTestUser();
+  const field = await createTestField(inviter);
+  await setQuotaUsage(inviter, 'invitations', 99);
+  await inviteEditor(inviter, field.id, owner);
+
+  await expectRefusal(inviteEditor(inviter, field.id, editor), MEMBER_REFUSALS.dailyLimit);
 });
 
 describe('deleteUserMemberships', () => {
