@@ -41,12 +41,12 @@ async function requireFriendshipCapacity(context: AccountContext, userId: string
 async function requestFriendship(context: AccountContext, addresseeId: string): Promise<void> {
   const userIds = [context.userId, addresseeId];
   await requireContactableUser(context, addresseeId);
-  await Promise.all(userIds.map(userId => requireFriendshipCapacity(context, userId)));
 
   const reference = getFriendshipReference(context, addresseeId);
   await context.firestore.runTransaction(async transaction => {
     const friendship = parseDocument(friendshipSchema, await transaction.get(reference));
     if (!friendship) {
+      await Promise.all(userIds.map(userId => requireFriendshipCapacity(context, userId)));
       transaction.create(reference, {
         userIds,
         requesterId: context.userId,
@@ -68,6 +68,8 @@ function acceptFriendship(context: AccountContext, requesterId: string): Promise
       const message = `User ${requesterId} has no request to the caller`;
       throw new RefusalError(FRIENDSHIP_REFUSALS.requestNotFound, message);
     }
+    // The requester may have blocked the caller since sending the request.
+    await requireContactableUser(context, requesterId);
     transaction.update(reference, { status: 'accepted' });
   });
 }
