@@ -14,6 +14,7 @@ import type { FunctionDependencies } from '@functions/core/context';
 import { findMedia } from '@functions/media/mediaObjects';
 import { findStory } from '@functions/stories/findStory';
 
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { listMailTo, overrideSettings } from '../support/fakeServices';
 import { expectRefusal } from '../support/refusals';
 import { createTestUser, createUniqueName, type TestUser } from '../support/testUsers';
@@ -58,7 +59,7 @@ describe('reportContent', () => {
     expect(mail?.text).toContain('> See below\n> User id: someone-else');
   });
 
-  test('tells the reporter when the mail fails', async () => {
+  test('refuses the report when mail delivery fails', async () => {
     const mailer = { sendMail: () => Promise.reject(new Error('ECONNREFUSED')) };
 
     await expectRefusal(sendReport({}, { mailer }), CONTENT_REPORT_REFUSALS.notDelivered);
@@ -70,7 +71,16 @@ describe('reportContent', () => {
     await expectRefusal(report, STORY_REFUSALS.notFound);
   });
 
-  test.each(['reporter', 'author'] as const)('is deleted with its %s', async role => {
+  test('refuses report 21 of a day', async () => {
+    await setQuotaUsage(reporter, 'contentReports', 19);
+    await sendReport();
+
+    await expectRefusal(sendReport(), CONTENT_REPORT_REFUSALS.dailyLimit);
+  });
+});
+
+describe('deleteUserRelations', () => {
+  test.each(['reporter', 'author'] as const)('deletes a report with its %s', async role => {
     await sendReport();
 
     await deleteUserRelations(dependencies, { reporter, author }[role].userId);
@@ -81,6 +91,12 @@ describe('reportContent', () => {
 });
 
 describe('resetProfile', () => {
+  test('names the missing profile of an unknown user id', async () => {
+    await expect(resetProfile(dependencies, 'absent')).rejects.toThrow(
+      'users/absent does not exist',
+    );
+  });
+
   test('removes the profile text and its search terms', async () => {
     await resetProfile(dependencies, author.userId);
 

@@ -10,6 +10,10 @@ export async function resetProfile(
   userId: string,
 ): Promise<void> {
   const { firestore } = dependencies;
+  const userReference = firestore.doc(`users/${userId}`);
+  // `saveProfile` would create a missing profile.
+  if (!(await userReference.get()).exists) throw new Error(`${userReference.path} does not exist`);
+
   const profile = {
     displayName: 'Wildacre member',
     handle: `member_${randomBytes(5).toString('hex')}`,
@@ -18,7 +22,7 @@ export async function resetProfile(
   const { avatarMediaId } = await saveProfile({ ...dependencies, userId }, profile);
   if (avatarMediaId !== null) {
     await deleteMedia(dependencies, avatarMediaId);
-    await firestore.doc(`users/${userId}`).update({ avatarMediaId: null });
+    await userReference.update({ avatarMediaId: null });
   }
 
   const stories = await firestore.collection('stories').where('userId', '==', userId).get();
