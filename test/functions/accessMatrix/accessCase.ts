@@ -9,8 +9,10 @@ import type { Role } from '../../support/accessRoles';
 import { createTestField } from '../../support/testFields';
 import { createTestUser, type TestUser } from '../../support/testUsers';
 
+type UsersByRole = Record<Role, TestUser>;
+
 /** One field and a user in each role. */
-export type Scenario = Record<Role, TestUser> & { fieldId: string };
+export type Scenario = UsersByRole & { fieldId: string };
 
 /** A valid request to a callable, and the roles that it must succeed for. */
 export interface AccessCase<
@@ -29,8 +31,8 @@ export interface AccessCase<
   /** For a callable that reports a denial in its output. */
   isGranted?(output: z.output<Output>): boolean;
   overrides?: Partial<FunctionDependencies>;
-  /** True when the request changes the roles or the field, so that it needs its own scenario. */
-  isDestructive?: boolean;
+  /** The part of the scenario that the request invalidates for other cases. */
+  invalidates?: 'field' | 'users';
 }
 
 export function defineCase<Input extends z.ZodType, Output extends z.ZodType>(
@@ -40,7 +42,7 @@ export function defineCase<Input extends z.ZodType, Output extends z.ZodType>(
   return { contract, ...definition };
 }
 
-export async function createScenario(): Promise<Scenario> {
+async function createUsersByRole(): Promise<UsersByRole> {
   const [owner, editor, removedEditor, invitee, stranger] = await Promise.all([
     createTestUser(),
     createTestUser(),
@@ -48,13 +50,19 @@ export async function createScenario(): Promise<Scenario> {
     createTestUser(),
     createTestUser(),
   ]);
+  // These two send the owner's request, so only their token can be the reason for a denial.
+  const unauthenticatedUsers = { signedOut: owner, unverified: owner };
+  return { ...unauthenticatedUsers, owner, editor, removedEditor, invitee, stranger };
+}
+
+/** Creates a field, and new users unless `existingUsers` is given. */
+export async function createScenario(existingUsers?: UsersByRole): Promise<Scenario> {
+  const users = existingUsers ?? (await createUsersByRole());
+  const { owner, editor, removedEditor, invitee } = users;
   const fieldId = (await createTestField(owner)).id;
   await addEditor(owner, fieldId, editor);
   await addEditor(owner, fieldId, removedEditor);
   await removeEditor(owner, fieldId, removedEditor);
   await inviteEditor(owner, fieldId, invitee);
-
-  // These two send the owner's request, so only their token can be the reason for a denial.
-  const unauthenticatedUsers = { signedOut: owner, unverified: owner };
-  return { ...unauthenticatedUsers, owner, editor, removedEditor, invitee, stranger, fieldId };
+  return { ...users, fieldId };
 }

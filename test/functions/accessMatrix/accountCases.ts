@@ -52,7 +52,7 @@ export const ACCOUNT_CASES = [
   defineCase(deleteAccountContract, {
     allowedRoles: VERIFIED_USERS,
     buildInput: () => ({ confirmation: 'DELETE' as const }),
-    isDestructive: true,
+    invalidates: 'users',
   }),
   defineCase(createFieldContract, {
     variant: 'with a new id',

@@ -33,7 +33,7 @@ export const FIELD_CASES = [
   defineCase(deleteFieldContract, {
     allowedRoles: ['owner'],
     buildInput: ({ fieldId }) => ({ fieldId }),
-    isDestructive: true,
+    invalidates: 'field',
   }),
 
   ...Object.values(REFRESH_SNAPSHOT_CONTRACTS).map(contract =>
@@ -99,26 +99,26 @@ export const FIELD_CASES = [
     variant: 'remove',
     allowedRoles: ['owner'],
     buildInput: ({ fieldId, invitee }) => ({ action: 'remove', fieldId, userId: invitee.userId }),
-    isDestructive: true,
+    invalidates: 'field',
   }),
   defineCase(updateMembershipContract, {
     variant: 'accept, which changes nothing for an active member,',
     allowedRoles: ['invitee', ...MEMBERS],
     buildInput: ({ fieldId }) => ({ action: 'accept', fieldId }),
     denial: MEMBER_REFUSALS.invitationNotFound,
-    isDestructive: true,
+    invalidates: 'field',
   }),
   defineCase(updateMembershipContract, {
     variant: 'decline, which affects only the caller,',
     allowedRoles: VERIFIED_USERS,
     buildInput: ({ fieldId }) => ({ action: 'decline', fieldId }),
-    isDestructive: true,
+    invalidates: 'field',
   }),
   defineCase(updateMembershipContract, {
     variant: 'leave, which affects only the caller,',
     allowedRoles: ['stranger', 'invitee', 'removedEditor', 'editor'],
     buildInput: ({ fieldId }) => ({ action: 'leave', fieldId }),
     denial: MEMBER_REFUSALS.ownerCannotLeave,
-    isDestructive: true,
+    invalidates: 'field',
   }),
 ];
