@@ -17,18 +17,18 @@ export function useBlockActions() {
   const getBlockReference = (user: User) =>
     doc(backend.firestore, 'users', userId, 'blockedUsers', user.id);
 
-  // Offline, Firestore would hold a write in memory and lose it when the app closes.
   const block = useMutation({
     async mutationFn(user: User) {
-      requireConnection('blockUser');
-      await setDoc(getBlockReference(user), { blockedUserId: user.id } satisfies Block);
+      // The block is written last: it hides the Block option, which a retry needs.
       await callFunction(backend, updateFriendshipContract, { action: 'remove', userId: user.id });
+      await setDoc(getBlockReference(user), { blockedUserId: user.id } satisfies Block);
     },
     onSuccess: (_, user) => showToast(`${user.displayName} is blocked`),
     onError: showErrorToast,
   });
   const unblock = useMutation({
     async mutationFn(user: User) {
+      // Offline, Firestore would hold the write in memory and lose it when the app closes.
       requireConnection('unblockUser');
       await deleteDoc(getBlockReference(user));
     },
