@@ -23,6 +23,7 @@ export function UserRow({ user, subtitle = `@${user.handle}`, trailing }: UserRo
         <ListRow
           title={user.displayName}
           subtitle={subtitle}
+          subtitleLineCount={1}
           leading={<UserAvatar user={user} />}
           trailing={null}
           onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}
