@@ -9,6 +9,10 @@ import { useAudioPlayback } from '@/hooks/useAudioPlayback';
 import { colors, radii } from '@/theme';
 import { formatDuration } from '@domain/format/dates';
 import type { Story } from '@domain/stories/story';
+import { SECOND_MS } from '@domain/time';
+
+/** A file can be slightly longer than the duration that the recorder reported. */
+const DURATION_TOLERANCE_MS = 3 * SECOND_MS;
 
 interface StoryPlayerProps {
   story: Story;
@@ -32,6 +36,12 @@ export function StoryPlayer({ story, isActive, isAutoPlayEnabled, isCompact }: S
     handleActivation();
     return stopPlayback;
   }, [isActive, stopPlayback]);
+
+  // The server checks only the declared duration, so the player enforces it.
+  const isPastDuration = positionMs > story.durationMs + DURATION_TOLERANCE_MS;
+  useEffect(() => {
+    if (isPastDuration) stopPlayback();
+  }, [isPastDuration, stopPlayback]);
 
   const isStarted = status === 'playing' || status === 'loading';
   const Icon = isStarted ? Pause : Play;
