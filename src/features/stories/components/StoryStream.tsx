@@ -3,10 +3,11 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 import { useStoryStream } from '../hooks/useStoryStream';
+import { RecordStoryButton } from './RecordStoryButton';
 import { StoryPager } from './StoryPager';
 import { StorySkeleton } from './StorySkeleton';
 
-/** The stories of `authorId`, or of everyone when it is null, one to a page. */
+/** The stories of `authorId`, or of everyone when it is null, one per page. */
 export function StoryStream({ authorId }: { authorId: string | null }) {
   const query = useStoryStream(authorId);
   const isOnline = useIsOnline();
@@ -14,7 +15,9 @@ export function StoryStream({ authorId }: { authorId: string | null }) {
 
   if (!isOnline) {
     return (
-      <OfflinePanel message="Stories need a connection. You can record one now and publish it later." />
+      <OfflinePanel message="Stories need a connection. You can record one now and publish it later.">
+        <RecordStoryButton />
+      </OfflinePanel>
     );
   }
   return (
@@ -22,7 +25,7 @@ export function StoryStream({ authorId }: { authorId: string | null }) {
       <QueryBoundary query={query} skeleton={<StorySkeleton />}>
         {stories =>
           height > 0 && (
-            // The key returns the pager to its top when a new story comes first.
+            // The key resets the scroll offset when the first story changes.
             <StoryPager key={stories[0]?.id} query={query} stories={stories} pageHeight={height} />
           )
         }

@@ -1,15 +1,13 @@
 import Mic from 'lucide-react-native/icons/mic';
 
-import { ActionButton, ErrorPanel, MessagePanel } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { ErrorPanel, MessagePanel } from '@/components/ui';
 
 import type { StoryStreamQuery } from '../hooks/useStoryStream';
+import { RecordStoryButton } from './RecordStoryButton';
 import { StorySkeleton } from './StorySkeleton';
 
 /** The page after the last loaded story: more are loading, they failed, or there are no more. */
 export function StreamEndPage({ query }: { query: StoryStreamQuery }) {
-  const navigation = useAppNavigation();
-
   if (query.isFetchNextPageError && !query.isFetching) {
     return <ErrorPanel error={query.error} onRetry={() => void query.fetchNextPage()} />;
   }
@@ -21,11 +19,7 @@ export function StreamEndPage({ query }: { query: StoryStreamQuery }) {
       title={query.data?.length === 0 ? 'No stories yet' : 'You’re all caught up'}
       message="What has your land taught you? Tell other growers in three minutes or less."
     >
-      <ActionButton
-        label="Record your story"
-        icon={Mic}
-        onPress={() => navigation.navigate('RecordStory')}
-      />
+      <RecordStoryButton />
     </MessagePanel>
   );
 }
