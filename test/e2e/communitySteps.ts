@@ -1,0 +1,17 @@
+import { createTestUser, createUniqueName, type TestUser } from '../support/testUsers';
+import { expect, type AppDriver } from './fixtures';
+
+export const CONNECTION_ERROR_TEXT = 'We couldn’t reach Wildacre.';
+
+/** Creates a user whose name, handle and region all have the maximum length. */
+export function createLongNamedUser(firstName = 'Maximiliana'): Promise<TestUser> {
+  return createTestUser({
+    displayName: `${firstName} Wolfeschlegelsteinhausen-Bergerdorff of Longacre Farm`.slice(0, 60),
+    handle: `meadow_${createUniqueName()}`,
+    region: 'Unincorporated Upper Matanuska-Susitna Borough, Alaska, U.S.',
+  });
+}
+
+export async function expectSkeleton(app: AppDriver): Promise<void> {
+  await expect(app.page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+}
