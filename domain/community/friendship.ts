@@ -24,7 +24,7 @@ const RELATIONS = ['friend', 'incoming', 'outgoing'] as const;
 export type Relation = (typeof RELATIONS)[number];
 export type UserIdsByRelation = Record<Relation, string[]>;
 
-/** The id is symmetric in its arguments, so two crossing requests address one document. */
+/** The id is symmetric in its arguments, so two mutual requests address one document. */
 export function getFriendshipId(firstUserId: string, secondUserId: string): string {
   return [firstUserId, secondUserId].sort().join(':');
 }

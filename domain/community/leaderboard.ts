@@ -7,14 +7,14 @@ import { formatNumber } from '../format/numbers';
 /** Firestore bills one read per 1,000 entries that it counts, so counting stops there. */
 export const MAX_COUNTED_RANK = 1000;
 
-type Competitor = Pick<User, 'displayName' | 'lifetimePoints'>;
+type RankableUser = Pick<User, 'displayName' | 'lifetimePoints'>;
 
-export interface RankedUser<Entrant extends Competitor = User> {
+export interface RankedUser<UserData extends RankableUser = User> {
   rank: number;
-  user: Entrant;
+  user: UserData;
 }
 
-/** The viewer's own position. */
+/** The viewer's rank, and the point difference to the next higher total. */
 const standingSchema = z.object({
   rank: z.number(),
   /** Null at rank 1. */
@@ -22,7 +22,7 @@ const standingSchema = z.object({
 });
 export type Standing = z.infer<typeof standingSchema>;
 
-/** The caller's standing among everyone. The rules let a client count at most 100 users. */
+/** The caller's standing among all users. The rules let a client count at most 100 users. */
 export const getStandingContract = defineContract({
   name: 'getStanding',
   input: z.null(),
@@ -35,9 +35,9 @@ export interface Leaderboard {
 }
 
 /** Sorts `users` by lifetime points. Equal totals share a rank: 1, 2, 2, 4. */
-export function rankUsers<Entrant extends Competitor>(
-  users: readonly Entrant[],
-): RankedUser<Entrant>[] {
+export function rankUsers<UserData extends RankableUser>(
+  users: readonly UserData[],
+): RankedUser<UserData>[] {
   const sortedUsers = [...users].sort(
     (first, second) =>
       second.lifetimePoints - first.lifetimePoints ||
@@ -47,11 +47,14 @@ export function rankUsers<Entrant extends Competitor>(
   return sortedUsers.map(user => ({ rank: totals.indexOf(user.lifetimePoints) + 1, user }));
 }
 
-export function computeStanding(viewer: Competitor, users: readonly Competitor[]): Standing {
-  const leads = users
+export function computeStanding(viewer: RankableUser, users: readonly RankableUser[]): Standing {
+  const pointDifferences = users
     .map(user => user.lifetimePoints - viewer.lifetimePoints)
-    .filter(lead => lead > 0);
-  return { rank: leads.length + 1, pointsToNextRank: leads.length > 0 ? Math.min(...leads) : null };
+    .filter(difference => difference > 0);
+  return {
+    rank: pointDifferences.length + 1,
+    pointsToNextRank: pointDifferences.length > 0 ? Math.min(...pointDifferences) : null,
+  };
 }
 
 export function formatRank(rank: number): string {

@@ -13,7 +13,7 @@ export const storyVoteSchema = z.object({
 });
 export type StoryVote = z.infer<typeof storyVoteSchema>;
 
-/** The totals of a story, and the viewer's part in them. */
+/** The vote counts of a story. They include `ownVote`, the viewer's vote. */
 export interface VoteTally {
   upvoteCount: number;
   downvoteCount: number;

@@ -15,13 +15,13 @@ test('equal totals share a rank, and the next rank is skipped', () => {
   ]);
 });
 
-test('a standing gives the gap to the nearest higher total', () => {
+test('pointsToNextRank is the difference to the nearest higher total', () => {
   const standing = computeStanding(buildUser(400), [900, 425, 400, 10].map(buildUser));
 
   expect(standing).toEqual({ rank: 3, pointsToNextRank: 25 });
 });
 
-test('the leader has no next rank', () => {
+test('pointsToNextRank is null at rank 1', () => {
   expect(computeStanding(buildUser(10), [buildUser(10)])).toEqual({
     rank: 1,
     pointsToNextRank: null,

@@ -5,12 +5,12 @@ import type { UserContext } from '../core/context';
 import { parseDocuments } from '../core/documents';
 
 export async function getStanding({ firestore, user }: UserContext): Promise<Standing> {
-  const usersAhead = firestore
+  const higherRankedUsers = firestore
     .collection('users')
     .where('lifetimePoints', '>', user.lifetimePoints);
   const [aggregate, nearestUsers] = await Promise.all([
-    usersAhead.limit(MAX_COUNTED_RANK).count().get(),
-    usersAhead.orderBy('lifetimePoints').limit(1).get(),
+    higherRankedUsers.limit(MAX_COUNTED_RANK).count().get(),
+    higherRankedUsers.orderBy('lifetimePoints').limit(1).get(),
   ]);
   const { pointsToNextRank } = computeStanding(user, parseDocuments(userSchema, nearestUsers));
   return { rank: aggregate.data().count + 1, pointsToNextRank };

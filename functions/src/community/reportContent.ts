@@ -47,7 +47,7 @@ async function readReportedContent(
   return { author, story };
 }
 
-// The reporter's free text is last and quoted, so it cannot pass for one of the labelled lines.
+// `input.details` is last and quoted, so it cannot spoof a labelled line.
 function buildMailText(reporter: User, input: ReportInput, { author, story }: ReportedContent) {
   return [
     `Reason: ${REPORT_REASON_LABELS[input.reason]}`,

@@ -10,7 +10,7 @@ import { findStory } from './findStory';
 /** Deletes `story`, its recording and its votes. The caller checks authorization. */
 export async function deleteStory(dependencies: FunctionDependencies, story: Story): Promise<void> {
   const { firestore } = dependencies;
-  // The recording goes first: while the story exists, a failed deletion can be retried.
+  // The recording is deleted first: while the story exists, a failed deletion can be retried.
   await deleteMedia(dependencies, story.mediaId);
   await firestore.runTransaction(async transaction => {
     const author = await transaction.get(firestore.doc(`users/${story.userId}`));

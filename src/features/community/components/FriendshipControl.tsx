@@ -15,7 +15,7 @@ interface FriendshipControlProps {
   relation: Relation | null;
 }
 
-/** The next step of a friendship with `user`, sized for a list row. */
+/** The actions that `relation` allows, sized for a list row. */
 export function FriendshipControl({ user, relation }: FriendshipControlProps) {
   const { id: userId, displayName } = user;
   const request = useFriendshipAction({ action: 'request', userId });

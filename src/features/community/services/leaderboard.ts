@@ -12,19 +12,19 @@ import {
 
 import { fetchUsers, queryUsers } from './users';
 
-const LEADER_COUNT = 50;
+const LEADERBOARD_SIZE = 50;
 
-export function fetchLeaders(firestore: Firestore): Promise<User[]> {
-  return queryUsers(firestore, [orderBy('lifetimePoints', 'desc'), limit(LEADER_COUNT)]);
+export function fetchTopUsers(firestore: Firestore): Promise<User[]> {
+  return queryUsers(firestore, [orderBy('lifetimePoints', 'desc'), limit(LEADERBOARD_SIZE)]);
 }
 
 export async function fetchGlobalLeaderboard(backend: Backend, viewer: User): Promise<Leaderboard> {
-  const leaders = await fetchLeaders(backend.firestore);
-  const listedViewer = leaders.find(leader => leader.id === viewer.id);
+  const topUsers = await fetchTopUsers(backend.firestore);
+  const listedViewer = topUsers.find(user => user.id === viewer.id);
   const standing = listedViewer
-    ? computeStanding(listedViewer, leaders)
+    ? computeStanding(listedViewer, topUsers)
     : await callFunction(backend, getStandingContract, null);
-  return { entries: rankUsers(leaders), standing };
+  return { entries: rankUsers(topUsers), standing };
 }
 
 export async function fetchFriendLeaderboard(

@@ -24,7 +24,7 @@ function RoleTag({ member }: { member: Member }) {
 function RemoveMemberButton({ field, member, name }: MemberRowProps & { name: string }) {
   const confirm = useConfirm();
   const removal = useCallable(updateMembershipContract, { onError: showErrorToast });
-  const wording = {
+  const confirmation = {
     active: {
       title: `Remove ${name}`,
       message: `They lose access to ${field.name} at once. Their entries stay in its journal.`,
@@ -39,8 +39,8 @@ function RemoveMemberButton({ field, member, name }: MemberRowProps & { name: st
 
   function handlePress() {
     confirm({
-      ...wording,
-      title: `${wording.title}?`,
+      ...confirmation,
+      title: `${confirmation.title}?`,
       isDestructive: true,
       onConfirm: () =>
         removal.mutate({ action: 'remove', fieldId: field.id, userId: member.userId }),
@@ -50,7 +50,7 @@ function RemoveMemberButton({ field, member, name }: MemberRowProps & { name: st
   return (
     <IconButton
       icon={X}
-      label={wording.title}
+      label={confirmation.title}
       isLoading={removal.isPending}
       onPress={handlePress}
       style={styles.removeButton}

@@ -18,7 +18,7 @@ interface StoryPagerProps {
   pageHeight: number;
 }
 
-/** Opens silent, and plays each story that the user swipes to. */
+/** Plays each story that the user scrolls to. The first story does not play automatically. */
 export function StoryPager({ query, stories, pageHeight }: StoryPagerProps) {
   const listRef = useRef<FlatList<StreamStory>>(null);
   const [activeIndex, setActiveIndex] = useState(0);
