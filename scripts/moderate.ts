@@ -12,6 +12,16 @@ const USAGE =
   'Usage: npx tsx scripts/moderate.ts --project <id> --bucket <name> ' +
   '[--delete-story <story id>] [--reset-profile <user id>]';
 
+/** Deleting an absent object succeeds, so a wrong bucket name would leave the media stored. */
+async function requireBucket({ loadBucket }: FunctionDependencies): Promise<void> {
+  const bucket = await loadBucket();
+  try {
+    await bucket.getFiles({ maxResults: 1, autoPaginate: false });
+  } catch (error) {
+    throw new Error(`Cannot list --bucket ${bucket.name}: ${String(error)}`);
+  }
+}
+
 async function deleteStoryById(dependencies: FunctionDependencies, storyId: string) {
   const story = await findStory(dependencies, storyId);
   if (!story) throw new Error(`stories/${storyId} does not exist`);
@@ -32,6 +42,7 @@ async function runModeration(): Promise<void> {
 
   const app = initializeApp({ projectId: project, storageBucket: bucket });
   const dependencies = createDependencies(app, () => process.env);
+  await requireBucket(dependencies);
   if (storyId) {
     await deleteStoryById(dependencies, storyId);
     console.log(`Deleted story ${storyId}`);
