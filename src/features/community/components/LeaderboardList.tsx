@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -48,6 +48,17 @@ function FindFriendsCard() {
   );
 }
 
+function LeaderboardSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <View style={styles.emptyPodium}>
+        <Podium entries={[]} />
+      </View>
+      <SkeletonRows rowCount={4} />
+    </View>
+  );
+}
+
 /** Ranks the user among `friendIds`, or among everyone when it is null. */
 export function LeaderboardList({ friendIds }: { friendIds: readonly string[] | null }) {
   const leaderboardQuery = useLeaderboard(friendIds);
@@ -56,7 +67,7 @@ export function LeaderboardList({ friendIds }: { friendIds: readonly string[] | 
   return (
     <QueryBoundary
       query={leaderboardQuery}
-      skeleton={<SkeletonRows />}
+      skeleton={<LeaderboardSkeleton />}
       offlineMessage="Reconnect to see the leaderboard."
     >
       {({ entries, standing }) => (
@@ -84,5 +95,7 @@ export function LeaderboardList({ friendIds }: { friendIds: readonly string[] | 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+  skeleton: { flex: 1, overflow: 'hidden' },
+  emptyPodium: { marginTop: 120, marginHorizontal: SCREEN_MARGIN, marginBottom: -spacing.lg },
   rank: { minWidth: spacing.xl },
 });

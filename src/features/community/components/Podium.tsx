@@ -40,7 +40,7 @@ function PodiumStep({ entry, step }: { entry: RankedUser; step: StepAppearance }
       <View style={[styles.avatarRing, isLeader && styles.leaderRing]}>
         <UserAvatar user={user} size={isLeader ? 58 : 46} />
       </View>
-      <AppText variant="smallStrong" align="center" numberOfLines={2} style={styles.name}>
+      <AppText variant="smallStrong" align="center" numberOfLines={1} style={styles.name}>
         {user.displayName}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">

@@ -10,6 +10,7 @@ import type { User } from '@domain/accounts/user';
 import { formatNumber } from '@domain/format/numbers';
 
 const AVATAR_SIZE = 76;
+const MAX_SHORT_NAME_LENGTH = 30;
 
 function Statistic({ label, value }: { label: string; value: number }) {
   return (
@@ -23,21 +24,22 @@ function Statistic({ label, value }: { label: string; value: number }) {
 }
 
 export function PublicProfileCard({ user, children }: { user: User; children: ReactNode }) {
+  const isShortName = user.displayName.length <= MAX_SHORT_NAME_LENGTH;
   return (
     <Card padding="none">
       <Landscape seed={user.createdAtMs} style={styles.banner} />
       <Column gap="md" style={styles.body}>
-        <Column align="center">
+        <Column>
           <View style={styles.avatarRing}>
             <UserAvatar user={user} size={AVATAR_SIZE} />
           </View>
-          <AppText variant="title" align="center">
+          <AppText variant={isShortName ? 'title' : 'heading'} role="heading" align="center">
             {user.displayName}
           </AppText>
           <AppText color="textSecondary" align="center">
             @{user.handle} · {user.region}
           </AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" align="center">
             Joined {format(user.createdAtMs, 'MMMM yyyy')}
           </AppText>
         </Column>
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
   banner: { aspectRatio: 1.8 },
   body: { padding: spacing.lg, paddingTop: 0 },
   avatarRing: {
+    alignSelf: 'center',
     marginTop: -AVATAR_SIZE * 0.6,
     borderWidth: 4,
     borderColor: colors.card,

@@ -16,7 +16,6 @@ import {
   QueryBoundary,
   ScreenLayout,
   ScreenScroll,
-  SkeletonRows,
 } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -27,6 +26,7 @@ import { formatCount } from '@domain/format/numbers';
 
 import { ProfileActions } from '../components/ProfileActions';
 import { PublicProfileCard } from '../components/PublicProfileCard';
+import { PublicProfileSkeleton } from '../components/PublicProfileSkeleton';
 import { useBlockActions } from '../hooks/useBlockActions';
 import { useBlockedUserIds } from '../hooks/useBlockedUserIds';
 import { useModerationOptions } from '../hooks/useModerationOptions';
@@ -61,8 +61,8 @@ function ProfileContent({ user, isOwnProfile }: { user: User | null; isOwnProfil
       <MessagePanel
         icon={Ban}
         tone="neutral"
-        title={`You blocked @${user.handle}`}
-        message="You don’t see their stories, and they can’t send you requests or invitations."
+        title="You blocked this person"
+        message={`You don’t see stories from @${user.handle}, and they can’t send you requests or invitations.`}
       >
         <ActionButton label="Unblock" variant="outline" onPress={() => unblockUser(user)} />
       </MessagePanel>
@@ -108,7 +108,7 @@ export function PublicProfileScreen({ route }: RootStackScreenProps<'PublicProfi
         )
       }
     >
-      <QueryBoundary query={userQuery} skeleton={<SkeletonRows rowCount={3} />}>
+      <QueryBoundary query={userQuery} skeleton={<PublicProfileSkeleton />}>
         {user => <ProfileContent user={user} isOwnProfile={isOwnProfile} />}
       </QueryBoundary>
       {isMenuOpen && otherUser && (

@@ -47,6 +47,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
       <ListRow
         title={fieldName}
         subtitle={`${inviterName} invited you`}
+        subtitleLineCount={3}
         leading={
           inviter ? (
             <UserAvatar user={inviter} />

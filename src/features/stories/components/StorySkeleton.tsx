@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, SkeletonBlock, SkeletonGroup } from '@/components/ui';
-import { SCREEN_MARGIN, spacing } from '@/theme';
+import { colors, radii, SCREEN_MARGIN, spacing } from '@/theme';
 
 export function StorySkeleton() {
   return (
     <SkeletonGroup style={styles.page}>
+      <View style={styles.landscape} />
       <SkeletonBlock width="90%" height={28} />
       <SkeletonBlock width="60%" height={28} />
       <Row gap="md">
@@ -24,5 +25,6 @@ export function StorySkeleton() {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'flex-end', gap: spacing.lg, padding: SCREEN_MARGIN },
+  page: { flex: 1, gap: spacing.lg, padding: SCREEN_MARGIN },
+  landscape: { flex: 1, borderRadius: radii.card, backgroundColor: colors.skeleton },
 });
