@@ -1,11 +1,14 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet } from 'react-native';
 
 import { PlaybackBar } from '@/components/audio/PlaybackBar';
+import { Landscape } from '@/components/landscape/Landscape';
 import {
   ActionButton,
   AppText,
   Card,
+  Column,
   ErrorNotice,
   FormInput,
   Notice,
@@ -18,6 +21,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCurrentUser } from '@/hooks/useUser';
+import { spacing } from '@/theme';
 import { POINTS_BY_REASON } from '@domain/points/points';
 import { MAX_STORY_TITLE_LENGTH } from '@domain/stories/story';
 
@@ -72,17 +76,24 @@ export function StoryReview({ draft, onDiscard }: StoryReviewProps) {
       }
     >
       <ScreenScroll>
-        <Card gap="sm">
-          <SectionHeader title="Listen back" />
-          <PlaybackBar locator={{ uri }} durationMs={draft.durationMs} waveform={draft.waveform} />
-          <ActionButton
-            label="Record again"
-            icon={RotateCcw}
-            variant="tint"
-            size="compact"
-            isDisabled={form.isPublishing}
-            onPress={handleRecordAgain}
-          />
+        <Card padding="none" style={styles.card}>
+          <Landscape seed={0} style={styles.landscape} />
+          <Column gap="sm" style={styles.controls}>
+            <SectionHeader title="Listen back" />
+            <PlaybackBar
+              locator={{ uri }}
+              durationMs={draft.durationMs}
+              waveform={draft.waveform}
+            />
+            <ActionButton
+              label="Record again"
+              icon={RotateCcw}
+              variant="tint"
+              size="compact"
+              isDisabled={form.isPublishing}
+              onPress={handleRecordAgain}
+            />
+          </Column>
         </Card>
         <FormInput
           control={form.control}
@@ -101,3 +112,10 @@ export function StoryReview({ draft, onDiscard }: StoryReviewProps) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  // Without a minimum height, it collapses when the keyboard opens or the screen is small.
+  landscape: { flexGrow: 1 },
+  controls: { padding: spacing.lg },
+});
