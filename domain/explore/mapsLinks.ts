@@ -6,7 +6,7 @@ export function buildAppleMapsUrl({ name, position: [longitude, latitude] }: Des
   return `https://maps.apple.com/?ll=${latitude},${longitude}&q=${encodeURIComponent(name)}`;
 }
 
-/** Returns the URI that Android hands to the user's maps app. */
+/** Returns the `geo:` URI that opens the default maps app on Android. */
 export function buildGeoUri({ name, position: [longitude, latitude] }: Destination): string {
   // Parentheses delimit the label, and `encodeURIComponent` keeps them.
   const label = encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');

@@ -7,7 +7,7 @@ export interface SpeciesSection {
   species: NearbySpecies[];
 }
 
-/** The species that a visitor is likely to find come first. */
+/** The two largest groups precede the at-risk section. */
 const AT_RISK_SECTION_INDEX = 2;
 
 export function buildSpeciesSections(species: readonly NearbySpecies[]): SpeciesSection[] {

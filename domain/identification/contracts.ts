@@ -26,7 +26,7 @@ const requestSchema = z.object({
 export type IdentificationRequest = z.infer<typeof requestSchema>;
 
 const resultSchema = identificationSchema.extend({
-  /** What confirming each candidate earns: a photo or a species that has earned before earns less. */
+  /** The points for confirming each candidate, without the awards that were already granted. */
   pointsByScientificName: z.record(z.string(), z.number()),
 });
 export type IdentificationResult = z.infer<typeof resultSchema>;

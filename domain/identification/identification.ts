@@ -36,7 +36,7 @@ export const identificationSchema = z.object({
   /** SHA-256 of the media's bytes, so that the same photo or recording earns points once. */
   mediaHash: z.string(),
   /**
-   * `no_organism`: the media holds none. `no_match`: its name did not resolve.
+   * `no_organism`: the media has no organism. `no_match`: its name did not resolve.
    * `hint_mismatch`: `nameHint` does not fit the photo; `candidates` are the model's own.
    */
   outcome: z.enum(['identified', 'no_organism', 'no_match', 'hint_mismatch']),

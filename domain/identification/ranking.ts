@@ -1,4 +1,4 @@
-/** Returns the most confident of the `items` that share a key, for each key, most confident first. */
+/** Keeps the item with the highest `confidence` for each key, in descending order. */
 export function rankByConfidence<Item extends { confidence: number }>(
   items: readonly Item[],
   getKey: (item: Item) => string,

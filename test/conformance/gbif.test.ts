@@ -1,4 +1,5 @@
 import type { RequestHandler } from 'express';
+import { z } from 'zod';
 
 import { PLACES_UNAVAILABLE_REFUSAL } from '@domain/explore/places';
 import { listNearbyPlaces } from '@functions/explore/listNearbyPlaces';
@@ -150,9 +151,9 @@ describe('occurrence searches', () => {
 describe('common names', () => {
   test('selects "House sparrow" from 100 names', async () => {
     // Version 2 has no recording. Its rows have the properties of these version 1 rows.
-    const page = JSON.parse(readGbifSample('species_vernacular_names.json')) as {
-      results: unknown;
-    };
+    const page = z
+      .object({ results: z.unknown() })
+      .parse(JSON.parse(readGbifSample('species_vernacular_names.json')));
     const gbif = serveBody(JSON.stringify({ taxonID: '4DXXM', vernacularNames: page.results }));
 
     const commonName = await runWithLocalGbif(gbif, ({ context, signal }) =>

@@ -23,7 +23,7 @@ function buildBird(epithet: string, redListCode: string): FakeTaxon {
   };
 }
 
-function fetchFrom(handlers: RequestHandler | RequestHandler[]) {
+function fetchPayload(handlers: RequestHandler | RequestHandler[]) {
   return runWithLocalGbif(handlers, ({ context, signal }) =>
     fetchOccurrences(context, FIELD_POLYGON, signal),
   );
@@ -35,7 +35,7 @@ function respondAt(pathSuffix: string, status: number, body: unknown): RequestHa
 }
 
 test('lists an at-risk species that ranks beyond the first match batch', async () => {
-  const payload = await fetchFrom(serveTaxa([...buildBirds(1100), buildBird('rara', 'EN')]));
+  const payload = await fetchPayload(serveTaxa([...buildBirds(1100), buildBird('rara', 'EN')]));
 
   expect(payload).toMatchObject({
     speciesCount: 1101,
@@ -52,17 +52,17 @@ test('reads the next facet page when the first one is full', async () => {
 });
 
 test('drops the extinct status of a species with recent records', async () => {
-  const payload = await fetchFrom(serveTaxa([buildBird('extincta', 'EX')]));
+  const payload = await fetchPayload(serveTaxa([buildBird('extincta', 'EX')]));
 
   expect(payload.commonSpecies).toMatchObject([{ conservationStatus: null }]);
 });
 
 test('reports zero species for an area without records', async () => {
-  expect(await fetchFrom(serveTaxa([]))).toMatchObject({ speciesCount: 0, recordCount: 0 });
+  expect(await fetchPayload(serveTaxa([]))).toMatchObject({ speciesCount: 0, recordCount: 0 });
 });
 
 test('keeps the payload when common names fail', async () => {
-  const payload = await fetchFrom([
+  const payload = await fetchPayload([
     respondAt('/info', 500, ''),
     serveTaxa([buildBird('rara', 'CR')]),
   ]);
@@ -86,7 +86,7 @@ test('retries once after HTTP 429', async () => {
   const rejectFirstRequest: RequestHandler = (_request, response, next) =>
     requestCount++ === 0 ? response.sendStatus(429) : next();
 
-  const payload = await fetchFrom([rejectFirstRequest, serveTaxa(buildBirds(2))]);
+  const payload = await fetchPayload([rejectFirstRequest, serveTaxa(buildBirds(2))]);
 
   expect(payload.speciesCount).toBe(2);
 });
@@ -108,7 +108,7 @@ describe.each(['/occurrence/search', '/species/match'])('a fault of %s', path =>
     ['an HTML body', 'invalid_response', 200, '<html>Maintenance</html>'],
     ['an empty body', 'invalid_response', 204, ''],
   ])('%s fails with %s', async (_title, failureCause, status, body) => {
-    const result = fetchFrom([respondAt(path, status, body), serveTaxa(buildBirds(1))]);
+    const result = fetchPayload([respondAt(path, status, body), serveTaxa(buildBirds(1))]);
 
     await expect(result).rejects.toMatchObject({ failureCause });
   });
@@ -119,7 +119,7 @@ test.each([
   ['fewer matches than keys', '/species/match', []],
   ['no match for any key', '/species/match', [{ diagnostics: { matchType: 'NONE' } }]],
 ])('fails instead of reporting zero species for %s', async (_title, path, body) => {
-  const result = fetchFrom([respondAt(path, 200, body), serveTaxa(buildBirds(1))]);
+  const result = fetchPayload([respondAt(path, 200, body), serveTaxa(buildBirds(1))]);
 
   await expect(result).rejects.toMatchObject({ failureCause: 'invalid_response' });
 });

@@ -4,7 +4,7 @@ import type { FakeTaxon } from '@dev/services/species/fakeGbifData';
 import type { Position } from '@domain/geo/position';
 import type { SpeciesGroup } from '@domain/species/species';
 import { US_REGISTER_KEYS } from '@functions/providers/gbif/invasiveRegisters';
-import { resolveRegionalStatus } from '@functions/species/regionalStatus';
+import { createStatusResolver } from '@functions/species/regionalStatus';
 
 import { runWithLocalGbif, serveTaxa } from '../support/localGbif';
 
@@ -14,17 +14,17 @@ const KENYA: Position = [35.95, -0.33];
 const MADRID: Position = [-3.7, 40.4];
 const TAXON: FakeTaxon = { key: 'T1', scientificName: 'Exemplum primum', lineage: {} };
 
-function resolveFrom(handler: RequestHandler, group: SpeciesGroup, position: Position | null) {
+function resolveStatus(handler: RequestHandler, group: SpeciesGroup, position: Position) {
   const species = { id: TAXON.key, scientificName: TAXON.scientificName, group };
   return runWithLocalGbif(handler, ({ context, signal }) =>
-    resolveRegionalStatus(context, species, position, signal),
+    createStatusResolver(context, position, signal)(species),
   );
 }
 
 test('names the state that a plant is native to', async () => {
   const gbif = serveTaxa([{ ...TAXON, nativeRegionCodes: ['IOW'] }]);
 
-  expect(await resolveFrom(gbif, 'plants', IOWA)).toEqual({
+  expect(await resolveStatus(gbif, 'plants', IOWA)).toEqual({
     nativeStatus: 'native',
     regionName: 'Iowa',
   });
@@ -33,7 +33,7 @@ test('names the state that a plant is native to', async () => {
 test('uses the register of a country outside North America', async () => {
   const registerRows = [{ countryCode: 'KE', locality: 'Kenya', isInvasive: true }];
 
-  expect(await resolveFrom(serveTaxa([{ ...TAXON, registerRows }]), 'plants', KENYA)).toEqual({
+  expect(await resolveStatus(serveTaxa([{ ...TAXON, registerRows }]), 'plants', KENYA)).toEqual({
     nativeStatus: 'invasive',
     regionName: 'Kenya',
   });
@@ -45,7 +45,7 @@ test.each([
 ])('an insect in the Hawaiian register, seen in %s, is %s', async (_name, expected, position) => {
   const registerRows = [{ countryCode: 'US', datasetKey: US_REGISTER_KEYS.hawaii }];
 
-  const status = await resolveFrom(serveTaxa([{ ...TAXON, registerRows }]), 'insects', position);
+  const status = await resolveStatus(serveTaxa([{ ...TAXON, registerRows }]), 'insects', position);
 
   expect(status.nativeStatus).toBe(expected);
 });
@@ -53,24 +53,19 @@ test.each([
 test('does not apply the register of an island to its mainland', async () => {
   const registerRows = [{ countryCode: 'ES', locality: 'Gran Canaria', isInvasive: true }];
 
-  const status = await resolveFrom(serveTaxa([{ ...TAXON, registerRows }]), 'birds', MADRID);
+  const status = await resolveStatus(serveTaxa([{ ...TAXON, registerRows }]), 'birds', MADRID);
 
   expect(status.nativeStatus).toBe('unknown');
 });
 
 test('does not presume a bird native without nearby records', async () => {
-  expect((await resolveFrom(serveTaxa([TAXON], 0), 'birds', IOWA)).nativeStatus).toBe('unknown');
+  expect((await resolveStatus(serveTaxa([TAXON], 0), 'birds', IOWA)).nativeStatus).toBe('unknown');
 });
 
 test('does not presume an amphibian native', async () => {
-  expect((await resolveFrom(serveTaxa([TAXON]), 'amphibians', IOWA)).nativeStatus).toBe('unknown');
-});
-
-test('returns unknown without a position', async () => {
-  expect(await resolveFrom(serveTaxa([TAXON]), 'birds', null)).toEqual({
-    nativeStatus: 'unknown',
-    regionName: null,
-  });
+  expect((await resolveStatus(serveTaxa([TAXON]), 'amphibians', IOWA)).nativeStatus).toBe(
+    'unknown',
+  );
 });
 
 test('does not read an error inside HTTP 200 as absence from the register', async () => {
@@ -80,7 +75,7 @@ test('does not read an error inside HTTP 200 as absence from the register', asyn
       ? response.json({ error: 'Service Unavailable' })
       : gbif(request, response, next);
 
-  await expect(resolveFrom(failRegister, 'birds', IOWA)).rejects.toMatchObject({
+  await expect(resolveStatus(failRegister, 'birds', IOWA)).rejects.toMatchObject({
     failureCause: 'invalid_response',
   });
 });

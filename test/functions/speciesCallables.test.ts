@@ -11,6 +11,7 @@ import {
   getSpeciesProfileContract,
   SPECIES_REFUSALS,
 } from '@domain/species/speciesProfile';
+import { getUtcDay } from '@domain/time';
 import { findTaxon } from '@functions/species/resolveSpecies';
 
 import { runWithLocalGbif, serveTaxa } from '../support/localGbif';
@@ -76,7 +77,22 @@ describe('getSpeciesProfile', () => {
     });
   });
 
-  test('suggests each species of a typed mix', async () => {
+  test('suggests at most eight species', async () => {
+    const taxa = [...'abcdefghi'].map(letter => ({
+      key: letter,
+      scientificName: `Exemplum ${letter}`,
+      commonNames: [`Sedge ${letter}`],
+      lineage: {},
+    }));
+
+    const { suggestions } = await runWithLocalGbif(serveTaxa(taxa), ({ context }) =>
+      getProfile('sedge', context),
+    );
+
+    expect(suggestions).toHaveLength(8);
+  });
+
+  test('suggests each species of a comma-separated list', async () => {
     const { suggestions } = await getProfile('cereal rye, hairy vetch');
 
     expect(suggestions.map(species => species.commonName)).toEqual(['Cereal rye', 'Hairy vetch']);
@@ -91,7 +107,7 @@ describe('getSpeciesProfile', () => {
   });
 });
 
-test('getSpeciesPreviews answers in input order, with null for an unknown name', async () => {
+test('getSpeciesPreviews returns previews in input order, with null for an unknown name', async () => {
   const { previews } = await invokeCallable(user, getSpeciesPreviewsContract, {
     scientificNames: ['Vulpes vulpes', 'Nonexistus fictus', 'Ardea herodias'],
     position: null,
@@ -127,7 +143,7 @@ test.each([
 );
 
 describe('getSpeciesDescription', () => {
-  test('asks the model once for a species', async () => {
+  test('calls the model once for a species', async () => {
     const taxon = { key: createUniqueName(), scientificName: 'Exemplum primum', lineage: {} };
     await runWithLocalGbif(serveTaxa([taxon]), async ({ context }) => {
       const generateJson = jest.spyOn(context.chatModel, 'generateJson');
@@ -138,6 +154,22 @@ describe('getSpeciesDescription', () => {
 
       expect(generateJson).toHaveBeenCalledTimes(1);
     });
+  });
+
+  test('refuses the 201st generated description of a day', async () => {
+    const caller = await createTestUser();
+    const taxon = { key: createUniqueName(), scientificName: 'Exemplum primum', lineage: {} };
+    const nowMs = Date.now();
+    const counterPath = `rateLimits/speciesDescriptions_${getUtcDay(nowMs)}_${caller.userId}`;
+
+    const call = runWithLocalGbif(serveTaxa([taxon]), async ({ context }) => {
+      await context.firestore.doc(counterPath).set({ count: 200 });
+      const input = { scientificName: taxon.scientificName };
+      const overrides = { ...context, getNowMs: () => nowMs };
+      return invokeCallable(caller, getSpeciesDescriptionContract, input, overrides);
+    });
+
+    await expectRefusal(call, SPECIES_REFUSALS.descriptionLimit);
   });
 
   test('refuses text that is not a species name', async () => {
@@ -170,7 +202,7 @@ describe('listNearbySpecies', () => {
     );
   });
 
-  test('explains a GBIF failure', async () => {
+  test('maps a GBIF failure to a refusal', async () => {
     const call = runWithLocalGbif(
       (_request, response) => response.sendStatus(500),
       ({ context }) =>
@@ -192,7 +224,7 @@ describe('listNearbyPlaces', () => {
     );
   });
 
-  test.each([429, 504])('explains HTTP %i from Overpass', async status => {
+  test.each([429, 504])('maps HTTP %i from Overpass to a refusal', async status => {
     const call = runWithLocalGbif(
       (_request, response) => response.sendStatus(status),
       ({ context }) =>

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { nameHintSchema } from '../contracts';
 import { isUncertain } from '../identification';
 import { rankByConfidence } from '../ranking';
 
@@ -8,6 +9,15 @@ test.each([
   [0.5, false],
 ])('a confidence of %f is uncertain: %s', (confidence, expected) => {
   expect(isUncertain(confidence)).toBe(expected);
+});
+
+test.each([
+  [1, false],
+  [2, true],
+  [80, true],
+  [81, false],
+])('a name hint of %i characters is valid: %s', (length, expected) => {
+  expect(nameHintSchema.safeParse('a'.repeat(length)).success).toBe(expected);
 });
 
 test('keeps the highest confidence of each name, in descending order', () => {

@@ -6,6 +6,7 @@ import { decideNativeStatus } from '../nativeStatus';
 import { summarizeOccurrences } from '../nearbySpecies';
 import { conservationStatusSchema, speciesGroupSchema, type NearbySpecies } from '../species';
 import { selectCommonName } from '../speciesNames';
+import { getSpeciesPreviewsContract } from '../speciesProfile';
 import { formatConservationStatus } from '../statusLabels';
 
 const INVASIVE = { isInvasive: true, isPartial: false };
@@ -51,6 +52,15 @@ test('selects the most frequent common name in sentence case', () => {
 
 test('does not label an unassessed species as not at risk', () => {
   expect(formatConservationStatus(null)).toBe('Risk not assessed');
+});
+
+test.each([
+  [12, true],
+  [13, false],
+])('a preview request for %i names is valid: %s', (length, expected) => {
+  const input = { scientificNames: Array.from({ length }, () => 'Quercus alba'), position: null };
+
+  expect(getSpeciesPreviewsContract.input.safeParse(input).success).toBe(expected);
 });
 
 test('flags vulnerable or worse, most threatened first', () => {

@@ -40,20 +40,20 @@ function parsePlace(element: PlaceElement): Place | null {
   const { type, id, tags = {} } = element;
   const { lat, lon } = element.center ?? element;
   const category = findCategory(tags);
-  const isClosed = tags.access === 'private' || tags.access === 'no';
-  if (!category || isClosed || lat === undefined || lon === undefined) return null;
+  const isPrivate = tags.access === 'private' || tags.access === 'no';
+  if (!category || isPrivate || lat === undefined || lon === undefined) return null;
 
   const name = tags.name ?? PLACE_CATEGORY_LABELS[category].singular;
   return { id: `${type}/${id}`, name, category, position: [lon, lat] };
 }
 
 // A trail is mapped as many segments of one name. Unnamed places are distinct.
-function removeRepeatedNames(places: Place[]): Place[] {
+function deduplicateByName(places: Place[]): Place[] {
   const seenNames = new Set<string>();
   return places.filter(({ name, category }) => {
-    const isRepeated = seenNames.has(name) && name !== PLACE_CATEGORY_LABELS[category].singular;
+    const isDuplicate = seenNames.has(name) && name !== PLACE_CATEGORY_LABELS[category].singular;
     seenNames.add(name);
-    return !isRepeated;
+    return !isDuplicate;
   });
 }
 
@@ -65,6 +65,6 @@ export function selectNearbyPlaces(elements: PlaceElement[], origin: Position): 
   );
   return placeCategorySchema.options.flatMap(category => {
     const categoryPlaces = nearbyPlaces.filter(place => place.category === category);
-    return removeRepeatedNames(categoryPlaces).slice(0, MAX_PLACES_PER_CATEGORY);
+    return deduplicateByName(categoryPlaces).slice(0, MAX_PLACES_PER_CATEGORY);
   });
 }

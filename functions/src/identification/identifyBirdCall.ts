@@ -9,12 +9,12 @@ export function identifyBirdCall(
   { mediaId, position, takenAt }: IdentificationRequest,
 ): Promise<IdentificationResult> {
   return runIdentification(context, { kind: 'audio', mediaId }, async audioBytes => {
-    const sounds = await context.birdClassifier.classifyRecording({
+    const scoredNames = await context.birdClassifier.classifyRecording({
       audioBytes,
       position,
       takenAt,
     });
-    const candidates = await resolveCandidates(context, sounds, { position, group: 'birds' });
+    const candidates = await resolveCandidates(context, scoredNames, { position, group: 'birds' });
     return {
       outcome: candidates.length > 0 ? 'identified' : 'no_organism',
       candidates,

@@ -55,7 +55,7 @@ function getOutcome(
   if (nameHint !== null && !analysis.matchesHint) return 'hint_mismatch';
   if (!analysis.hasOrganism) return 'no_organism';
   if (!topCandidate) return 'no_match';
-  // The model's best name is the hinted one. If GBIF lacks it, a runner-up would ignore the hint.
+  // The model ranks the hinted species first. If GBIF lacks it, no candidate matches `nameHint`.
   const isBestNameDropped = analysis.candidates.some(
     ({ confidence }) => confidence > topCandidate.confidence,
   );

@@ -30,7 +30,7 @@ export const photoAnalysisSchema = z.object({
 });
 export type PhotoAnalysis = z.infer<typeof photoAnalysisSchema>;
 
-interface PhotoQuestion {
+interface PhotoPromptInput {
   jpegBytes: Buffer;
   region: string | null;
   takenAt: string;
@@ -43,7 +43,7 @@ export function buildPhotoRequest({
   region,
   takenAt,
   nameHint,
-}: PhotoQuestion): ChatRequest {
+}: PhotoPromptInput): ChatRequest {
   const month = formatLocalDate(takenAt, 'MMMM');
   return {
     purpose: 'photo_identification',

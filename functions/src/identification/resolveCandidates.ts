@@ -1,19 +1,18 @@
 import type { Position } from '@domain/geo/position';
 import type { Candidate, ScoredName } from '@domain/identification/identification';
 import { rankByConfidence } from '@domain/identification/ranking';
-import type { RegionalStatus, SpeciesGroup } from '@domain/species/species';
+import type { SpeciesGroup } from '@domain/species/species';
 import { speciesNameSchema } from '@domain/species/speciesNames';
 
 import { ignoreProviderError } from '../providers/optionalLookup';
 import type { ProviderContext } from '../providers/providerContext';
 import { runWithGbifDeadline } from '../species/gbifDeadline';
-import { createStatusResolver } from '../species/regionalStatus';
+import { createStatusResolver, STATUS_WITHOUT_REGION } from '../species/regionalStatus';
 import { resolveSpeciesNames } from '../species/resolveSpecies';
 
 const MAX_CANDIDATE_COUNT = 5;
 /** More names are looked up than shown, because some are dropped. */
 const MAX_LOOKUP_COUNT = 12;
-const UNKNOWN_STATUS: RegionalStatus = { nativeStatus: 'unknown', regionName: null };
 
 interface CandidateScope {
   position: Position | null;
@@ -53,7 +52,7 @@ export function resolveCandidates(
       .slice(0, MAX_CANDIDATE_COUNT)
       .map(async match => {
         const status = resolveStatus && (await ignoreProviderError(resolveStatus(match.species)));
-        return { ...match, regionalStatus: status ?? UNKNOWN_STATUS };
+        return { ...match, regionalStatus: status ?? STATUS_WITHOUT_REGION };
       });
     return Promise.all(candidates);
   });

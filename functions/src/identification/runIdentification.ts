@@ -18,16 +18,16 @@ export const IDENTIFICATION_QUOTA: DailyQuota = {
   refusal: IDENTIFICATION_REFUSALS.dailyLimit,
 };
 
-type Findings = Pick<
+type MediaAnalysis = Pick<
   Identification,
   'outcome' | 'candidates' | 'health' | 'healthNote' | 'nameHint' | 'correctedFrom'
 >;
 
-/** Analyzes the caller's uploaded media within the daily limit, and stores the findings. */
+/** Analyzes the caller's uploaded media within the daily limit, and stores the result. */
 export async function runIdentification(
   context: AccountContext,
   { kind, mediaId }: { kind: IdentificationKind; mediaId: string },
-  analyzeMedia: (bytes: Buffer) => Promise<Findings>,
+  analyzeMedia: (bytes: Buffer) => Promise<MediaAnalysis>,
 ): Promise<IdentificationResult> {
   const media = await requireUploadedMedia(context, mediaId);
   const mediaKind = media.mimeType === 'image/jpeg' ? 'photo' : 'audio';

@@ -23,7 +23,7 @@ type StatusResolver = (species: SpeciesIdentity) => Promise<RegionalStatus>;
 const PRESENCE_RADIUS_METERS = 25_000;
 const PRESENCE_MAX_AGE_MS = 30 * DAY_MS;
 
-const STATUS_WITHOUT_REGION: RegionalStatus = { nativeStatus: 'unknown', regionName: null };
+export const STATUS_WITHOUT_REGION: RegionalStatus = { nativeStatus: 'unknown', regionName: null };
 
 function listRecordedSpeciesIds(context: ProviderContext, position: Position, signal: AbortSignal) {
   const area = createCircleArea(roundPosition(position, 1), PRESENCE_RADIUS_METERS);
@@ -38,7 +38,7 @@ function listRecordedSpeciesIds(context: ProviderContext, position: Position, si
   });
 }
 
-/** Resolves any number of species at `position`, with one lookup of its region and its records. */
+/** Returns a resolver of native status at `position`. Its calls share the region and record lookups. */
 export function createStatusResolver(
   context: ProviderContext,
   position: Position,
@@ -74,15 +74,4 @@ export function createStatusResolver(
       regionName: botanicalRegion?.name ?? countryName,
     };
   };
-}
-
-/** Returns whether `species` is native, introduced or invasive in the region of `position`. */
-export async function resolveRegionalStatus(
-  context: ProviderContext,
-  species: SpeciesIdentity,
-  position: Position | null,
-  signal: AbortSignal,
-): Promise<RegionalStatus> {
-  if (position === null) return STATUS_WITHOUT_REGION;
-  return createStatusResolver(context, position, signal)(species);
 }

@@ -14,7 +14,7 @@ interface SpeciesPlaceholderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Stands in for a photo: the icon of `group` over hills in its color. */
+/** The fallback for a missing photo: the icon of `group` over hills in its color. */
 export function SpeciesPlaceholder({
   group,
   style = StyleSheet.absoluteFill,

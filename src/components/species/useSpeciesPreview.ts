@@ -36,7 +36,7 @@ function createPreviewLoader({ backend, queryClient, position }: LoaderScope): P
   async function loadPreviews(names: readonly string[]) {
     const input = { scientificNames: [...names], position };
     const { previews } = await callFunction(backend, getSpeciesPreviewsContract, input);
-    // Left to its own query, each preview commits a render, and React throws after 50 in a row.
+    // Unbatched, each preview commits a render, which exceeds React's limit of 50 nested updates.
     notifyManager.batch(() => {
       for (const [index, name] of names.entries()) {
         queryClient.setQueryData(getSpeciesPreviewQueryKey(name, position), previews[index]);

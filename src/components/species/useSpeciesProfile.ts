@@ -15,7 +15,7 @@ export function useSpeciesProfile(name: string, position: Position | null) {
   return useQuery({
     queryKey: ['speciesProfile', name, position],
     queryFn: () => callFunction(backend, getSpeciesProfileContract, { name, position }),
-    // A position that arrives late must not put the skeleton back.
+    // Keeps the profile of `name` on screen while it loads again for a new `position`.
     placeholderData: (data, query) => (query?.queryKey[1] === name ? data : undefined),
   });
 }

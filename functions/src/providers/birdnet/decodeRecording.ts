@@ -36,7 +36,7 @@ export async function decodeRecording(bytes: Uint8Array): Promise<Float32Array> 
       `durationMs must be at least ${MIN_BIRD_CALL_DURATION_MS}, got ${durationMs}`,
     );
   }
-  // Only this function pays for loading the resampler's WebAssembly.
+  // Imported lazily, so the other functions do not load the resampler's WebAssembly.
   const { resampleToModelRate } = await import('./resample');
   return resampleToModelRate(samples, sampleRate);
 }

@@ -3,7 +3,7 @@ import { sumValues } from '@domain/math';
 export const SAMPLE_RATE_HZ = 32_000;
 const SEGMENT_SAMPLE_COUNT = 3 * SAMPLE_RATE_HZ;
 
-/** Segments overlap by half, so a short call is never only seen cut in two. */
+/** Segments overlap by half, so one of them contains the whole of any call of up to 1.5 s. */
 const HOP_SAMPLE_COUNT = SEGMENT_SAMPLE_COUNT / 2;
 
 export function downmixChannels(channels: readonly Float32Array[]): Float32Array {

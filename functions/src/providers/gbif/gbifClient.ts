@@ -56,7 +56,7 @@ export function getGbifCacheKey(context: ProviderContext, resource: string): str
   return JSON.stringify([getGbifSettings(context), resource]);
 }
 
-/** Caches a fact about one taxon. Such facts change slowly, so an old one outlasts an outage. */
+/** Caches `resource` of one taxon. If GBIF fails, an expired value is returned. */
 export function readThroughTaxonCache<Schema extends z.ZodType>(
   context: ProviderContext,
   resource: string,

@@ -13,7 +13,7 @@ export const US_REGISTER_KEYS = {
   hawaii: '6baf6a53-c106-40fb-bbde-f6d4e4051513',
 };
 
-// A taxon with no related data is an empty object, so only `error` tells a failure from it.
+// A taxon with no related data is an empty object, so only `error` indicates a failure.
 const relatedInfoSchema = z.object({
   error: z.never().optional(),
   griis: z

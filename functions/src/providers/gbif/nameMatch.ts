@@ -58,7 +58,7 @@ function getGenusName(scientificName = ''): string | undefined {
   return scientificName.toLowerCase().split(' ')[0];
 }
 
-// `confidence` alone proves nothing: a `NONE` match has confidence 100.
+// `confidence` alone is insufficient: a `NONE` match has confidence 100.
 function isReliableMatch(query: MatchQuery, { usage, diagnostics }: Match): boolean {
   if (diagnostics.matchType === 'EXACT') return true;
   return (
@@ -94,7 +94,7 @@ function parseTaxon(match: Match): Taxon | null {
   };
 }
 
-// GBIF has linked the assessment of a synonym to the accepted name, which made wild boar extinct.
+// GBIF can link the assessment of a synonym to the accepted name, such as EX to wild boar.
 function isAssessmentDisputed(match: Match, backboneMatch: Match | undefined): boolean {
   const { status, sourceId } = getAssessment(backboneMatch);
   return (status === 'LC' || status === 'NT') && sourceId !== getAssessment(match).sourceId;

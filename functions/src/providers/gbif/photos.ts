@@ -49,7 +49,7 @@ function parsePhoto(
   if (media.type !== 'StillImage' || !media.identifier || !creator || !licenseName) return null;
   if (GBIF_EXCLUDE_NONCOMMERCIAL && licenseName.includes('NC')) return null;
 
-  // GBIF's image cache resizes the original, and spares the phone from contacting its host.
+  // GBIF's image cache resizes the original, so the phone never contacts the original host.
   const identifierHash = createHash('md5').update(media.identifier).digest('hex');
   const getImageUrl = (widthPixels: number) =>
     `${GBIF_BASE_URL}/v1/image/cache/${widthPixels}x/occurrence/${occurrenceKey}/media/${identifierHash}`;

@@ -30,7 +30,7 @@ const regionSchema = z.object({
 });
 export type Region = z.infer<typeof regionSchema>;
 
-function toRegion(locations: z.infer<typeof locationSchema>[]): Region {
+function parseRegion(locations: z.infer<typeof locationSchema>[]): Region {
   // The response also lists neighboring regions.
   const nearestFirst = locations.toSorted((first, second) => first.distance - second.distance);
   const findNearest = (type: string) => nearestFirst.find(location => location.type === type);
@@ -46,7 +46,7 @@ function toRegion(locations: z.infer<typeof locationSchema>[]): Region {
   };
 }
 
-/** Returns the regions that contain `position`, which is rounded to about 1 km. Null at sea. */
+/** Returns the regions that contain `position`, which is rounded to about 1 km. At sea, each is null. */
 export function resolveRegion(
   context: ProviderContext,
   [longitude, latitude]: Position,
@@ -62,6 +62,6 @@ export function resolveRegion(
   };
   return readThroughCache(context, cachePolicy, async () => {
     const request = { provider: 'GBIF geocoder', url, query, signal };
-    return toRegion(await fetchJson(context, request, z.array(locationSchema)));
+    return parseRegion(await fetchJson(context, request, z.array(locationSchema)));
   });
 }

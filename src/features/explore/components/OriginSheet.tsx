@@ -7,7 +7,7 @@ import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { formatArea } from '@domain/format/units';
 
 interface OriginSheetProps {
-  /** Null stands for the user's own location. */
+  /** Null selects the device's location. */
   selectedFieldId: string | null;
   onSelect: (fieldId: string | null) => void;
   onClose: () => void;

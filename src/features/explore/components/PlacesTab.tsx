@@ -28,7 +28,7 @@ export function PlacesTab({ origin, onChangeOrigin }: PlacesTabProps) {
   if (query.data) {
     return (
       <PlacesBrowser
-        // The camera and the selection start over when the user has moved.
+        // A new position resets the camera and the selection.
         key={String(origin.position)}
         places={query.data}
         origin={origin}

@@ -64,7 +64,7 @@ function SpeciesCarousel({
   );
 }
 
-/** A row of tiles for each section. The windows are small because each tile starts a lookup. */
+/** A row of tiles for each section. `windowSize` is small because each tile starts a lookup. */
 export function SpeciesCarousels({
   sections,
   onRefresh,

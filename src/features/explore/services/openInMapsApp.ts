@@ -8,6 +8,9 @@ export async function openInMapsApp(place: Place): Promise<void> {
   try {
     await Linking.openURL(Platform.OS === 'ios' ? buildAppleMapsUrl(place) : buildGeoUri(place));
   } catch {
-    throw new UserFacingError('Install a maps app to get directions.', 'No app opens a map link');
+    throw new UserFacingError(
+      'Install a maps app to get directions.',
+      `Linking.openURL rejected the maps URL on ${Platform.OS}`,
+    );
   }
 }

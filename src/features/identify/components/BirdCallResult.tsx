@@ -71,7 +71,7 @@ export function BirdCallResult({
       <Column role="radiogroup" gap="sm">
         {result.candidates.map(candidate => {
           const isSelected = candidate === selectedCandidate;
-          const Mark = isSelected ? CircleCheck : Circle;
+          const RadioIcon = isSelected ? CircleCheck : Circle;
           return (
             <Touchable
               key={candidate.species.id}
@@ -83,7 +83,7 @@ export function BirdCallResult({
               <CandidateRow
                 candidate={candidate}
                 trailing={
-                  <Mark size={24} color={isSelected ? colors.primary : colors.inputBorder} />
+                  <RadioIcon size={24} color={isSelected ? colors.primary : colors.inputBorder} />
                 }
               />
               {isSelected && selectionTags}

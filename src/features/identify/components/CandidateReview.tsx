@@ -25,7 +25,7 @@ interface CandidateReviewProps {
   onReject: () => void;
 }
 
-/** Lets the user confirm one candidate of `result`, and celebrates a species that is new to them. */
+/** Saves the confirmed candidate of `result`. A new species then shows `NewSpeciesCelebration`. */
 export function CandidateReview({
   subject,
   position,

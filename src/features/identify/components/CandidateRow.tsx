@@ -14,7 +14,7 @@ interface CandidateRowProps {
 }
 
 export function CandidateRow({ candidate: { species, confidence }, trailing }: CandidateRowProps) {
-  const isLow = isUncertain(confidence);
+  const isLowConfidence = isUncertain(confidence);
   return (
     <Row gap="md">
       <SpeciesPicture
@@ -29,8 +29,8 @@ export function CandidateRow({ candidate: { species, confidence }, trailing }: C
             {species.scientificName}
           </AppText>
         )}
-        <AppText variant="captionMedium" color={isLow ? 'amberText' : 'primary'}>
-          {formatShare(confidence)} match{isLow && ' · Uncertain'}
+        <AppText variant="captionMedium" color={isLowConfidence ? 'amberText' : 'primary'}>
+          {formatShare(confidence)} match{isLowConfidence && ' · Uncertain'}
         </AppText>
       </Column>
       {trailing}

@@ -13,16 +13,16 @@ const PARTICLE_STYLES = [
   { pathData: LEAF, color: chartColors.shrub, distance: 86, scale: 0.7 },
   { pathData: SPARKLE, color: colors.goldTint, distance: 74, scale: 0.6 },
 ];
-const REPEAT_COUNT = 7;
-const PARTICLES = Array.from({ length: REPEAT_COUNT }, () => PARTICLE_STYLES).flat();
+const PARTICLE_REPEAT_COUNT = 7;
+const PARTICLES = Array.from({ length: PARTICLE_REPEAT_COUNT }, () => PARTICLE_STYLES).flat();
 
-/** Springs in a round frame for `children`, inside a wreath of leaves and sparkles. */
+/** A round frame for `children` inside a ring of particles. Both scale in on mount. */
 export function CelebrationBurst({ size, children }: { size: number; children: ReactNode }) {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withSpring(1, { duration: 700, dampingRatio: 0.6 }));
   }, [progress]);
-  const wreathStyle = useAnimatedStyle(() => ({
+  const particlesStyle = useAnimatedStyle(() => ({
     transform: [{ scale: progress.get() }, { rotate: `${progress.get() * 45}deg` }],
   }));
   const frameStyle = useAnimatedStyle(() => ({
@@ -31,7 +31,7 @@ export function CelebrationBurst({ size, children }: { size: number; children: R
 
   return (
     <View aria-hidden style={[styles.burst, { width: size, height: size }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, wreathStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, particlesStyle]}>
         <Svg width={size} height={size} viewBox="-100 -100 200 200">
           <Circle r={84} fill={colors.primary} opacity={0.45} />
           <Circle r={70} fill={colors.primary} />

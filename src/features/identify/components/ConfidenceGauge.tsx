@@ -5,11 +5,16 @@ import { formatShare } from '@domain/format/numbers';
 import { isUncertain } from '@domain/identification/identification';
 
 export function ConfidenceGauge({ confidence }: { confidence: number }) {
-  const isLow = isUncertain(confidence);
+  const isLowConfidence = isUncertain(confidence);
   const percentage = formatShare(confidence);
   return (
-    <View accessible aria-label={`${percentage} match${isLow ? ', uncertain' : ''}`}>
-      <RingMeter fraction={confidence} size={68} thickness={5} color={isLow ? 'amber' : 'primary'}>
+    <View accessible aria-label={`${percentage} match${isLowConfidence ? ', uncertain' : ''}`}>
+      <RingMeter
+        fraction={confidence}
+        size={68}
+        thickness={5}
+        color={isLowConfidence ? 'amber' : 'primary'}
+      >
         <AppText variant="subheading" maxFontSizeMultiplier={1.1}>
           {percentage}
         </AppText>
@@ -17,7 +22,7 @@ export function ConfidenceGauge({ confidence }: { confidence: number }) {
           match
         </AppText>
       </RingMeter>
-      {isLow && (
+      {isLowConfidence && (
         <AppText variant="captionStrong" color="amberText" align="center">
           Uncertain
         </AppText>

@@ -2,7 +2,7 @@ import { Tag } from '@/components/ui';
 
 import { FooterButton } from './FooterButton';
 
-interface ConfirmButtonProps {
+interface ConfirmSpeciesButtonProps {
   label: string;
   points: number;
   /** Omits the word "points", to fit beside a long label. */
@@ -17,7 +17,7 @@ export function ConfirmSpeciesButton({
   isCompact = false,
   isSaving,
   onPress,
-}: ConfirmButtonProps) {
+}: ConfirmSpeciesButtonProps) {
   const pointsLabel = `+${points} points`;
   return (
     <FooterButton

@@ -28,7 +28,7 @@ function ScanLine() {
 
 interface PendingResultProps {
   subject: IdentificationSubject;
-  /** Lets a user on a weak signal stop waiting without losing the capture. */
+  /** Saves the capture without waiting for a slow request. */
   onSaveToJournal?: () => void;
 }
 

@@ -11,7 +11,7 @@ interface RecordingStatusProps {
   isRecording: boolean;
   durationMs: number;
   levels: readonly number[];
-  /** Says what to do next. */
+  /** The instruction below the timer. */
   guidance: string;
 }
 

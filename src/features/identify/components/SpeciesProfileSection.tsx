@@ -1,6 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 
-import { SpeciesAbout } from '@/components/species/SpeciesAbout';
+import { ClassificationSection } from '@/components/species/ClassificationSection';
+import { DescriptionSection } from '@/components/species/DescriptionSection';
+import { useSpeciesProfile } from '@/components/species/useSpeciesProfile';
 import { ActionButton } from '@/components/ui';
 
 interface SpeciesProfileSectionProps {
@@ -12,9 +14,11 @@ export function SpeciesProfileSection({
   scientificName,
   onOpenProfile,
 }: SpeciesProfileSectionProps) {
+  const profile = useSpeciesProfile(scientificName, null).data?.profile;
   return (
     <>
-      <SpeciesAbout scientificName={scientificName} />
+      <DescriptionSection scientificName={scientificName} />
+      {profile && <ClassificationSection profile={profile} />}
       <ActionButton
         label="Open species profile"
         variant="tint"

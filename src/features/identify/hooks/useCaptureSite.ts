@@ -5,11 +5,11 @@ import { useDeviceLocation } from '@/hooks/useDeviceLocation';
 import { useField, useFields } from '@/hooks/useFields';
 import { findContainingField } from '@domain/journal/fieldSuggestion';
 
-/** Where a capture made now belongs: the device's position, and the field there or the chosen one. */
+/** The location of a new capture, and the chosen field or else the field that contains it. */
 export function useCaptureSite() {
   const fields = useFields();
   const { status, fix } = useDeviceLocation(useIsFocused());
-  /** Undefined follows the position; null is the choice of no field. */
+  /** Undefined until the user chooses; null when they choose no field. */
   const [chosenFieldId, chooseField] = useState<string | null>();
   const chosenField = useField(chosenFieldId);
   const containingField = fix && findContainingField(fields, fix.position);

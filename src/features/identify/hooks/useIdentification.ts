@@ -29,12 +29,12 @@ export function useIdentification(subject: IdentificationSubject) {
   const request: IdentificationRequest = {
     mediaId: media.id,
     takenAt,
-    // Without coordinates, the field still tells the region for the native status.
+    // Without coordinates, the field's centroid selects the region of the native status.
     position: location?.position ?? field?.centroid ?? null,
   };
 
   const query = useQuery({
-    // Each visit is a new identification, with its own available points.
+    // `useId` gives each mount a new identification, whose points are current.
     queryKey: ['identification', media.id, useId()],
     async queryFn() {
       if ('uri' in locator) await mediaStore.put(media, locator.uri);

@@ -5,7 +5,7 @@ import { formatCount } from '@domain/format/numbers';
 import { sumValues } from '@domain/math';
 import { getMonthName } from '@domain/snapshots/presentation/solar';
 
-/** Fewer records show chance rather than a season. */
+/** A smaller sample is too noisy to chart. */
 const MIN_RECORD_COUNT = 20;
 /** A month with at least this share of the peak month's records is highlighted. */
 const PEAK_SEASON_SHARE = 0.6;

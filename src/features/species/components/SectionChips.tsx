@@ -4,7 +4,7 @@ import type { SpeciesSection } from '@domain/explore/speciesSections';
 interface SectionChipsProps {
   sections: SpeciesSection[];
   totalCount: number;
-  /** Null stands for all species. */
+  /** Null selects all species. */
   selectedId: SpeciesSection['id'] | null;
   onSelect: (sectionId: SpeciesSection['id'] | null) => void;
 }

@@ -17,13 +17,13 @@ function FieldSpeciesContent({ field }: { field: Field }) {
   const isOnline = useIsOnline();
   const { query, refreshSpecies } = useNearbySpecies({ field, position: field.centroid });
   const { snapshots } = useSnapshots(field);
-  const savedSummary = snapshots.find(snapshot => snapshot.kind === 'occurrences')?.payload;
+  const cachedSummary = snapshots.find(snapshot => snapshot.kind === 'occurrences')?.payload;
   const listProps = { position: roundPosition(field.centroid), onRefresh: refreshSpecies };
 
-  if (!isOnline && !query.data && savedSummary) {
+  if (!isOnline && !query.data && cachedSummary) {
     return (
       <FieldSpeciesList
-        species={[...savedSummary.atRiskSpecies, ...savedSummary.commonSpecies]}
+        species={[...cachedSummary.atRiskSpecies, ...cachedSummary.commonSpecies]}
         header={
           <>
             <Notice
@@ -31,7 +31,7 @@ function FieldSpeciesContent({ field }: { field: Field }) {
               icon={CloudOff}
               message="You’re offline, so this shows only the at-risk and most recorded species."
             />
-            <FieldSpeciesSummary summary={savedSummary} />
+            <FieldSpeciesSummary summary={cachedSummary} />
           </>
         }
         {...listProps}
