@@ -10,9 +10,9 @@ import { uploadMedia } from '../functions/uploadMedia';
 import { createRandom } from '../random';
 import { renderSpeciesPicture } from '../samples/pictures';
 import { buildSampleWav, buildSampleWaveform } from '../samples/sampleAudio';
-import { SEED_FIELDS } from './sampleFields';
+import { SEED_FIELDS, type SeedField } from './sampleFields';
 import { getSampleTime } from './sampleTime';
-import { SEED_USERS } from './seedUsers';
+import type { SeedUser } from './seedUsers';
 
 const CALL_DURATION_MS = 12 * SECOND_MS;
 const SCATTER_DEGREES = 0.003;
@@ -39,27 +39,33 @@ const SAMPLE_SIGHTINGS: SampleSighting[] = [
   { name: 'Mertensia virginica', ageDays: 60, time: '09:10' },
 ];
 
-async function uploadSampleMedia({ name, ageDays, isCall }: SampleSighting): Promise<RecordMedia> {
-  if (!isCall) return uploadRecordPhoto(SEED_USERS.maya, await renderSpeciesPicture(name));
+async function uploadSampleMedia(
+  owner: SeedUser,
+  { name, ageDays, isCall }: SampleSighting,
+): Promise<RecordMedia> {
+  if (!isCall) return uploadRecordPhoto(owner, await renderSpeciesPicture(name));
   const bytes = buildSampleWav('wildlife', ageDays, CALL_DURATION_MS);
-  const file = await uploadMedia(SEED_USERS.maya, bytes, 'audio/wav', CALL_DURATION_MS);
+  const file = await uploadMedia(owner, bytes, 'audio/wav', CALL_DURATION_MS);
   return { ...file, waveform: buildSampleWaveform('wildlife', ageDays, CALL_DURATION_MS) };
 }
 
-async function identifySample(sample: SampleSighting): Promise<SubmittedSighting> {
+async function identifySample(
+  field: SeedField,
+  sample: SampleSighting,
+): Promise<SubmittedSighting> {
   const random = createRandom(sample.name);
   const scatterDegrees = (degrees: number) => degrees + (random() - 0.5) * SCATTER_DEGREES;
-  const { id: fieldId, center } = SEED_FIELDS.willowSlough;
+  const { id: fieldId, center, owner } = field;
   const position: Position = [scatterDegrees(center[0]), scatterDegrees(center[1])];
   const takenAt = getSampleTime(sample.ageDays, sample.time);
   const species = { scientificName: sample.name };
 
-  const media = await uploadSampleMedia(sample);
+  const media = await uploadSampleMedia(owner, sample);
   const request = { mediaId: media.id, position, takenAt, correction: null };
   const models = createFixedModels([{ ...species, confidence: 0.8 + random() * 0.18 }]);
   const identification = sample.isCall
-    ? await invokeCallable(SEED_USERS.maya, identifyBirdCallContract, request, models)
-    : await invokeCallable(SEED_USERS.maya, identifyPhotoContract, request, models);
+    ? await invokeCallable(owner, identifyBirdCallContract, request, models)
+    : await invokeCallable(owner, identifyPhotoContract, request, models);
   return {
     type: 'sighting',
     identificationId: identification.id,
@@ -72,6 +78,12 @@ async function identifySample(sample: SampleSighting): Promise<SubmittedSighting
   };
 }
 
+async function saveSightings(field: SeedField, samples: SampleSighting[]): Promise<void> {
+  const sightings = await Promise.all(samples.map(sample => identifySample(field, sample)));
+  await saveRecords(field.owner, sightings);
+}
+
 export async function seedSightings(): Promise<void> {
-  await saveRecords(SEED_USERS.maya, await Promise.all(SAMPLE_SIGHTINGS.map(identifySample)));
+  await saveSightings(SEED_FIELDS.willowSlough, SAMPLE_SIGHTINGS);
+  await saveSightings(SEED_FIELDS.oakRidge, SAMPLE_SIGHTINGS.slice(1));
 }
