@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { readValuesByPrefix } from '@/platform/storage';
 import { getSpeciesName } from '@domain/journal/labels';
 import { MODEL_REFUSALS } from '@domain/model/model';
 
@@ -16,7 +17,7 @@ async function startBirdCall(device: FakeDevice, durationMs: number) {
   act(() => device.audioRecorder.advanceTime(durationMs));
 }
 
-test('a photo survives a model failure and is identified on retry', async () => {
+test('a retry after a model failure identifies the same photo', async () => {
   const { device } = await openIdentify();
   const photoBytes = randomBytes(63);
   device.inputs.cameraBytes = photoBytes;
@@ -31,7 +32,7 @@ test('a photo survives a model failure and is identified on retry', async () => 
   expect(await screen.findByRole('button', { name: 'Wrong ID' })).toBeVisible();
 });
 
-test('a sighting saved after the signal is lost syncs on reconnect', async () => {
+test('a sighting saved offline syncs on reconnect', async () => {
   const { user, device } = await openIdentify();
   await pressButton('Take photo');
   await screen.findByText('New to your Field Dex');
@@ -42,6 +43,21 @@ test('a sighting saved after the signal is lost syncs on reconnect', async () =>
   setOnline(device, true);
 
   expect(getSpeciesName(await waitForOnlyRecord(user, 'sighting'))).toBe('Ohio spiderwort');
+});
+
+test('a new species is in the Field Dex offline, before that screen has ever loaded', async () => {
+  const { device } = await openIdentify();
+  await pressButton('Take photo');
+  await pressButton(/^Save/);
+  await waitFor(async () => {
+    const cachedValues = await readValuesByPrefix(device.storage, 'queryCache/');
+    expect(cachedValues).toContainEqual(expect.stringContaining('"firstSightingId"'));
+  });
+
+  setOnline(device, false);
+  await pressButton('Open Field Dex');
+
+  expect(await screen.findByRole('button', { name: /^Ohio spiderwort, first seen/ })).toBeVisible();
 });
 
 test('an offline capture keeps its time and position when it is identified later', async () => {
@@ -87,7 +103,7 @@ test('a gallery photo without EXIF data gets the chosen date and no location', a
   });
 });
 
-test('a position that arrives after the shutter is saved with the sighting', async () => {
+test('a position that arrives after the capture is saved with the sighting', async () => {
   const device = createFakeDevice();
   device.location.setFix(null);
   const { user } = await openIdentify(device);

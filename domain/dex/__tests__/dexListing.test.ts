@@ -1,5 +1,5 @@
-import type { SpeciesGroup } from '../../species/species';
-import type { DexEntry } from '../dexEntry';
+import { buildTestDexEntry } from '@test/fixtures/dexEntries';
+
 import {
   countEntriesByGroup,
   filterDexEntries,
@@ -7,25 +7,15 @@ import {
   type DexFilter,
 } from '../dexListing';
 
-function buildEntry(
-  scientificName: string,
-  commonName: string | null,
-  group: SpeciesGroup,
-  firstSeenAt: string,
-): DexEntry {
-  return {
-    species: { id: scientificName, scientificName, commonName, group, conservationStatus: null },
-    regionalStatus: { nativeStatus: 'unknown', regionName: null },
-    firstSightingId: 'sighting',
-    firstSeenAt,
-    photoMediaId: null,
-  };
-}
-
 const ENTRIES = [
-  buildEntry('Rudbeckia hirta', 'Black-eyed Susan', 'plants', '2026-07-14T09:00:00+03:00'),
-  buildEntry('Emydoidea blandingii', 'Blanding’s turtle', 'reptiles', '2026-07-14T08:00:00-05:00'),
-  buildEntry('Fuligo septica', null, 'other', '2026-05-01T12:00:00Z'),
+  buildTestDexEntry('Rudbeckia hirta', 'Black-eyed Susan', 'plants', '2026-07-14T09:00:00+03:00'),
+  buildTestDexEntry(
+    'Emydoidea blandingii',
+    'Blanding’s turtle',
+    'reptiles',
+    '2026-07-14T08:00:00-05:00',
+  ),
+  buildTestDexEntry('Fuligo septica', null, 'other', '2026-05-01T12:00:00Z'),
 ];
 
 function listMatchingNames(filter: Partial<DexFilter>): string[] {
@@ -33,7 +23,7 @@ function listMatchingNames(filter: Partial<DexFilter>): string[] {
   return entries.map(entry => entry.species.scientificName);
 }
 
-test('lists the latest discovery first across time zones', () => {
+test('sorts by descending firstSeenAt across UTC offsets', () => {
   expect(listMatchingNames({})).toEqual([
     'Emydoidea blandingii',
     'Rudbeckia hirta',

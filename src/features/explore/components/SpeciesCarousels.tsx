@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
@@ -12,25 +11,30 @@ import {
   usePullToRefresh,
 } from '@/components/ui';
 import { RecordsCredit } from '@/features/species/components/RecordsCredit';
+import { useCollectedNames } from '@/hooks/useDexEntries';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '@/theme';
 import type { SpeciesSection } from '@domain/explore/speciesSections';
 import { formatNumber } from '@domain/format/numbers';
-import type { NearbySpecies } from '@domain/species/species';
+import type { Position } from '@domain/geo/position';
 
-import { TILE_WIDTH } from './SpeciesTile';
+import { SpeciesTile, TILE_WIDTH } from './SpeciesTile';
 
 const CAROUSEL_TILE_COUNT = 12;
+/** This many tiles fit on the screen, so their section needs no "See all". */
+const VISIBLE_TILE_COUNT = 2;
 
 interface CarouselProps {
-  renderTile: (species: NearbySpecies) => ReactElement;
+  position: Position;
   onSeeAll: (sectionId: SpeciesSection['id']) => void;
 }
 
 function SpeciesCarousel({
   section,
-  renderTile,
+  position,
   onSeeAll,
 }: CarouselProps & { section: SpeciesSection }) {
+  const tileSpecies = section.species.slice(0, CAROUSEL_TILE_COUNT);
+  const collectedNames = useCollectedNames(tileSpecies);
   const seeAllLabel = `See all ${formatNumber(section.species.length)}`;
   return (
     <View>
@@ -38,7 +42,7 @@ function SpeciesCarousel({
         <SectionHeader
           title={section.title}
           action={
-            section.species.length > 2 && (
+            section.species.length > VISIBLE_TILE_COUNT && (
               <ActionButton
                 label={seeAllLabel}
                 accessibilityLabel={`${seeAllLabel} ${section.title.toLowerCase()}`}
@@ -53,8 +57,16 @@ function SpeciesCarousel({
       </View>
       <FlatList
         horizontal
-        data={section.species.slice(0, CAROUSEL_TILE_COUNT)}
-        renderItem={({ item }) => <View style={styles.tile}>{renderTile(item)}</View>}
+        data={tileSpecies}
+        renderItem={({ item }) => (
+          <View style={styles.tile}>
+            <SpeciesTile
+              species={item}
+              position={position}
+              isCollected={collectedNames?.has(item.scientificName)}
+            />
+          </View>
+        )}
         initialNumToRender={3}
         windowSize={3}
         showsHorizontalScrollIndicator={false}

@@ -20,7 +20,8 @@ interface SpeciesTileProps {
   species: NearbySpecies;
   /** Selects the region of the "Invasive" tag. */
   position: Position;
-  isCollected: boolean;
+  /** Undefined until it is known. */
+  isCollected: boolean | undefined;
 }
 
 export function SpeciesTile({ species, position, isCollected }: SpeciesTileProps) {
@@ -28,18 +29,19 @@ export function SpeciesTile({ species, position, isCollected }: SpeciesTileProps
   const { scientificName } = species;
   const { data: preview } = useSpeciesPreview(scientificName, position);
   const name = getDisplayName(preview ?? species);
-  const records = formatCount(species.recordCount, 'record');
+  const recordsLabel = formatCount(species.recordCount, 'record');
   const collectionLabel = isCollected ? 'Seen' : 'To find';
   const warningTags = [
     ...(isAtRisk(species.conservationStatus) ? [AT_RISK_TAG] : []),
     ...(preview?.regionalStatus?.nativeStatus === 'invasive' ? [INVASIVE_TAG] : []),
   ];
   const warningLabels = warningTags.map(tag => tag.label);
+  const collectionLabels = isCollected === undefined ? [] : [collectionLabel];
 
   return (
     <Card
       padding="none"
-      accessibilityLabel={[name, ...warningLabels, collectionLabel, records].join(', ')}
+      accessibilityLabel={[name, ...warningLabels, ...collectionLabels, recordsLabel].join(', ')}
       onPress={() => navigation.navigate('SpeciesProfile', { scientificName, position })}
       style={styles.card}
     >
@@ -69,9 +71,9 @@ export function SpeciesTile({ species, position, isCollected }: SpeciesTileProps
         )}
         <Row wrap justify="space-between" style={styles.footer}>
           <AppText variant="caption" color="textMuted">
-            {records}
+            {recordsLabel}
           </AppText>
-          {!isCollected && (
+          {isCollected === false && (
             <AppText variant="captionStrong" color="goldText">
               {collectionLabel}
             </AppText>

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { showErrorToast, showToast } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { DexEntry } from '@domain/dex/dexEntry';
+import { useCollectedNames } from '@/hooks/useDexEntries';
+import { useCurrentUser } from '@/hooks/useUser';
 import type { Position } from '@domain/geo/position';
 import type { IdentificationResult } from '@domain/identification/contracts';
 import type { Candidate } from '@domain/identification/identification';
@@ -19,8 +20,6 @@ interface CandidateReviewProps {
   position: Position | null;
   result: IdentificationResult;
   initialCandidate: Candidate;
-  /** Undefined until the Field Dex has loaded. */
-  dexEntries: readonly DexEntry[] | undefined;
   saveSighting: (candidate: Candidate) => Promise<unknown>;
   onReject: () => void;
 }
@@ -31,11 +30,12 @@ export function CandidateReview({
   position,
   result,
   initialCandidate,
-  dexEntries,
   saveSighting,
   onReject,
 }: CandidateReviewProps) {
   const navigation = useAppNavigation();
+  const { speciesCount } = useCurrentUser();
+  const collectedNames = useCollectedNames(result.candidates.map(({ species }) => species));
   const [candidate, setCandidate] = useState(initialCandidate);
   const [discovery, setDiscovery] = useState<Discovery | null>(null);
   const save = useMutation({ mutationFn: saveSighting, onError: showErrorToast });
@@ -43,13 +43,11 @@ export function CandidateReview({
   const { species } = candidate;
   const { scientificName } = species;
   const points = result.pointsByScientificName[scientificName] ?? 0;
-  const isNewSpecies =
-    dexEntries !== undefined &&
-    dexEntries.every(entry => entry.species.scientificName !== scientificName);
+  const isNewSpecies = collectedNames !== undefined && !collectedNames.has(scientificName);
 
   function handleSaved() {
     if (isNewSpecies) {
-      setDiscovery({ species, points, previousSpeciesCount: dexEntries.length });
+      setDiscovery({ species, points, previousSpeciesCount: speciesCount });
     } else {
       showToast('Sighting saved to your journal');
       navigation.goBack();

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { ActionButton } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDexEntries } from '@/hooks/useDexEntries';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { IdentificationResult } from '@domain/identification/contracts';
 import type { Candidate, Identification } from '@domain/identification/identification';
@@ -35,7 +34,6 @@ export function IdentificationFlow({
 }: IdentificationFlowProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { data: dexEntries } = useDexEntries();
   const { query, request } = useIdentification(subject);
   const [correctedResult, setCorrectedResult] = useState<IdentificationResult>();
   const [isCorrecting, setIsCorrecting] = useState(false);
@@ -89,7 +87,6 @@ export function IdentificationFlow({
           position={request.position}
           result={result}
           initialCandidate={topCandidate}
-          dexEntries={dexEntries}
           saveSighting={candidate => saveSighting(result, candidate)}
           onReject={() => (hasPhoto ? setIsCorrecting(true) : setHasRejectedAll(true))}
         />
