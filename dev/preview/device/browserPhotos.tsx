@@ -30,7 +30,7 @@ export const browserPhotoLibrary: PhotoLibrary = {
 };
 
 /** Shows a sample picture; a click moves to the next one. */
-export function SampleCameraView({ ref }: CameraViewProps) {
+export function SampleCameraView({ ref, onError }: CameraViewProps) {
   const [sampleIndex, setSampleIndex] = useState(0);
   const samplePath = CAMERA_SAMPLE_PATHS[sampleIndex % CAMERA_SAMPLE_PATHS.length];
   const url = `${window.previewSettings.addresses.servicesUrl}${samplePath}`;
@@ -43,6 +43,7 @@ export function SampleCameraView({ ref }: CameraViewProps) {
       alt="Sample camera"
       crossOrigin="anonymous"
       onClick={() => setSampleIndex(sampleIndex + 1)}
+      onError={() => onError(new Error(`Sample picture ${samplePath} failed to load`))}
       style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' }}
     />
   );

@@ -8,7 +8,12 @@ import type { Candidate, Identification } from '@domain/identification/identific
 
 import { useIdentification, type IdentificationSubject } from '../hooks/useIdentification';
 import { CandidateReview } from './CandidateReview';
-import { explainEmptyResult, explainFailure, EXPLANATIONS } from './explanations';
+import {
+  explainEmptyResult,
+  explainFailure,
+  EXPLANATIONS,
+  isRetryableFailure,
+} from './explanations';
 import { FooterButton } from './FooterButton';
 import { PendingResult } from './PendingResult';
 import { UnidentifiedResult } from './UnidentifiedResult';
@@ -64,10 +69,14 @@ export function IdentificationFlow({
         subject={subject}
         explanation={explainFailure(query.error)}
         footer={
-          <>
-            <FooterButton {...exitAction} variant="outline" />
-            <FooterButton label="Try again" onPress={() => void query.refetch()} />
-          </>
+          isRetryableFailure(query.error) ? (
+            <>
+              <FooterButton {...exitAction} variant="outline" />
+              <FooterButton label="Try again" onPress={() => void query.refetch()} />
+            </>
+          ) : (
+            <FooterButton {...exitAction} />
+          )
         }
       />
     );
@@ -111,6 +120,13 @@ export function IdentificationFlow({
               label="I know what it is"
               variant="text"
               onPress={() => setIsCorrecting(true)}
+            />
+          )}
+          {hasRejectedAll && (
+            <ActionButton
+              label="Show the matches again"
+              variant="text"
+              onPress={() => setHasRejectedAll(false)}
             />
           )}
         </UnidentifiedResult>

@@ -2,12 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EarOff from 'lucide-react-native/icons/ear-off';
 import Feather from 'lucide-react-native/icons/feather';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ComponentProps } from 'react';
 
-import { getUserMessage } from '@/api/errors';
+import { getUserMessage, isRefusal } from '@/api/errors';
 import type { MessagePanel } from '@/components/ui';
+import { IDENTIFICATION_REFUSALS } from '@domain/identification/contracts';
 import type { Identification } from '@domain/identification/identification';
+import { COMMON_REFUSALS } from '@domain/refusal';
 
 /** Why an identification has no species to confirm. */
 export type Explanation = Omit<ComponentProps<typeof MessagePanel>, 'children'>;
@@ -48,8 +51,20 @@ export const EXPLANATIONS = {
   },
 } satisfies Record<string, Explanation>;
 
+/** Returns false when an immediate retry would be refused again. */
+export function isRetryableFailure(error: Error): boolean {
+  const permanentRefusals = [
+    ...Object.values(IDENTIFICATION_REFUSALS),
+    COMMON_REFUSALS.notConfigured,
+  ];
+  return !permanentRefusals.some(refusal => isRefusal(error, refusal));
+}
+
 export function explainFailure(error: Error): Explanation {
   const message = getUserMessage(error);
+  if (isRefusal(error, IDENTIFICATION_REFUSALS.dailyLimit)) {
+    return { icon: Hourglass, tone: 'amber', title: 'That’s all for today', message };
+  }
   return { icon: CircleAlert, tone: 'red', title: 'Couldn’t identify this', message };
 }
 
