@@ -13,6 +13,8 @@ interface PlaceListProps {
   ref: Ref<FlashListRef<PlaceWithDistance>>;
   places: PlaceWithDistance[];
   selectedPlaceId: string | null;
+  /** The height of the list that is out of view. */
+  bottomInset: number;
   onSelect: (place: PlaceWithDistance) => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -39,7 +41,14 @@ function PlacesCredit() {
   );
 }
 
-export function PlaceList({ ref, places, selectedPlaceId, onSelect, onRefresh }: PlaceListProps) {
+export function PlaceList({
+  ref,
+  places,
+  selectedPlaceId,
+  bottomInset,
+  onSelect,
+  onRefresh,
+}: PlaceListProps) {
   return (
     <FlashList
       ref={ref}
@@ -55,6 +64,7 @@ export function PlaceList({ ref, places, selectedPlaceId, onSelect, onRefresh }:
       refreshControl={usePullToRefresh(onRefresh)}
       ListEmptyComponent={EmptyListMessage}
       ListFooterComponent={PlacesCredit}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
     />
   );
 }

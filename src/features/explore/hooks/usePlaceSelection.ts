@@ -7,21 +7,19 @@ import type { Position } from '@domain/geo/position';
 
 const FRAMED_PLACE_COUNT = 5;
 const PLACE_ZOOM = 13.5;
-/** Keeps pins clear of the chips, the button and the list that cover the map. */
-const CAMERA_PADDING = { top: 76, right: 76, bottom: 64, left: 48 };
 
 function filterPlaces(places: PlaceWithDistance[], category: PlaceCategory | null) {
   return category === null ? places : places.filter(place => place.category === category);
 }
 
 function createCenteredCamera(center: Position): CameraTarget {
-  return { center, zoom: PLACE_ZOOM, padding: CAMERA_PADDING };
+  return { center, zoom: PLACE_ZOOM };
 }
 
 function createOverviewCamera(origin: Position, places: Place[]): CameraTarget {
   if (places.length === 0) return createCenteredCamera(origin);
   const positions = places.slice(0, FRAMED_PLACE_COUNT).map(place => place.position);
-  return { bounds: computeBounds([origin, ...positions]), padding: CAMERA_PADDING };
+  return { bounds: computeBounds([origin, ...positions]) };
 }
 
 /** The filter, selection and camera that the map and the list share. `allPlaces` is nearest first. */
