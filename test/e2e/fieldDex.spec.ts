@@ -2,6 +2,7 @@ import { SEED_USERS } from '@dev/seed/seedUsers';
 
 import { createTestUser } from '../support/testUsers';
 import { expect, test } from './fixtures';
+import { expectSkeleton } from './speciesSteps';
 
 test('filters and searches the Field Dex', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
@@ -24,10 +25,50 @@ test('filters and searches the Field Dex', async ({ app }) => {
   await app.saveScreenshot('fieldDex/no-matches');
 });
 
-test('invites a new user to start a collection', async ({ app }) => {
+test('shows the empty state to a new user', async ({ app }) => {
   await app.signIn(await createTestUser());
   await app.pressTab('Profile');
   await app.pressButton(/^Field Dex/);
   await app.expectText('Start your collection');
   await app.saveScreenshot('fieldDex/empty');
+});
+
+test('shows the loading and offline states without a cached Field Dex', async ({ app }) => {
+  await app.signIn(SEED_USERS.maya);
+  await app.network.stallReads();
+  await app.pressTab('Profile');
+  await app.pressButton(/^Field Dex/);
+  await expectSkeleton(app);
+  await app.saveScreenshot('fieldDex/loading');
+
+  await app.setSwitches({ online: false });
+  await app.expectText('It will load when you reconnect.');
+  await app.saveScreenshot('fieldDex/offline');
+});
+
+test('loads the Field Dex after a failed read', async ({ app }) => {
+  await app.signIn(SEED_USERS.maya);
+  await app.network.failReads();
+  await app.pressTab('Profile');
+  await app.pressButton(/^Field Dex/);
+  await app.expectText('Couldn’t load this');
+  await app.saveScreenshot('fieldDex/failed');
+
+  await app.network.clear();
+  await app.pressButton('Retry');
+  await app.expectText('38 more to find');
+});
+
+test('opens a cached profile from the Field Dex offline', async ({ app }) => {
+  await app.signIn(SEED_USERS.maya);
+  await app.pressTab('Profile');
+  await app.pressButton(/^Field Dex/);
+  await app.expectText('12 species collected');
+  await app.setSwitches({ online: false });
+
+  await app.pressButton(/^Purple loosestrife, first seen/);
+
+  await app.expectText('Invasive in Iowa');
+  await app.expectText('The description will load when you reconnect.');
+  await app.saveScreenshot('fieldDex/profile-offline');
 });

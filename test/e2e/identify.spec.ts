@@ -1,19 +1,11 @@
+import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { renderSpeciesPicture } from '@dev/samples/pictures';
 import { SEED_USERS } from '@dev/seed/seedUsers';
-import type { Identification } from '@domain/identification/identification';
 
 import { runWithFault } from '../support/fakeServices';
-import { createTestField } from '../support/testFields';
-import { createTestUser } from '../support/testUsers';
+import { collectSpecies } from '../support/identifications';
 import { expect, test, type AppDriver } from './fixtures';
-
-async function openIdentify(app: AppDriver) {
-  const user = await createTestUser();
-  await createTestField(user, { name: 'Willow Slough' });
-  await app.signIn(user);
-  await app.pressButton('Identify a species');
-  await expect(app.getButton('Change field: Willow Slough')).toBeVisible();
-}
+import { openIdentify, overrideResult } from './speciesSteps';
 
 async function skipCameraSamples(app: AppDriver, sampleCount: number) {
   for (let index = 0; index < sampleCount; index++) {
@@ -21,20 +13,7 @@ async function skipCameraSamples(app: AppDriver, sampleCount: number) {
   }
 }
 
-/** Rewrites the callable's response, for an `outcome` that the fake models never produce. */
-async function stubEmptyResult(
-  app: AppDriver,
-  callableName: string,
-  outcome: Identification['outcome'],
-) {
-  await app.page.route(`**/${callableName}`, async route => {
-    const response = await route.fetch();
-    const { result } = (await response.json()) as { result: Identification };
-    await route.fulfill({ response, json: { result: { ...result, outcome, candidates: [] } } });
-  });
-}
-
-test('identifies a plant, corrects it and celebrates the new species', async ({ app }) => {
+test('identifies a plant, corrects it and saves it as a new species', async ({ app }) => {
   await openIdentify(app);
   await app.saveScreenshot('identify/camera', { includeSmall: true });
 
@@ -64,7 +43,20 @@ test('identifies a plant, corrects it and celebrates the new species', async ({ 
   await app.expectText('1 species collected');
 });
 
-test('explains an uncertain result and a photo without an organism', async ({ app }) => {
+test('returns to the camera after saving a collected species', async ({ app }) => {
+  await collectSpecies(await openIdentify(app), 'Lythrum salicaria');
+  await skipCameraSamples(app, 2);
+  await app.pressButton('Take photo');
+  await app.expectText('Invasive in Iowa');
+  await app.expectText('Written by AI');
+  await app.saveScreenshot('identify/invasive');
+
+  await app.pressButton('Save, +5 points');
+
+  await expect(app.getButton('Take photo')).toBeVisible();
+});
+
+test('shows an uncertain result and a result without an organism', async ({ app }) => {
   await openIdentify(app);
   await skipCameraSamples(app, 4);
   await app.pressButton('Take photo');
@@ -72,6 +64,8 @@ test('explains an uncertain result and a photo without an organism', async ({ ap
   await app.saveScreenshot('identify/uncertain');
 
   await app.pressButton('Back');
+  await app.expectText('Discard this photo?');
+  await app.saveScreenshot('identify/discard');
   await app.pressButton('Discard');
   await skipCameraSamples(app, 2);
   await app.pressButton('Take photo');
@@ -79,17 +73,23 @@ test('explains an uncertain result and a photo without an organism', async ({ ap
   await app.saveScreenshot('identify/no-organism', { includeSmall: true });
 });
 
-test('explains a photo whose species name does not resolve', async ({ app }) => {
-  await stubEmptyResult(app, 'identifyPhoto', 'no_match');
+test('shows no match when no species name resolves', async ({ app }) => {
+  await overrideResult(app, 'identifyPhoto', { outcome: 'no_match', candidates: [] });
   await openIdentify(app);
 
   await app.pressButton('Take photo');
 
   await app.expectText('We couldn’t name this one');
   await app.saveScreenshot('identify/no-match', { includeSmall: true });
+
+  await app.pressButton('I know what it is');
+  await app.typeText('Common or scientific name', 'Moon orchid');
+  await app.pressButton('Identify again');
+  await app.expectText('We couldn’t find that species');
+  await app.saveScreenshot('identify/wrong-id-unknown-name');
 });
 
-test('keeps a photo through a model failure and a lost connection', async ({ app }) => {
+test('saves a photo to the journal after a model failure and a disconnection', async ({ app }) => {
   await openIdentify(app);
   const slowFailure = { pathPrefix: '/model', delayMs: 700, response: { status: 429 } };
   await runWithFault(slowFailure, async () => {
@@ -107,14 +107,28 @@ test('keeps a photo through a model failure and a lost connection', async ({ app
   await app.pressButton('Save to journal');
   await app.expectText('Take it now, identify it later.');
   await app.saveScreenshot('identify/camera-offline');
+
+  await app.pressTab('Bird call');
+  await app.expectText('Record it now, identify it later.');
+  await app.saveScreenshot('identify/bird-call-offline');
+
+  await app.pressButton('Close');
+  await app.pressTab('Journal');
+  await app.pressButton(/^Photo/);
+  await app.pressButton('Identify the species');
+  await app.expectText('This entry is safe in your journal.');
+  await app.saveScreenshot('identify/entry-offline');
 });
 
-test('records a bird call and rejects its candidates', async ({ app }) => {
-  await openIdentify(app);
+test('records a bird call, rejects its candidates and then confirms one', async ({ app }) => {
+  const { userId } = await openIdentify(app);
+  await createDevDependencies().firestore.doc(`users/${userId}`).update({ speciesCount: 9 });
   await app.pressTab('Bird call');
   await app.saveScreenshot('identify/bird-call');
 
   await app.pressButton('Start recording');
+  await app.expectText('Keep going for at least 5 seconds.');
+  await app.saveScreenshot('identify/bird-call-too-short');
   await app.expectText('Long enough.');
   await app.saveScreenshot('identify/bird-call-recording', { includeSmall: true });
 
@@ -125,10 +139,17 @@ test('records a bird call and rejects its candidates', async ({ app }) => {
   await app.pressButton('None of these');
   await app.expectText('No sighting was saved.');
   await app.saveScreenshot('identify/bird-call-rejected');
+
+  await app.pressButton('Show the matches again');
+  await app.setSwitches({ online: false });
+  await app.pressButton('Confirm, +25 points');
+  await app.expectText('will join your Field Dex when you reconnect');
+  await app.expectText('Badge earned: 10 species');
+  await app.saveScreenshot('identify/new-species-offline');
 });
 
-test('explains a recording without a bird', async ({ app }) => {
-  await stubEmptyResult(app, 'identifyBirdCall', 'no_organism');
+test('shows a result without a bird', async ({ app }) => {
+  await overrideResult(app, 'identifyBirdCall', { outcome: 'no_organism', candidates: [] });
   await openIdentify(app);
   await app.pressTab('Bird call');
   await app.pressButton('Start recording');
