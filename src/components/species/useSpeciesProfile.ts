@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { callFunction } from '@/api/callFunction';
+import { getSpeciesDescriptionQueryKey } from '@/api/queryKeys';
 import { useBackend } from '@/hooks/useDependencies';
 import { PERSISTED_QUERY_OPTIONS } from '@/offline/queryPersistence';
 import type { Position } from '@domain/geo/position';
@@ -23,7 +24,7 @@ export function useSpeciesProfile(name: string, position: Position | null) {
 export function useSpeciesDescription(scientificName: string) {
   const backend = useBackend();
   return useQuery({
-    queryKey: ['speciesDescription', scientificName],
+    queryKey: getSpeciesDescriptionQueryKey(scientificName),
     queryFn: () => callFunction(backend, getSpeciesDescriptionContract, { scientificName }),
     staleTime: Infinity,
     ...PERSISTED_QUERY_OPTIONS,
