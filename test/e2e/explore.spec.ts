@@ -75,6 +75,20 @@ test('shows the loading, error and empty states of a field’s species', async (
   await app.saveScreenshot('explore/field-species-empty');
 });
 
+test('offers a field as the origin while there is no GPS fix', async ({ app }) => {
+  await app.page.clock.install();
+  await app.signIn(await createTestUser());
+  await app.setSwitches({ gps: false });
+  await app.pressTab('Explore');
+  await app.expectText('Finding your location');
+  await app.saveScreenshot('explore/locating');
+
+  await app.page.clock.fastForward(20_000);
+  await app.expectText('No location yet');
+  await expect(app.getButton('Map a field to explore')).toBeVisible();
+  await app.saveScreenshot('explore/location-unavailable');
+});
+
 test('explores around a field when location is denied', async ({ app }) => {
   const user = await createTestUser();
   await createTestField(user, { name: LONG_NAME, center: [35.95, -0.33] });
