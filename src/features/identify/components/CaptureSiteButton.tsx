@@ -25,11 +25,11 @@ export function CaptureSiteButton({ site }: { site: CaptureSite }) {
 
   const pill = (
     <Row gap="xs" style={styles.pill}>
-      <Icon size={14} color={colors.textOnDark} />
+      <Icon size={14} color={colors.textOnDark} style={styles.icon} />
       <AppText variant="captionStrong" color="textOnDark" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
-      {fields.length > 0 && <ChevronDown size={14} color={colors.textOnDark} />}
+      {fields.length > 0 && <ChevronDown size={14} color={colors.textOnDark} style={styles.icon} />}
     </Row>
   );
 
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { PlaybackBar } from '@/components/audio/PlaybackBar';
 import { MediaImage } from '@/components/MediaImage';
 import { Card, Column, Row } from '@/components/ui';
 import { HeroLayout } from '@/features/species/components/HeroLayout';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { colors, SCREEN_MARGIN, spacing } from '@/theme';
 import { isPhoto } from '@domain/journal/record';
 
@@ -13,6 +14,8 @@ import type { IdentificationSubject } from '../hooks/useIdentification';
 import { MarshBackdrop } from './MarshBackdrop';
 
 const PLAYER_HERO_HEIGHT = 176;
+/** A shorter screen gets a shorter photo, which keeps the actions below it in view. */
+const MIN_TALL_SCREEN_HEIGHT = 620;
 
 function SubjectHero({ subject: { media, locator } }: { subject: IdentificationSubject }) {
   const insets = useSafeAreaInsets();
@@ -58,12 +61,14 @@ export function ResultLayout({
   children,
 }: ResultLayoutProps) {
   const insets = useSafeAreaInsets();
+  const { height, handleLayout } = useLayoutSize();
+  const isShortScreen = height > 0 && height < MIN_TALL_SCREEN_HEIGHT;
   const heroStyle = isPhoto(subject.media)
-    ? styles.photoHero
+    ? { aspectRatio: isShortScreen ? 5 / 3 : 4 / 3 }
     : { height: insets.top + PLAYER_HERO_HEIGHT };
 
   return (
-    <Column flex={1}>
+    <Column flex={1} onLayout={handleLayout}>
       <HeroLayout
         title={title}
         hero={
@@ -91,7 +96,6 @@ export function ResultLayout({
 }
 
 const styles = StyleSheet.create({
-  photoHero: { aspectRatio: 4 / 3 },
   photo: { flex: 1 },
   statusBarScrim: {
     position: 'absolute',
