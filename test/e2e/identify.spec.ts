@@ -114,7 +114,7 @@ test('saves a photo to the journal after a model failure and a disconnection', a
 
   await app.pressButton('Close');
   await app.pressTab('Journal');
-  await app.pressButton(/^Photo/);
+  await app.pressButton(/Field photo/);
   await app.pressButton('Identify the species');
   await app.expectText('This entry is safe in your journal.');
   await app.saveScreenshot('identify/entry-offline');
@@ -155,8 +155,12 @@ test('shows a result without a bird', async ({ app }) => {
   await app.pressButton('Start recording');
   await app.expectText('Long enough.');
 
+  await app.network.stallCallable('identifyBirdCall');
   await app.pressButton('Stop and identify');
+  await app.expectText('Listening closely…');
+  await app.saveScreenshot('identify/bird-call-pending');
 
+  await app.network.clear();
   await app.expectText('No bird heard');
   await app.saveScreenshot('identify/no-bird', { includeSmall: true });
 });

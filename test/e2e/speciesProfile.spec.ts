@@ -2,7 +2,7 @@ import { saveRecords } from '@dev/functions/saveRecords';
 
 import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
-import { expectSkeleton, saveLoadedScreenshot } from './speciesSteps';
+import { expectSkeleton, LONG_NAME, saveLoadedScreenshot } from './speciesSteps';
 
 async function openSearch(app: AppDriver) {
   await app.signIn(await createTestUser());
@@ -62,6 +62,15 @@ test('suggests species for the ambiguous name of a planting', async ({ app }) =>
 
   await app.pressButton(/^Pale purple coneflower/);
   await app.expectText('Native to Iowa');
+});
+
+test('offers a search for the unknown name of a planting', async ({ app }) => {
+  await openPlanting(app, LONG_NAME);
+
+  await app.pressButton(/^The Long Terrace/);
+
+  await expect(app.getButton('Look up another name')).toBeVisible();
+  await app.saveScreenshot('explore/profile-unknown-name');
 });
 
 test('shows the offline, error and loading states of a search', async ({ app }) => {
