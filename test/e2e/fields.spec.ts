@@ -49,8 +49,8 @@ test('retries a list that failed to load', async ({ app }) => {
   await app.expectText('Couldn’t load this');
   await app.saveScreenshot('fields/list-error');
 
-  await app.pressButton('Retry');
   await app.network.clear();
+  await app.pressButton('Retry');
   await app.expectText('Map your first field');
 });
 

@@ -2,6 +2,7 @@ import { buildSquareOffsets } from '@dev/samples/samplePolygons';
 import type { TrackFix } from '@domain/walk/track';
 
 import { closePath, displaceFixes, simulateWalk, type WalkOptions } from '../support/simulatedWalk';
+import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
 import { openEditor, saveMapScreenshot } from './mapEditorSteps';
 
@@ -75,6 +76,19 @@ test('finishes a stored walk with location denied', async ({ app }) => {
   await app.pressButton('Finish');
   await app.expectText('This plot is small for GPS');
   await saveMapScreenshot(app, 'fields/walk-small-area');
+});
+
+test('reports a missing GPS signal', async ({ app }) => {
+  await app.signIn(await createTestUser());
+  await app.setSwitches({ gps: false });
+  await app.pressButton('Walk the boundary');
+  await app.pressButton('Start walking');
+  await app.expectText('Waiting for GPS');
+  await saveMapScreenshot(app, 'fields/walk-no-signal');
+
+  await app.pressButton('Go to my location');
+  await app.expectText('No GPS signal yet');
+  await app.saveScreenshot('fields/location-unavailable');
 });
 
 test('reports a track that has reached its point limit', async ({ app }) => {
