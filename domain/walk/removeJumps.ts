@@ -39,11 +39,12 @@ function computeMovingDurationMs({ startMs, endMs }: TrackPoint): number {
 }
 
 function listSteps(track: Track): Step[] {
-  return mapEdges(track, (start, end, index) => {
+  const { toPoint } = createLocalProjection(track[0]?.position ?? [0, 0]);
+  const projectedTrack = track.map(point => [point, toPoint(point.position)] as const);
+  return mapEdges(projectedTrack, ([start, from], [end, to], index) => {
     const movingMs = (computeMovingDurationMs(start) + computeMovingDurationMs(end)) / 2;
     const durationSeconds = Math.abs(end.startMs - start.endMs + movingMs) / SECOND_MS;
-    const displacement = createLocalProjection(start.position).toPoint(end.position);
-    return { ...displacement, start, end, endIndex: index + 1, durationSeconds };
+    return { x: to.x - from.x, y: to.y - from.y, start, end, endIndex: index + 1, durationSeconds };
   });
 }
 

@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton, IconButton, Notice, Row, showErrorToast, Tag } from '@/components/ui';
@@ -79,7 +79,7 @@ interface WalkPanelProps {
 export function WalkPanel({ editor, drawing, camera }: WalkPanelProps) {
   const { shape } = editor;
   const { track } = editor.draft;
-  const walkedPositions = listWalkedPositions(track);
+  const walkedPositions = useMemo(() => listWalkedPositions(track), [track]);
   const cameraCenterRef = useRef<Position>(null);
   const { isDenied, isRecording, accuracyMeters, toggleRecording } = useWalkRecorder(handleFix);
 
