@@ -85,12 +85,12 @@ test('searches for a place and drops a pin with location denied', async ({ app }
   await app.pressButton('Close');
 
   await app.network.failCallable('searchPlaces');
-  await submitSearch(app, 'story');
+  await submitSearch(app, 'nowhere at all');
   await app.expectText('We couldn’t reach Wildacre.');
   await app.saveScreenshot('fields/search-failed', { includeSmall: true });
   await app.network.clear();
   await app.network.stallCallable('searchPlaces');
-  await submitSearch(app, 'nowhere at all');
+  await app.pressButton('Retry');
   await expect(app.page.getByLabel('Searching')).toBeVisible();
   await app.saveScreenshot('fields/search-loading');
   await app.network.clear();
@@ -130,6 +130,8 @@ test('keeps a draft that exceeds the daily field limit', async ({ app }) => {
   await createDevDependencies().firestore.doc(counterPath).set({ count: 50 });
   await dropPin(app);
   await app.pressButton('Continue');
+  await app.expectText('Name this field');
+  await app.saveScreenshot('fields/name');
   await app.typeText('Field name', LONGEST_FIELD_NAME);
   await app.network.stallCallable('createField');
   await app.pressButton('Save field');

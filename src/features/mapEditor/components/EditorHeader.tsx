@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput } from 'react-native';
 
 import type { CameraTarget } from '@/components/map/SatelliteMap';
-import { Column, ErrorNotice, IconButton, Row } from '@/components/ui';
+import { Column, IconButton, Row } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCallable } from '@/hooks/useCallable';
 import {
@@ -21,11 +21,11 @@ import { MAX_PLACE_QUERY_LENGTH, searchPlacesContract } from '@domain/fields/pla
 import { parseCoordinates } from '@domain/geo/parseCoordinates';
 
 import { PARCEL_ZOOM } from '../hooks/useEditorCamera';
-import { PlaceResults } from './PlaceResults';
+import { PlaceResults, PlaceSearchError } from './PlaceResults';
 
 interface EditorHeaderProps {
   onLocationFound: (target: CameraTarget) => void;
-  /** Shown below the search box, unless search results are. */
+  /** Shown below the search box, unless a search result or error is. */
   children: ReactNode;
 }
 
@@ -80,8 +80,8 @@ export function EditorHeader({ onLocationFound, children }: EditorHeaderProps) {
           )}
         </Row>
       </Row>
-      <ErrorNotice error={search.error} />
-      {search.data ? (
+      {search.error && <PlaceSearchError error={search.error} onRetry={handleSubmit} />}
+      {search.data && (
         <PlaceResults
           places={search.data}
           onSelect={({ name, bounds }) => {
@@ -89,9 +89,8 @@ export function EditorHeader({ onLocationFound, children }: EditorHeaderProps) {
             onLocationFound({ bounds });
           }}
         />
-      ) : (
-        children
       )}
+      {(search.isIdle || search.isPending) && children}
     </Column>
   );
 }

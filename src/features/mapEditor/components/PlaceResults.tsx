@@ -1,9 +1,13 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Divider, IconTile, ListRow } from '@/components/ui';
+import { getUserMessage } from '@/api/errors';
+import { AppText, Card, Divider, IconButton, IconTile, ListRow } from '@/components/ui';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { shadows, spacing } from '@/theme';
 import type { PlaceMatch } from '@domain/fields/placeSearch';
 
@@ -19,7 +23,7 @@ export function PlaceResults({ places, onSelect }: PlaceResultsProps) {
         {places.length === 0 && (
           <ListRow
             title="No place found"
-            subtitle="Try a nearby town, or coordinates such as 42.1, -93.52."
+            subtitle={'Try a nearby town, or coordinates such as 42.1,\u00A0-93.52.'}
             leading={<IconTile icon={SearchX} tone="neutral" size={36} />}
           />
         )}
@@ -41,6 +45,25 @@ export function PlaceResults({ places, onSelect }: PlaceResultsProps) {
           © OpenStreetMap contributors
         </AppText>
       )}
+    </Card>
+  );
+}
+
+export function PlaceSearchError({ error, onRetry }: { error: Error; onRetry: () => void }) {
+  const message = getUserMessage(error);
+  useVoiceOverAnnouncement(message);
+  return (
+    <Card padding="rows" style={styles.card}>
+      <View aria-live="polite">
+        <ListRow
+          title="Couldn’t search"
+          subtitle={message}
+          leading={<IconTile icon={CircleAlert} tone="red" size={36} />}
+          trailing={
+            <IconButton icon={RefreshCw} label="Retry" variant="tint" size={36} onPress={onRetry} />
+          }
+        />
+      </View>
     </Card>
   );
 }
