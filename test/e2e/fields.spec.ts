@@ -83,11 +83,6 @@ test('renames a field after a failed request', async ({ app }) => {
   await app.network.clear();
   await app.pressButton('Save name');
   await app.expectText(LONGEST_FIELD_NAME);
-  await app.pressButton('Field actions');
-  await app.expectText('Edit boundary');
-  await app.saveScreenshot('fields/actions', { includeSmall: true });
-
-  await app.pressButton('Close');
   await app.pressButton('Back');
   await expect(app.getButton(/Mill Pond/)).toBeVisible();
   await waitForImages(app);
@@ -100,6 +95,8 @@ test('deletes a field after a failed request', async ({ app }) => {
   await app.signIn(user);
   await app.pressButton(/Mill Pond/);
   await app.pressButton('Field actions');
+  await app.expectText('Edit boundary');
+  await app.saveScreenshot('fields/actions', { includeSmall: true });
   await app.pressButton('Delete field');
   await app.expectText('Delete this field?');
   await app.saveScreenshot('fields/delete');

@@ -39,7 +39,7 @@ test('walks a boundary', async ({ app }) => {
 test('hides the area of a walk with a gap until the user confirms it', async ({ app }) => {
   await openEditor(app, 'Walk the boundary');
   await recordFixes(app, appendInaccurateFix(simulateSquareWalk(200).toSpliced(400, 120)));
-  await app.expectText('GPS too weak');
+  await app.expectText('Weak GPS');
   await saveMapScreenshot(app, 'fields/walk-weak-signal', { includeSmall: true });
 
   await app.pressButton('Finish');

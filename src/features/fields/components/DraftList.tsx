@@ -57,7 +57,7 @@ function DraftCard({ id: fieldId, payload, rejection }: OutboxItem<FieldDraft>) 
         >
           <IconTile icon={icon} tone={tone} />
           <Column flex={1} gap="xxs">
-            <Row gap="sm">
+            <Row wrap style={styles.titleRow}>
               <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
                 {name}
               </AppText>
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
   },
+  titleRow: { columnGap: spacing.sm, rowGap: spacing.xs },
   name: { flexShrink: 1 },
   status: { flexShrink: 0 },
 });

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   thumbnail: { height: THUMBNAIL_HEIGHT },
   sharedBy: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  detailRow: { columnGap: spacing.sm, rowGap: spacing.xxs },
+  detailRow: { columnGap: spacing.sm, rowGap: spacing.xs },
   name: { flexShrink: 1 },
   skeleton: { gap: spacing.md },
 });

@@ -4,7 +4,6 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Satellite from 'lucide-react-native/icons/satellite';
-import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -41,7 +40,7 @@ function AccuracyTag({ accuracyMeters }: { accuracyMeters: number | null }) {
 
   const accuracy = `±${formatLength(accuracyMeters, unitSystem)}`;
   return accuracyMeters > MAX_WALK_ACCURACY_METERS ? (
-    <Tag label={`GPS too weak ${accuracy}`} icon={Satellite} tone="amber" />
+    <Tag label={`Weak GPS ${accuracy}`} icon={Satellite} tone="amber" />
   ) : (
     <Tag label={`GPS ${accuracy}`} icon={Satellite} />
   );
@@ -55,12 +54,12 @@ function LocationDeniedPanel({ extraAction }: { extraAction: ReactNode }) {
         tone="amber"
         icon={MapPinOff}
         title="Location access is off"
-        message="Wildacre follows your position to record the boundary as you walk it."
+        message="Wildacre needs your position to record the boundary."
       />
       <Row gap="md">
         <ActionButton
           label="Open Settings"
-          icon={Settings}
+          variant={extraAction ? 'outline' : 'primary'}
           onPress={() => void permissions.openSettings().catch(showErrorToast)}
           style={styles.action}
         />
