@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { getUserMessage } from '@/api/errors';
-import { colors, radii, SCREEN_MARGIN, shadows, spacing } from '@/theme';
+import { colors, radii, shadows, spacing } from '@/theme';
 import { BADGES } from '@domain/points/badges';
 import type { Reward } from '@domain/points/points';
 
@@ -43,7 +43,7 @@ export function ToastHost() {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} swipeable={false} />
+      <Toast config={TOAST_CONFIG} topOffset={top + spacing.xs} swipeable={false} />
     </View>
   );
 }
@@ -78,8 +78,10 @@ const styles = StyleSheet.create({
   host: { pointerEvents: 'none' },
   toast: {
     pointerEvents: 'none',
-    maxWidth: '90%',
-    paddingHorizontal: SCREEN_MARGIN,
+    alignSelf: 'stretch',
+    minHeight: 52,
+    marginHorizontal: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.darkSurface,
