@@ -35,6 +35,12 @@
       #app * {
         scrollbar-width: none;
       }
+      /* A phone keeps the layout of a covered screen. The web stack sets `display: none`, so a
+         covered list would measure its rows as empty and render all of them. */
+      #app [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #app input,
       #app textarea {
         outline: none;
