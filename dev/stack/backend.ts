@@ -40,6 +40,10 @@ export async function startBackend(
   if (!isInteractive) rmSync(stateDirectory, { recursive: true, force: true });
   mkdirSync(stateDirectory, { recursive: true });
 
+  // Optimizing the Firestore emulator's bytecode takes more CPU time than it saves in a test run.
+  if (stackName === 'test' || stackName === 'e2e') {
+    process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+  }
   exportStackEnvironment(addresses, getSettings(addresses));
   await startFakeServices(addresses, stateDirectory);
   await buildDevFunctions(stateDirectory, isInteractive);
