@@ -4,8 +4,8 @@ import { SECOND_MS } from '@domain/time';
 import type { PreviewApi } from '../previewApi';
 import { getSwitches } from '../switches';
 
-const WALK_RADIUS_DEGREES = 0.0004;
-const WALK_STEP_COUNT = 150;
+const WALK_RADIUS_DEGREES = 0.0005;
+const WALK_STEP_COUNT = 180;
 
 const listeners = new Set<(fix: LocationFix) => void>();
 let currentFix: Omit<LocationFix, 'timestampMs'> = { position: [-93.52, 42.1], accuracyMeters: 6 };
