@@ -28,7 +28,11 @@ export function SignedInApp() {
   if (user === undefined) {
     return (
       <StartupPage>
-        <QueryBoundary query={userQuery} skeleton={null}>
+        <QueryBoundary
+          query={userQuery}
+          skeleton={null}
+          offlineMessage="Your profile isn’t on this phone yet. Wildacre will open when you reconnect."
+        >
           {() => null}
         </QueryBoundary>
         <ActionButton label="Sign out" variant="text" onPress={signOut} />

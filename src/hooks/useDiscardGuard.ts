@@ -7,6 +7,7 @@ interface DiscardGuardOptions {
   hasUnsavedWork: boolean;
   title: string;
   message: string;
+  cancelLabel?: string;
   onDiscard?: () => void;
 }
 
@@ -15,6 +16,7 @@ export function useDiscardGuard({
   hasUnsavedWork,
   title,
   message,
+  cancelLabel = 'Keep editing',
   onDiscard,
 }: DiscardGuardOptions) {
   const navigation = useNavigation();
@@ -27,7 +29,7 @@ export function useDiscardGuard({
       title,
       message,
       confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
+      cancelLabel,
       isDestructive: true,
       onConfirm() {
         onDiscard?.();

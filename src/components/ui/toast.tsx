@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.darkSurface,
     boxShadow: shadows.floating,
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 });
