@@ -8,7 +8,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconTile, ListRow, Row, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOfflinePlan } from '@/hooks/usePlan';
+import { useScores } from '@/hooks/useScores';
 import { colors, SCREEN_MARGIN, spacing } from '@/theme';
+import type { Field } from '@domain/fields/field';
 
 const SHORTCUTS = [
   { routeName: 'Scores', label: 'Scores', icon: ChartNoAxesColumn },
@@ -18,8 +21,12 @@ const SHORTCUTS = [
   { routeName: 'Members', label: 'Members', icon: UsersRound },
 ] as const;
 
-export function FieldShortcuts({ fieldId }: { fieldId: string }) {
+export function FieldShortcuts({ field }: { field: Field }) {
   const navigation = useAppNavigation();
+  // Persists the scores and the plan, so that their screens open offline.
+  useScores(field);
+  useOfflinePlan(field.id);
+
   return (
     <>
       <Row style={[styles.band, styles.shortcuts]}>
@@ -27,7 +34,7 @@ export function FieldShortcuts({ fieldId }: { fieldId: string }) {
           <Touchable
             key={routeName}
             aria-label={label}
-            onPress={() => navigation.navigate(routeName, { fieldId })}
+            onPress={() => navigation.navigate(routeName, { fieldId: field.id })}
             style={styles.shortcut}
           >
             <IconTile icon={icon} size={44} shape="circle" />
@@ -42,7 +49,7 @@ export function FieldShortcuts({ fieldId }: { fieldId: string }) {
           title="Field report"
           subtitle="Your land and work in one PDF"
           leading={<IconTile icon={FileText} tone="gold" size={36} />}
-          onPress={() => navigation.navigate('FieldReport', { fieldId })}
+          onPress={() => navigation.navigate('FieldReport', { fieldId: field.id })}
         />
       </View>
     </>

@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { FieldGate } from '@/components/FieldGate';
 import { Column, QueryBoundary } from '@/components/ui';
-import { useOfflinePlan } from '@/hooks/usePlan';
-import { useScores } from '@/hooks/useScores';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 import type { Field } from '@domain/fields/field';
@@ -21,9 +19,6 @@ export function FieldDetailScreen({ route }: RootStackScreenProps<'FieldDetail'>
 }
 
 function FieldDetail({ field }: { field: Field }) {
-  // Persists the scores and the plan with the snapshots, so that their screens open offline.
-  useScores(field);
-  useOfflinePlan(field.id);
   const { query, states, landData, refreshLandData } = useSnapshotStates(field);
   const regionName = landData.ecoregion?.stateName ?? landData.ecoregion?.countryName ?? null;
   // A card without a snapshot renders its own skeleton.
@@ -33,7 +28,7 @@ function FieldDetail({ field }: { field: Field }) {
 
   return (
     <FieldLayout field={field} regionName={regionName} onRefresh={refreshLandData}>
-      <FieldShortcuts fieldId={field.id} />
+      <FieldShortcuts field={field} />
       <LandDataHeader
         lastIngestAtMs={field.lastIngestAtMs}
         isRefreshing={states.some(state => state.isRefreshing)}
