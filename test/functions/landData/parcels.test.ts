@@ -1,8 +1,10 @@
 import { buildPolygon, buildSquareOffsets } from '@dev/samples/samplePolygons';
 import { createPolygon } from '@domain/geo/polygon';
 import type { Position } from '@domain/geo/position';
+import { computeScores } from '@domain/scores/computeScores';
 import { SNAPSHOT_KINDS } from '@domain/snapshots/kinds';
 import { PAYLOAD_SCHEMAS, type SnapshotKind } from '@domain/snapshots/payloads';
+import type { LandData } from '@domain/snapshots/snapshot';
 import type { Parcel } from '@functions/providers/parcel';
 import type { ProviderContext } from '@functions/providers/providerContext';
 import { findTerritory } from '@functions/providers/region/territory';
@@ -31,6 +33,17 @@ async function listMissingCards(context: ProviderContext, parcel: Parcel) {
     }),
   );
   return statusByKind;
+}
+
+async function fetchAllPayloads(parcel: Parcel): Promise<LandData> {
+  const context = createProviderContext();
+  const entries = await Promise.all(
+    SNAPSHOT_KINDS.map(async kind => {
+      const result = await fetchLandData(context, kind, parcel, createSourceSignal());
+      return [kind, result.status === 'ok' ? result.payload : undefined] as const;
+    }),
+  );
+  return Object.fromEntries(entries);
 }
 
 test.each([
@@ -74,6 +87,15 @@ test.each<[string, Position]>([
   );
 
   expect(missingCards).toEqual(OUTSIDE_US_STATUSES);
+});
+
+test.each<[string, Position]>([
+  ['Kenya', [35.95, -0.33]],
+  ['Germany', [9.1, 50.6]],
+])('a parcel in %s gets six scores', async (_country, center) => {
+  const scores = computeScores(await fetchAllPayloads(buildSquareParcel(center)));
+
+  expect(scores.filter(({ score }) => score !== null)).toHaveLength(6);
 });
 
 test('every card loads while the geocoder responds with HTTP 500', async () => {
