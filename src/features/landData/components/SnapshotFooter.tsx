@@ -2,14 +2,17 @@ import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Divider, Row } from '@/components/ui';
+import { formatDate } from '@domain/format/dates';
 import type { Snapshot } from '@domain/snapshots/snapshot';
 import { formatSnapshotDate } from '@domain/snapshots/summary';
 
-/** Air quality is hourly, so only its date has a time of day, in the local time zone. */
+/** Formats an instant in the local time zone, where its UTC date can still be tomorrow. */
 function formatObservationTime(snapshot: Snapshot): string {
-  return snapshot.kind === 'air' && snapshot.observedAtMs !== null
-    ? format(snapshot.observedAtMs, 'd MMM, HH:mm')
-    : formatSnapshotDate(snapshot);
+  const { kind, observedAtMs, payloadFetchedAtMs, fetchedAtMs } = snapshot;
+  if (observedAtMs === null) return `Retrieved ${formatDate(payloadFetchedAtMs ?? fetchedAtMs)}`;
+  if (kind === 'air' || kind === 'fire') return format(observedAtMs, 'd MMM, HH:mm');
+  if (kind === 'occurrences' || kind === 'water') return formatDate(observedAtMs);
+  return formatSnapshotDate(snapshot);
 }
 
 export function SnapshotFooter({ snapshot }: { snapshot: Snapshot }) {

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import type { LucideIcon } from 'lucide-react-native';
 import Factory from 'lucide-react-native/icons/factory';
 import Flame from 'lucide-react-native/icons/flame';
@@ -7,7 +8,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import type { PinIconName } from '@/components/map/mapStyle';
 import { colors, type Tone } from '@/theme';
-import { formatUtcDate } from '@domain/format/dates';
 import { formatNumber } from '@domain/format/numbers';
 import { formatArea, type UnitSystem } from '@domain/format/units';
 import type { Position } from '@domain/geo/position';
@@ -81,7 +81,7 @@ function convertIncident(
   const { areaHa, containedPercent, discoveredAtMs } = incident;
   const details = [areaHa === null ? 'size not reported' : formatArea(areaHa, unitSystem)];
   if (containedPercent !== null) details.push(`${formatNumber(containedPercent)}% contained`);
-  if (discoveredAtMs !== null) details.push(`since ${formatUtcDate(discoveredAtMs, 'd MMM')}`);
+  if (discoveredAtMs !== null) details.push(`since ${format(discoveredAtMs, 'd MMM')}`);
   const wildfireCategory = incident.isActive ? CATEGORIES.active : CATEGORIES.inactive;
   const category = incident.type === 'wildfire' ? wildfireCategory : CATEGORIES.prescribed;
   return { ...incident, category, details };
@@ -93,7 +93,7 @@ function convertHeatCluster(cluster: Fire['heatClusters'][number]): FireEvent {
     id: cluster.position.join(),
     name: 'Heat detected',
     category: cluster.isRecurring ? CATEGORIES.recurring : CATEGORIES.heat,
-    details: [`seen ${formatUtcDate(cluster.lastDetectedAtMs, 'd MMM')}`],
+    details: [`seen ${format(cluster.lastDetectedAtMs, 'd MMM')}`],
   };
 }
 
