@@ -106,6 +106,9 @@ test('a stale card keeps its value during and after a failed refresh', async ({ 
   await app.pressButton(/North Meadow/);
   await scrollToText(app, 'Updating…');
   await app.saveScreenshot('landData/card-updating');
+  await openCardDetail(app, 'Drought');
+  await app.expectText('Updating…');
+  await app.saveScreenshot('landData/card-updating-detail');
 
   await app.network.failCallable('refreshDrought');
   await app.open();
@@ -115,6 +118,7 @@ test('a stale card keeps its value during and after a failed refresh', async ({ 
   await app.expectText('No drought');
   await app.saveScreenshot('landData/card-update-failed', { includeSmall: true });
   await openCardDetail(app, 'Drought');
+  await app.expectText('Couldn’t update drought data');
   await app.saveScreenshot('landData/card-update-failed-detail');
 });
 
@@ -170,12 +174,24 @@ test('the cards explain empty payloads', async ({ app }) => {
   await signInWithField(app, buildSnapshots(EMPTY_PAYLOADS));
   await app.pressButton(/North Meadow/);
 
-  await scrollToText(app, /^Fire$/);
   await app.expectText('Nobody has published a record here yet.');
+  await scrollToText(app, /^Fire$/);
   await app.saveScreenshot('landData/empty-fire-and-species');
   await scrollToText(app, /^Soil$/);
   await app.expectText('None mapped');
   await app.saveScreenshot('landData/empty-soil-and-water');
+});
+
+test('the fire card is dated in the local time zone', async ({ app }) => {
+  const observedAtMs = Date.parse('2026-07-15T02:30Z');
+  await signInWithField(app, [
+    ...buildSnapshots(PRAIRIE),
+    ...buildSnapshots({ fire: PRAIRIE.fire }, { observedAtMs }),
+  ]);
+
+  await app.pressButton(/North Meadow/);
+
+  await app.expectText('14 Jul, 21:30');
 });
 
 test.describe('at 320 x 568', () => {

@@ -82,7 +82,7 @@ describe.each([
 
   beforeEach(async () => {
     ({ requestedKinds } = await renderRefreshHook());
-    setActive(false);
+    act(() => setActive(false));
     await advanceTime(1.1 * HOUR_MS);
   });
 
@@ -91,7 +91,7 @@ describe.each([
   });
 
   test('is requested within a second afterwards', async () => {
-    setActive(true);
+    act(() => setActive(true));
     await advanceTime(SECOND_MS);
 
     expect(requestedKinds).toEqual(['air']);
@@ -104,6 +104,18 @@ test('requests every kind for a new boundary version', async () => {
   await hook.rerenderAsync({ ...options, field: { id: 'field', boundaryVersion: 2 } });
 
   expect(requestedKinds).toEqual(SNAPSHOT_KINDS);
+});
+
+test('clears isRefreshing when the device goes offline during a request', async () => {
+  const { getState } = await renderRefreshHook({
+    snapshots: [],
+    requestRefresh: () => new Promise(jest.fn()),
+  });
+  expect(getState('soil')?.isRefreshing).toBe(true);
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(getState('soil')?.isRefreshing).toBe(false);
 });
 
 test('refresh returns already_current for a current snapshot', async () => {

@@ -2,6 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 
 import { getUserMessage } from '@/api/errors';
 import { getFieldQueryKey } from '@/api/queryKeys';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNowMs } from '@/hooks/useNowMs';
 import type { CallableOutput } from '@domain/callable';
 import type { Field } from '@domain/fields/field';
@@ -65,6 +66,7 @@ function getFailureMessage(snapshot: Snapshot | undefined, requestError: Error |
  */
 export function useSnapshotRefresh(options: SnapshotRefreshOptions): SnapshotState[] {
   const { field, snapshots } = options;
+  const isOnline = useIsOnline();
   const nowMs = useNowMs();
 
   const requests = useQueries({
@@ -84,7 +86,7 @@ export function useSnapshotRefresh(options: SnapshotRefreshOptions): SnapshotSta
     return {
       kind,
       snapshot,
-      isRefreshing: isDue && Boolean(request?.isFetching),
+      isRefreshing: isOnline && isDue && Boolean(request?.isFetching),
       failureMessage: isDue ? getFailureMessage(snapshot, request?.error ?? null) : null,
       refresh: async () => {
         const result = await request?.refetch({ cancelRefetch: false });

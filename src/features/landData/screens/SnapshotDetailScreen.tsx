@@ -1,5 +1,5 @@
 import { FieldGate } from '@/components/FieldGate';
-import { Card, QueryBoundary, ScreenLayout, ScreenScroll } from '@/components/ui';
+import { AppText, Card, QueryBoundary, ScreenLayout, ScreenScroll } from '@/components/ui';
 import type { RootStackScreenProps } from '@/navigation/types';
 import type { Field } from '@domain/fields/field';
 import { SNAPSHOT_KIND_TITLES } from '@domain/snapshots/kinds';
@@ -29,6 +29,11 @@ function SnapshotDetail({ field, kind }: { field: Field; kind: SnapshotKind }) {
       <ScreenScroll onRefresh={refreshLandData}>
         <Card gap="md">
           {state && <SnapshotAgeTag state={state} />}
+          {state?.isRefreshing && (
+            <AppText variant="caption" color="textMuted">
+              Updating…
+            </AppText>
+          )}
           <QueryBoundary query={query} skeleton={<SnapshotSkeleton />}>
             {() =>
               state && (
