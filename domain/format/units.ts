@@ -49,10 +49,11 @@ export function formatPrecipitation(millimeters: number, unitSystem: UnitSystem)
     : `${formatNumber(millimeters / MILLIMETERS_PER_INCH, 1)} in`;
 }
 
+export const FORAGE_UNITS: Record<UnitSystem, string> = { metric: 'kg/ha', imperial: 'lb/ac' };
+
 export function formatForage(kgPerHa: number, unitSystem: UnitSystem): string {
-  return unitSystem === 'metric'
-    ? `${formatNumber(kgPerHa)} kg/ha`
-    : `${formatNumber(kgPerHa / KG_PER_HA_PER_LB_PER_ACRE)} lb/ac`;
+  const forage = unitSystem === 'metric' ? kgPerHa : kgPerHa / KG_PER_HA_PER_LB_PER_ACRE;
+  return `${formatNumber(forage)} ${FORAGE_UNITS[unitSystem]}`;
 }
 
 export function formatTemperature(celsius: number, unitSystem: UnitSystem): string {

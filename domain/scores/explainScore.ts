@@ -1,4 +1,5 @@
 import { formatShare } from '../format/numbers';
+import { capitalizeFirstLetter } from '../format/text';
 import type { UnitSystem } from '../format/units';
 import { sumValues } from '../math';
 import { formatKindList } from '../snapshots/kinds';
@@ -50,8 +51,7 @@ export function listFactorRows({ factors }: SuitabilityScore): FactorRow[] {
 /** Returns null when every factor had data. */
 export function describeMissingData(score: SuitabilityScore): Explanation | null {
   if (score.factors.length === SCORE_RULES[score.landUse].factors.length) return null;
-  const kindList = formatKindList(score.missingKinds);
-  const subject = kindList.charAt(0).toUpperCase() + kindList.slice(1);
+  const subject = capitalizeFirstLetter(formatKindList(score.missingKinds));
   return {
     title: subject === '' ? 'Not every factor can be rated here' : `${subject} data is missing`,
     message:

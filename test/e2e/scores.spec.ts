@@ -92,7 +92,7 @@ test('scores open offline after only Field Detail was opened online', async ({ a
 
   await app.pressButton('Scores');
 
-  await app.expectText(/^Offline\. These scores/);
+  await app.expectText(/^These scores were updated/);
   await app.saveScreenshot('scores/offline', { includeSmall: true });
 });
 

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { StyleSheet } from 'react-native';
 
 import { Row, Tag } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -17,7 +18,7 @@ export function SnapshotAgeTag({ state: { snapshot, failureMessage } }: { state:
 
   const age = formatAge(fetchedAtMs, nowMs);
   return (
-    <Row>
+    <Row style={styles.container}>
       <Tag
         tone="amber"
         icon={isOnline ? Clock : CloudOff}
@@ -26,3 +27,7 @@ export function SnapshotAgeTag({ state: { snapshot, failureMessage } }: { state:
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
+});

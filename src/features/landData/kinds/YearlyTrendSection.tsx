@@ -11,13 +11,14 @@ const CHART_HEIGHT = 160;
 
 interface YearlyTrendSectionProps {
   title: string;
+  caption?: string;
   points: TrendPoint[];
   formatValue: (value: number) => string;
   formatTick: (value: number) => string;
 }
 
 /** Renders nothing for fewer than two years. */
-export function YearlyTrendSection({ title, ...chartProps }: YearlyTrendSectionProps) {
+export function YearlyTrendSection({ title, caption, ...chartProps }: YearlyTrendSectionProps) {
   const { points, formatValue } = chartProps;
   const [lowest, ...otherPoints] = [...points].sort((first, second) => first.value - second.value);
   const highest = otherPoints.at(-1);
@@ -25,7 +26,7 @@ export function YearlyTrendSection({ title, ...chartProps }: YearlyTrendSectionP
 
   const meanValue = sumValues(points.map(point => point.value)) / points.length;
   return (
-    <DetailSection title={title}>
+    <DetailSection title={title} caption={caption}>
       <TrendChart {...chartProps} height={CHART_HEIGHT} />
       <Column style={styles.facts}>
         <FactRow label={`${points.length}-year average`} value={formatValue(meanValue)} />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Column, Divider, IconTile, Row, Tag } from '@/components/ui';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { spacing } from '@/theme';
+import { capitalizeFirstLetter } from '@domain/format/text';
 import { formatFireLocation, summarizeFire } from '@domain/snapshots/presentation/fire';
 
 import { FactSection, RowSection } from '../components/DetailSection';
@@ -15,7 +16,7 @@ import type { KindViews, PayloadProps } from './kindViews';
 const CARD_EVENT_COUNT = 2;
 
 function EventDescription({ event, details = [] }: { event: FireEvent; details?: string[] }) {
-  const location = formatFireLocation(event, useUnitSystem());
+  const location = capitalizeFirstLetter(formatFireLocation(event, useUnitSystem()));
   return (
     <Column accessible align="flex-start" gap="xxs" style={styles.description}>
       <AppText variant="smallStrong" numberOfLines={2}>

@@ -6,7 +6,7 @@ import { AppText, Column, Row, Tag } from '@/components/ui';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { chartColors, colors } from '@/theme';
 import { formatNumber } from '@domain/format/numbers';
-import { formatForage, KG_PER_HA_PER_LB_PER_ACRE } from '@domain/format/units';
+import { FORAGE_UNITS, formatForage, KG_PER_HA_PER_LB_PER_ACRE } from '@domain/format/units';
 import type { PayloadByKind } from '@domain/snapshots/payloads';
 import { summarizeVegetation } from '@domain/snapshots/presentation/vegetation';
 
@@ -99,6 +99,7 @@ function VegetationSections({ payload }: Props) {
       />
       <YearlyTrendSection
         title="Forage by year"
+        caption={FORAGE_UNITS[unitSystem]}
         points={foragePoints}
         formatValue={value => formatForage(value * kgPerHaPerUnit, unitSystem)}
         formatTick={formatNumber}

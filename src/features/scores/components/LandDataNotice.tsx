@@ -21,8 +21,8 @@ export function LandDataNotice({ fieldScores, states, onRetry }: LandDataNoticeP
   const isOnline = useIsOnline();
   const nowMs = useNowMs();
   if (!isOnline) {
-    const message = `Offline. These scores were worked out ${formatAge(fieldScores.computedAtMs, nowMs)}.`;
-    return <Notice tone="amber" icon={CloudOff} message={message} />;
+    const message = `These scores were updated ${formatAge(fieldScores.computedAtMs, nowMs)}.`;
+    return <Notice tone="amber" icon={CloudOff} title="You’re offline" message={message} />;
   }
 
   const missingKinds = fieldScores.scores.flatMap(score => score.missingKinds);
