@@ -4,7 +4,7 @@ import type { SnapshotKind } from '../snapshots/payloads';
 import { getDroughtLabel } from '../snapshots/presentation/drought';
 import type { LandData } from '../snapshots/snapshot';
 import type { Plan } from './plan';
-import { findNearbyWildfire, isInDrought } from './site';
+import { findNearbyWildfire, isInDrought, isUsStateMissing } from './site';
 
 /** For the kinds that do not change within a boundary version. */
 const STATIC_FINGERPRINT = 'loaded';
@@ -24,7 +24,7 @@ export function buildDataFingerprints(landData: LandData): Plan['dataFingerprint
     soil: landData.soil && STATIC_FINGERPRINT,
     water: landData.water && STATIC_FINGERPRINT,
     terrain: landData.terrain && STATIC_FINGERPRINT,
-    ecoregion: landData.ecoregion && STATIC_FINGERPRINT,
+    ecoregion: isUsStateMissing(landData) ? undefined : landData.ecoregion && STATIC_FINGERPRINT,
   };
   return Object.fromEntries(Object.entries(fingerprints).filter(([, value]) => value));
 }

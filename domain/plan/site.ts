@@ -42,6 +42,11 @@ export function isInUnitedStates({ ecoregion, landcover, drought }: Site): boole
   return landcover?.dataset === 'nlcd' || drought?.method === 'drought_monitor';
 }
 
+/** True after a geocoder failure, until the ecoregion snapshot is refreshed. */
+export function isUsStateMissing({ ecoregion }: LandData): boolean {
+  return ecoregion?.countryCode === 'US' && ecoregion.stateName === null;
+}
+
 export function isArid({ ecoregion }: Site): boolean {
   if (!ecoregion) return false;
   return ecoregion.biome === 'desert' || ecoregion.annualPrecipitationMm < ARID_PRECIPITATION_MM;

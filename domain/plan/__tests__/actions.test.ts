@@ -179,6 +179,13 @@ describe('listChangedKinds', () => {
     expect(listChangedKinds(plan, CROPS_IN_DROUGHT)).toEqual(['drought', 'soil']);
   });
 
+  test('lists the ecoregion once its missing US state has loaded', () => {
+    const landData = { ...PARCELS.uplandRowCrops, ecoregion: buildEcoregion({ stateName: null }) };
+    const planWithoutState = buildTestPlan(landData, 'pollinator_habitat');
+
+    expect(listChangedKinds(planWithoutState, PARCELS.uplandRowCrops)).toEqual(['ecoregion']);
+  });
+
   test('ignores a kind whose refresh failed', () => {
     expect(listChangedKinds(plan, omitKinds(PARCELS.uplandRowCrops, ['soil', 'drought']))).toEqual(
       [],

@@ -3,7 +3,7 @@ import { getGenus, type Plant } from '../../plants/plant';
 import { findPlantingRegion } from '../../plants/plantingRegions';
 import { STATE_CODES } from '../../plants/stateCodes';
 import type { Plan, PlantSuggestion } from '../plan';
-import type { Site } from '../site';
+import { isUsStateMissing, type Site } from '../site';
 import { buildInEachUnitSystem } from '../unitText';
 import { PLANT_ROLES, type PlantRole } from './plantRoles';
 import {
@@ -58,8 +58,9 @@ export function selectPlants({
   ecoregion,
   ...otherData
 }: Site): Pick<Plan, 'plantCoverage' | 'plants'> {
-  const isStateMissing = ecoregion?.countryCode === 'US' && ecoregion.stateName === null;
-  if (!ecoregion || isStateMissing) return { plantCoverage: 'region_unknown', plants: [] };
+  if (!ecoregion || isUsStateMissing({ ecoregion })) {
+    return { plantCoverage: 'region_unknown', plants: [] };
+  }
   const site = { ...otherData, ecoregion };
   const nativePlants = listNativePlants(site);
   if (nativePlants.length === 0) return { plantCoverage: 'not_covered', plants: [] };
