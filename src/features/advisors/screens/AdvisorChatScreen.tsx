@@ -1,5 +1,5 @@
 import { FieldGate } from '@/components/FieldGate';
-import { IconTile, QueryBoundary, ScreenLayout, SkeletonRows } from '@/components/ui';
+import { IconTile, QueryBoundary, ScreenLayout } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { AGENT_LABELS, type Agent } from '@domain/advisors/agent';
@@ -7,6 +7,7 @@ import type { Field } from '@domain/fields/field';
 
 import { ADVISOR_PROFILES } from '../advisorProfiles';
 import { ChatComposer } from '../components/ChatComposer';
+import { ChatSkeleton } from '../components/ChatSkeleton';
 import { ChatTranscript } from '../components/ChatTranscript';
 import { useAdvisorChat } from '../hooks/useAdvisorChat';
 
@@ -34,7 +35,7 @@ function FieldChat({ field, agent }: { field: Field; agent: Agent }) {
       titleAccessory={<IconTile icon={icon} tone={tone} shape="circle" />}
       footer={<ChatComposer chat={chat} />}
     >
-      <QueryBoundary query={chat.messagesQuery} skeleton={<SkeletonRows rowCount={3} />}>
+      <QueryBoundary query={chat.messagesQuery} skeleton={<ChatSkeleton />}>
         {messages => <ChatTranscript field={field} agent={agent} messages={messages} chat={chat} />}
       </QueryBoundary>
     </ScreenLayout>
