@@ -1,13 +1,19 @@
+import { invokeCallable } from '@dev/functions/invokeCallable';
+import { requestConsultationContract } from '@domain/consultations/consultation';
+
 import { buildSnapshots, PARCELS } from '../fixtures/parcels';
 import { storeSnapshots } from '../support/storeFieldData';
 import { createTestField } from '../support/testFields';
-import { createTestUser, setPoints } from '../support/testUsers';
+import { createTestUser, setPoints, type TestUser } from '../support/testUsers';
+import { captureQueryStates } from './captureQueryStates';
 import { expect, test } from './fixtures';
 
 const MESSAGE_LABEL = 'What would you like help with?';
 
+let user: TestUser;
+
 test.beforeEach(async ({ app }) => {
-  const user = await createTestUser();
+  user = await createTestUser();
   const name = 'Low Meadow and the long wet hollow below the old apple barns';
   const field = await createTestField(user, { name });
   await storeSnapshots(field.id, buildSnapshots(PARCELS.creekRowCrops));
@@ -79,4 +85,16 @@ test('offers a retry when the field summary fails to load', async ({ app }) => {
   await app.network.clear();
   await app.pressButton('Retry');
   await app.expectText('What the ecologist will see');
+});
+
+test('loads the status of an open request', async ({ app }) => {
+  const input = { requestId: 'first', message: 'Where do I start?', field: null };
+  await invokeCallable(user, requestConsultationContract, input);
+  await app.expectText('See your open consultation');
+
+  await captureQueryStates(app, {
+    screenshotPrefix: 'consultation/status',
+    openScreen: () => app.pressButton('See your open consultation'),
+    loadedText: 'Sent to the ecologist',
+  });
 });

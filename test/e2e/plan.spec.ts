@@ -128,14 +128,15 @@ test('loads the missing plan of a shared field', async ({ app }) => {
   await app.saveScreenshot('plan/editor-no-plan');
 });
 
-test('reports an unknown region and a changed boundary', async ({ app }) => {
+test('explains a changed boundary and an empty plant list', async ({ app }) => {
   const user = await createTestUser();
   const { id: fieldId } = await createTestField(user);
   const landData = omitKinds(PARCELS.uplandRowCrops, ['ecoregion']);
-  await storePlan(fieldId, {
+  const plan = {
     ...buildTestPlan(landData, 'reforestation'),
     createdAtMs: Date.now(),
-  });
+  };
+  await storePlan(fieldId, plan);
   await invokeCallable(user, updateFieldContract, {
     fieldId,
     name: 'North Meadow and the long wet hollow below the old hay barns',
@@ -150,4 +151,8 @@ test('reports an unknown region and a changed boundary', async ({ app }) => {
   await app.saveScreenshot('plan/new-boundary-long-name', { includeSmall: true });
   await scrollToText(app, 'This field’s region was missing');
   await app.saveScreenshot('plan/region-unknown');
+
+  await storePlan(fieldId, { ...plan, plantCoverage: 'covered' });
+  await app.expectText('No plant in our list suits this site');
+  await app.saveScreenshot('plan/no-suitable-plant');
 });
