@@ -10,15 +10,15 @@ import { storeChatThread, storePlan, storeUnavailableSnapshots } from '../suppor
 import { createTestField } from '../support/testFields';
 import { createTestUser, createUniqueName, readUser } from '../support/testUsers';
 
-const TASK_TITLE = 'Take your “before” photos';
+const TASK_TITLE = 'Put panels on roofs and yards only';
 
-/** The field has no chart, no plant and one task, which keeps the rendered tree small. */
+/** The field has no chart, no plant and two tasks, which keeps the rendered tree small. */
 async function openFieldDetail() {
   const user = await createTestUser();
   const field = await createTestField(user);
   await Promise.all([
     storeUnavailableSnapshots(field.id),
-    storePlan(field.id, buildTestPlan({}, 'reforestation')),
+    storePlan(field.id, buildTestPlan({}, 'renewable_energy')),
     storeChatThread(field, 'soil_water', ['Is it dry?', 'It is dry.']),
   ]);
   const { device } = await renderApp({ user });
