@@ -1,7 +1,6 @@
-import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { SEED_USERS } from '@dev/seed/seedUsers';
-import { getUtcDay } from '@domain/time';
 
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { runWithFault } from '../support/fakeServices';
 import { storeChatThread, storeUnavailableSnapshots } from '../support/storeAdvice';
 import { createTestField } from '../support/testFields';
@@ -45,8 +44,7 @@ test('reads the sample chat and a citation', async ({ app }) => {
 
 test('retries a failed question and reaches the daily limit', async ({ app }) => {
   const { user } = await openNewField(app);
-  const counterPath = `rateLimits/chat_${getUtcDay(Date.now())}_${user.userId}`;
-  await createDevDependencies().firestore.doc(counterPath).set({ count: 49 });
+  await setQuotaUsage(user, 'chat', 49);
   await app.pressButton('Advisors');
   await app.pressButton(/^Entomologist/);
   await app.expectText('1 message left today');

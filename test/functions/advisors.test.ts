@@ -8,11 +8,11 @@ import type { CallableInput } from '@domain/callable';
 import { FIELD_ACCESS_REFUSALS } from '@domain/fields/field';
 import { MODEL_REFUSALS } from '@domain/model/model';
 import { COMMON_REFUSALS } from '@domain/refusal';
-import { getUtcDay } from '@domain/time';
 import { RefusalError } from '@functions/core/RefusalError';
 import type { ChatModel } from '@functions/providers/model/chatModel';
 
 import { buildSnapshots, PARCELS } from '../fixtures/parcels';
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { runWithModelServer } from '../support/modelServer';
 import { expectRefusal } from '../support/refusals';
 import { storeSnapshots } from '../support/storeFieldData';
@@ -55,10 +55,6 @@ function askQuestion(
 
 async function countMessages(): Promise<number> {
   return (await firestore.collection(`fields/${fieldId}/chatMessages`).get()).size;
-}
-
-async function setUsedCount({ userId }: TestUser, count: number): Promise<void> {
-  await firestore.doc(`rateLimits/chat_${getUtcDay(Date.now())}_${userId}`).set({ count });
 }
 
 test('the request of the production adapter contains the date of the drought snapshot', async () => {
@@ -113,7 +109,7 @@ test('the prompt contains earlier turns of only the same user and agent', async 
 });
 
 test('concurrent sends stop exactly at 50 messages', async () => {
-  await setUsedCount(owner, 46);
+  await setQuotaUsage(owner, 'chat', 46);
 
   const results = await Promise.allSettled(Array.from({ length: 10 }, () => askQuestion(owner)));
 
@@ -121,7 +117,7 @@ test('concurrent sends stop exactly at 50 messages', async () => {
 });
 
 test('message 51 of a day is refused', async () => {
-  await setUsedCount(owner, 50);
+  await setQuotaUsage(owner, 'chat', 50);
 
   await expectRefusal(askQuestion(owner), CHAT_REFUSALS.dailyLimit);
 });
