@@ -10,8 +10,9 @@ import { formatRegionalStatus } from '@domain/species/statusLabels';
 import type { ReportData } from '../readReport';
 import { drawEmptySection, drawSectionHeading, drawTextBlock, type Pdf } from './layout';
 import { drawPhotoPairs } from './photoSection';
+import { insertBreakOpportunities } from './printableText';
 import { drawTable, type TableColumn } from './table';
-import { insertBreakOpportunities, type Paragraph } from './text';
+import type { Paragraph } from './text';
 
 type Planting = Extract<JournalRecord, { speciesName: string }>;
 

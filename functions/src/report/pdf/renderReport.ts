@@ -6,10 +6,13 @@ import { drawJournalSections } from './journalSections';
 import { drawCredits, drawLandData } from './landDataSection';
 import { getContentWidth, PAGE_MARGIN, type Pdf } from './layout';
 import { drawPlan } from './planSection';
+import { UNSUPPORTED_TEXT_MARKER } from './printableText';
 import { drawScoreFactors } from './scoreSections';
-import { drawSingleLine, registerFonts } from './text';
+import { drawSingleLine, hasUnsupportedText, registerFonts } from './text';
 
 const PAGE_NUMBER_WIDTH = 90;
+const FOOTNOTE_HEIGHT = 12;
+const UNSUPPORTED_TEXT_FOOTNOTE = `${UNSUPPORTED_TEXT_MARKER} marks emoji or writing that this report can’t print. The full text is in the Wildacre app.`;
 
 function drawPageFooters(pdf: Pdf, title: string): void {
   const pageCount = pdf.bufferedPageRange().count;
@@ -21,6 +24,12 @@ function drawPageFooters(pdf: Pdf, title: string): void {
       ...box,
       align: 'right',
     });
+    if (hasUnsupportedText(pdf)) {
+      drawSingleLine(pdf, ['warning', UNSUPPORTED_TEXT_FOOTNOTE], {
+        ...box,
+        y: box.y - FOOTNOTE_HEIGHT,
+      });
+    }
   }
 }
 

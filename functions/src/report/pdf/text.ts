@@ -1,9 +1,9 @@
 import fontModules from '@assets/fonts.json';
 import { sumValues } from '@domain/math';
-import { singleLineTextSchema } from '@domain/text';
 
 import type { Pdf } from './layout';
 import { PALETTE } from './palette';
+import { toPrintableText, UNSUPPORTED_TEXT_MARKER } from './printableText';
 
 // Users' text is always set in Inter, which has the widest character coverage of the three families.
 const TEXT_STYLES = {
@@ -24,8 +24,7 @@ const TEXT_STYLES = {
 
 const LINE_GAP = 2;
 
-/** The fonts have no emoji, which would print as empty boxes. */
-const EMOJI_PATTERN = /\p{Extended_Pictographic}\uFE0F|\p{Emoji_Presentation}|\u200D/gu;
+const pagesWithMarker = new WeakSet<PDFKit.PDFPage>();
 
 export type Paragraph = [style: keyof typeof TEXT_STYLES, text: string];
 
@@ -42,17 +41,6 @@ export function registerFonts(pdf: Pdf): void {
   }
 }
 
-function toPrintableText(text: string): string {
-  return singleLineTextSchema.parse(
-    text.replace(EMOJI_PATTERN, '').trim().replace(/\n\s*/g, ' · '),
-  );
-}
-
-/** pdfkit splits an overlong word by trial layouts, which multiplies its time and memory. */
-export function insertBreakOpportunities(text: string): string {
-  return text.replace(/\S{20}(?=[^\s\p{Mark}])/gu, '$&\u200B');
-}
-
 function selectFont(pdf: Pdf, style: Paragraph[0]): Pdf {
   return pdf.font(TEXT_STYLES[style].font).fontSize(TEXT_STYLES[style].size);
 }
@@ -65,23 +53,31 @@ export function measureParagraphs(pdf: Pdf, paragraphs: Paragraph[], width: numb
   );
 }
 
+function drawText(
+  pdf: Pdf,
+  [style, text]: Paragraph,
+  { x, y, ...options }: TextBox & PDFKit.Mixins.TextOptions,
+): void {
+  const printableText = toPrintableText(text);
+  if (printableText.includes(UNSUPPORTED_TEXT_MARKER)) pagesWithMarker.add(pdf.page);
+  selectFont(pdf, style).fillColor(TEXT_STYLES[style].color).text(printableText, x, y, options);
+}
+
+/** Returns true when `UNSUPPORTED_TEXT_MARKER` was drawn on the current page. */
+export function hasUnsupportedText(pdf: Pdf): boolean {
+  return pagesWithMarker.has(pdf.page);
+}
+
 /** Stacks `paragraphs` in `box` without a page break, and leaves `pdf.y` below them. */
-export function drawParagraphs(pdf: Pdf, paragraphs: Paragraph[], { x, y, ...box }: TextBox): void {
-  pdf.y = y;
-  for (const [style, text] of paragraphs) {
-    selectFont(pdf, style)
-      .fillColor(TEXT_STYLES[style].color)
-      .text(toPrintableText(text), x, pdf.y, { ...box, height: Infinity, lineGap: LINE_GAP });
+export function drawParagraphs(pdf: Pdf, paragraphs: Paragraph[], box: TextBox): void {
+  pdf.y = box.y;
+  for (const paragraph of paragraphs) {
+    drawText(pdf, paragraph, { ...box, y: pdf.y, height: Infinity, lineGap: LINE_GAP });
   }
 }
 
 /** Ends the text with an ellipsis when it is wider than `box`. */
-export function drawSingleLine(
-  pdf: Pdf,
-  [style, text]: Paragraph,
-  { x, y, ...box }: TextBox,
-): void {
-  selectFont(pdf, style)
-    .fillColor(TEXT_STYLES[style].color)
-    .text(toPrintableText(text), x, y, { ...box, height: pdf.currentLineHeight(), ellipsis: true });
+export function drawSingleLine(pdf: Pdf, [style, text]: Paragraph, box: TextBox): void {
+  const height = selectFont(pdf, style).currentLineHeight();
+  drawText(pdf, [style, text], { ...box, height, ellipsis: true });
 }
