@@ -1,10 +1,14 @@
 import { formatCoordinates, getSpeciesName } from '../journal/labels';
+import { getSeriesId } from '../journal/photoPoint';
 import { isSighting, type JournalRecord, type Sighting } from '../journal/record';
 import { isAtRisk, type SpeciesSummary } from '../species/species';
 import { getDisplayName } from '../species/speciesNames';
 import { normalizeSearchText } from '../text';
 
-export type PhotoRecord = Extract<JournalRecord, { type: 'photo' }>;
+/** A photo entry, or a sighting that was one before it was identified. */
+export type PhotoRecord = Extract<JournalRecord, { type: 'photo' | 'sighting' }> & {
+  seriesId: string;
+};
 
 export interface RecordGroup<Item> {
   first: Item;
@@ -34,9 +38,13 @@ export function listSpeciesSeen(records: JournalRecord[]): RecordGroup<Sighting>
   );
 }
 
+function isPhotoRecord(record: JournalRecord): record is PhotoRecord {
+  return getSeriesId(record) !== null;
+}
+
 /** Returns each photo point with at least two photos in `records` (oldest first). */
 export function listPhotoPairs(records: JournalRecord[]): RecordGroup<PhotoRecord>[] {
-  const photos = records.filter(record => record.type === 'photo');
+  const photos = records.filter(isPhotoRecord);
   return groupRecords(photos, photo => photo.seriesId).filter(({ count }) => count > 1);
 }
 
@@ -45,8 +53,8 @@ function normalizeName(text: string): string {
 }
 
 /**
- * Returns a function that formats the coordinates of a record. It withholds them when the record
- * names an at-risk species among the sightings in `records` or in `nearbySpecies`.
+ * Returns a function that formats the coordinates of a record. It withholds them when the record,
+ * or another of its series, names an at-risk species of `nearbySpecies` or of a sighting in `records`.
  */
 export function createLocationFormatter(
   records: JournalRecord[],
@@ -60,10 +68,17 @@ export function createLocationFormatter(
     .flatMap(species => [species.scientificName, getDisplayName(species)]);
   const searchNames = [...new Set(atRiskNames)].map(normalizeName);
 
+  function hasAtRiskName(record: JournalRecord): boolean {
+    const searchText = normalizeName(`${getSpeciesName(record) ?? ''} ${record.text}`);
+    return searchNames.some(name => searchText.includes(name));
+  }
+  const withheldSeriesIds = new Set(
+    records.filter(isPhotoRecord).filter(hasAtRiskName).map(getSeriesId),
+  );
+
   return record => {
     if (!record.location) return 'No location';
-    const searchText = normalizeName(`${getSpeciesName(record) ?? ''} ${record.text}`);
-    return searchNames.some(name => searchText.includes(name))
+    return hasAtRiskName(record) || withheldSeriesIds.has(getSeriesId(record))
       ? 'Location withheld'
       : formatCoordinates(record.location.position);
   };

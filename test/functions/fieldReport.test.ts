@@ -1,12 +1,14 @@
+import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { uploadRecordPhoto } from '@dev/functions/saveRecords';
 import { renderScenePicture } from '@dev/samples/pictures';
 import { FIELD_ACCESS_REFUSALS, type Field } from '@domain/fields/field';
-import type { JournalRecord, RecordMedia } from '@domain/journal/record';
+import type { JournalRecord, RecordLocation, RecordMedia } from '@domain/journal/record';
 import { generatePlanContract } from '@domain/plan/contracts';
 import { COMMON_REFUSALS } from '@domain/refusal';
-import { createFieldReportContract } from '@domain/report/reportContract';
+import { createFieldReportContract, REPORT_REFUSALS } from '@domain/report/reportContract';
 import type { ReportPeriod } from '@domain/report/reportPeriod';
+import { getUtcDay } from '@domain/time';
 
 import { buildSnapshots, PARCELS } from '../fixtures/parcels';
 import {
@@ -24,7 +26,7 @@ import { createTestField } from '../support/testFields';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
 const ALL_TIME: ReportPeriod = { fromDate: null, toDate: '2026-12-31' };
-const MEGABYTE = 1024 * 1024;
+const BYTES_PER_MB = 1024 * 1024;
 
 let owner: TestUser;
 beforeAll(async () => {
@@ -66,12 +68,32 @@ test('refuses a period that ends before it starts', async () => {
   );
 });
 
-test('reports the area of an empty field and says what is missing', async () => {
-  const text = await extractPdfText(await createPdfOfRecords([]));
+test('refuses the 31st report of a UTC day', async () => {
+  const user = await createTestUser();
+  const counterPath = `rateLimits/reports_${getUtcDay(Date.now())}_${user.userId}`;
+  await createDevDependencies().firestore.doc(counterPath).set({ count: 30 });
 
-  expect(text).toContain('39.5 ac · 16.0 ha');
-  expect(text).toContain('No land data has been loaded');
-  expect(text).toContain('No plan has been made');
+  await expectRefusal(
+    createPdf(await createTestField(user), ALL_TIME, user),
+    REPORT_REFUSALS.dailyLimit,
+  );
+});
+
+describe('an empty field', () => {
+  let text: string;
+
+  beforeAll(async () => {
+    text = await extractPdfText(await createPdfOfRecords([]));
+  });
+
+  test('shows its area', () => {
+    expect(text).toContain('39.5 ac · 16.0 ha');
+  });
+
+  test.each(['No land data has been loaded', 'No plan has been made'])(
+    'shows the empty section "%s"',
+    expectedText => expect(text).toContain(expectedText),
+  );
 });
 
 describe('a field with land data, a plan and a journal', () => {
@@ -88,18 +110,23 @@ describe('a field with land data, a plan and a journal', () => {
       goal: 'regenerative_agriculture',
     });
     jpegBytes = await renderScenePicture('meadow');
+    const media = await uploadRecordPhoto(owner, jpegBytes);
+    const nestLocation: RecordLocation = { position: [-93.52011, 42.10022], accuracyMeters: 5 };
     await storeFieldRecords(field, [
       buildPlanting('Chêne pédonculé', { text: accentedNote.normalize('NFD') }),
+      buildPlanting('Konara コナラ', { text: 'Survived: 👎' }),
       buildPlanting('Plant A', { takenAt: '2025-04-30T23:59:00-05:00' }),
       buildPlanting('Plant B', { takenAt: '2025-05-01T00:00:00+03:00' }),
       buildPlanting('Plant C', { takenAt: '2026-07-31T23:59:59-05:00', type: 'cover_crop' }),
       buildPlanting('Plant D', { takenAt: '2026-08-01T00:00:00+03:00' }),
       buildSighting(RUSTY_PATCHED_BUMBLE_BEE, {
         text: 'Nest under the gate',
-        location: { position: [-93.52011, 42.10022], accuracyMeters: 5 },
+        location: nestLocation,
+        seriesId: 'nest',
       }),
+      buildSeriesPhoto('nest', media, { takenAt: '2025-06-01T10:00:00Z', location: nestLocation }),
       ...Array.from({ length: 260 }, () => buildSighting(AMERICAN_ROBIN)),
-      ...buildPhotoPair('gate', await uploadRecordPhoto(owner, jpegBytes)),
+      ...buildPhotoPair('gate', media),
       ...buildPhotoPair('pond', await uploadRecordPhoto(owner, jpegBytes.subarray(0, 30))),
     ]);
     pdfBase64 = await createPdf(field, { fromDate: '2025-05-01', toDate: '2026-07-31' });
@@ -125,6 +152,14 @@ describe('a field with land data, a plan and a journal', () => {
     expectedText => expect(text).toContain(expectedText),
   );
 
+  test('prints a marker for each run of unsupported characters', () => {
+    expect(text).toContain('Konara [?] Survived: [?]');
+  });
+
+  test('explains the marker only on the page that has one', () => {
+    expect(text.match(/\[\?\] marks emoji or writing/g)).toHaveLength(1);
+  });
+
   test('selects records by their local date, including both ends of the period', () => {
     expect(text.match(/Plant [A-D](?= )/g)).toEqual(['Plant B', 'Plant C']);
   });
@@ -145,15 +180,15 @@ describe('a field with land data, a plan and a journal', () => {
     );
   });
 
-  test('says that each truncated JPEG was left out', () => {
-    expect(text.match(/This photo couldn’t be read and was left out/g)).toHaveLength(2);
+  test('prints a notice for each of two truncated JPEGs and one missing object', () => {
+    expect(text.match(/This photo couldn’t be read and was left out/g)).toHaveLength(3);
   });
 });
 
-test('leaves out the photo pairs beyond 10 MB or beyond twelve, and says so', async () => {
+test('omits and counts the photo pairs that exceed 10 MB or twelve pairs', async () => {
   const largeMedia = await uploadRecordPhoto(
     owner,
-    Buffer.concat([await renderScenePicture('meadow')], 6 * MEGABYTE),
+    Buffer.concat([await renderScenePicture('meadow')], 6 * BYTES_PER_MB),
   );
   const newestPair = ['2026-08-01T10:00:00Z', '2026-09-01T10:00:00Z'].map(takenAt =>
     buildSeriesPhoto('large', largeMedia, { takenAt }),
@@ -164,6 +199,6 @@ test('leaves out the photo pairs beyond 10 MB or beyond twelve, and says so', as
 
   const pdfBase64 = await createPdfOfRecords([...newestPair, ...olderPairs.flat()]);
 
-  expect(pdfBase64.length).toBeLessThan(MEGABYTE);
+  expect(pdfBase64.length).toBeLessThan(BYTES_PER_MB);
   expect(await extractPdfText(pdfBase64)).toContain('2 photo pairs were left out');
 });

@@ -30,6 +30,23 @@ test('pairs the first and last photo of a series', () => {
   ]);
 });
 
+test('pairs a photo that was identified later with the rest of its series', () => {
+  const records = [
+    buildSeriesPhoto('gate', ABSENT_PHOTO),
+    buildSighting(AMERICAN_ROBIN, { seriesId: 'gate' }),
+  ];
+
+  expect(listPhotoPairs(records)).toMatchObject([
+    { first: { type: 'photo' }, last: { type: 'sighting' } },
+  ]);
+});
+
+test('makes no pair from sightings without a series', () => {
+  expect(listPhotoPairs([buildSighting(AMERICAN_ROBIN), buildSighting(AMERICAN_ROBIN)])).toEqual(
+    [],
+  );
+});
+
 test('makes no pair from photos of different series', () => {
   expect(
     listPhotoPairs([
@@ -55,6 +72,15 @@ describe('coordinates', () => {
     const photo = buildSeriesPhoto('nest', ABSENT_PHOTO, { text: 'Rusty-patched Bumblebee nest' });
 
     expect(formatLocation(photo)).toBe('Location withheld');
+  });
+
+  test('are withheld for each photo of a series in which one names an at-risk species', () => {
+    const firstPhoto = buildSeriesPhoto('nest', ABSENT_PHOTO, { text: 'Bare bank' });
+    const lastPhoto = buildSeriesPhoto('nest', ABSENT_PHOTO, { text: 'Bombus affinis nest' });
+
+    expect(createLocationFormatter([beeSighting, firstPhoto, lastPhoto], [])(firstPhoto)).toBe(
+      'Location withheld',
+    );
   });
 
   test('are withheld for a planting of a species that is recorded nearby as at risk', () => {

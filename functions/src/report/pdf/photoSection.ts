@@ -1,7 +1,8 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import * as logger from 'firebase-functions/logger';
 
 import { formatCount } from '@domain/format/numbers';
+import { getSpeciesName } from '@domain/journal/labels';
+import { formatPhotoInterval } from '@domain/journal/photoPoint';
 import { formatLocalDate } from '@domain/journal/zonedTime';
 import type { Frame } from '@domain/report/fitOutline';
 import { listPhotoPairs } from '@domain/report/journalEvidence';
@@ -59,7 +60,8 @@ function drawPair(pdf: Pdf, { before, after }: PhotoPair, title: string, report:
     const caption: Paragraph[] = [
       ['strong', `${photo === before ? 'Before' : 'After'} · ${formatLocalDate(record.takenAt)}`],
       ['caption', report.formatLocation(record)],
-      ['caption', record.text],
+      // The note of a sighting can locate an at-risk species.
+      ['caption', getSpeciesName(record) ?? record.text],
     ];
     return { photo, caption, column: getColumn(pdf, columnIndex, 2) };
   });
@@ -67,10 +69,10 @@ function drawPair(pdf: Pdf, { before, after }: PhotoPair, title: string, report:
     measureParagraphs(pdf, caption, column.width),
   );
   const height = PHOTO_HEIGHT + GUTTER / 2 + Math.max(...captionHeights);
-  const interval = formatDistanceStrict(before.record.takenAtMs, after.record.takenAtMs);
+  const interval = formatPhotoInterval(before.record.takenAtMs, after.record.takenAtMs);
 
   reserveHeight(pdf, PAIR_TITLE_HEIGHT + height);
-  drawTextBlock(pdf, [['subheading', `${title} · ${interval} apart`]]);
+  drawTextBlock(pdf, [['subheading', `${title} · ${interval}`]]);
   const top = pdf.y;
   for (const { photo, caption, column } of sides) {
     drawPhoto(pdf, photo, { ...column, y: top, height: PHOTO_HEIGHT });
