@@ -47,21 +47,34 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
     name: 'journal',
     payloadSchema: pendingMutationSchema,
     send: (deliveries, signal) =>
-      sendMutations(dependencies, deliveries.map(addMediaCleanup), signal),
+      sendMutations(
+        dependencies,
+        deliveries.map(delivery => addMediaCleanup(delivery, signal)),
+        signal,
+      ),
   });
 
+  function isFileInUse(recordId: string, mediaPath: string): boolean {
+    return outbox.getItem(recordId)?.payload.mediaPath === mediaPath;
+  }
+
   async function deleteUnusedFile(recordId: string, mediaPath: string | null | undefined) {
-    if (!mediaPath || outbox.getItem(recordId)?.payload.mediaPath === mediaPath) return;
+    if (!mediaPath || isFileInUse(recordId, mediaPath)) return;
     await files.deleteDocument(mediaPath).catch(crashReporter.captureError);
   }
 
-  function addMediaCleanup(delivery: Delivery<PendingMutation>): Delivery<PendingMutation> {
+  function addMediaCleanup(
+    delivery: Delivery<PendingMutation>,
+    signal: AbortSignal,
+  ): Delivery<PendingMutation> {
     const { recordId, content, mediaPath } = delivery.payload;
     const media = content?.media;
     if (!media || mediaPath === null) return delivery;
     return {
       ...delivery,
       async acknowledge() {
+        // Sign-out has cleared the photo cache, and the next session sends the mutation again.
+        if (signal.aborted) return;
         await onMediaSynced?.(media, files.getDocumentUri(mediaPath));
         await delivery.acknowledge();
         await deleteUnusedFile(recordId, mediaPath);
@@ -73,7 +86,7 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
     recordId: string,
     content: RecordContent | null,
     base: EditBase,
-    hasNewFile = false,
+    { hasNewFile = false } = {},
   ): Promise<void> {
     const mediaPath = content?.media ? getPendingMediaPath(userId, recordId, content.media) : null;
     const previousMediaPath = outbox.getItem(recordId)?.payload.mediaPath;
@@ -93,11 +106,20 @@ export function createJournalOutbox(dependencies: JournalOutboxDependencies) {
   async function saveRecord({ recordId, content, base = NEW_RECORD_BASE, mediaUri }: RecordSave) {
     requireMediaWithinLimit(content);
     const validContent = recordContentSchema.parse(content);
-    if (content.media && mediaUri) {
-      const path = getPendingMediaPath(userId, recordId, content.media);
-      await files.copyToDocuments(mediaUri, path).catch(throwStorageError);
+    if (!content.media || !mediaUri) return enqueueMutation(recordId, validContent, base);
+
+    const mediaPath = getPendingMediaPath(userId, recordId, content.media);
+    await outbox.load().catch(throwStorageError);
+    try {
+      // A failed copy would truncate the file that a pending mutation has yet to upload.
+      if (!isFileInUse(recordId, mediaPath)) {
+        await files.copyToDocuments(mediaUri, mediaPath).catch(throwStorageError);
+      }
+      await enqueueMutation(recordId, validContent, base, { hasNewFile: true });
+    } catch (error) {
+      await deleteUnusedFile(recordId, mediaPath);
+      throw error;
     }
-    await enqueueMutation(recordId, validContent, base, mediaUri !== undefined);
   }
 
   function deleteRecord(recordId: string): Promise<void> {

@@ -85,7 +85,7 @@ const listItemIds = (outbox: JournalOutbox) => outbox.getItems().map(({ id }) =>
 const listPendingFiles = () =>
   [...files.bytesByUri.keys()].filter(uri => uri.includes('pendingMedia'));
 
-test('confirms a save while the server never answers', async () => {
+test('confirms a save while the sync request never settles', async () => {
   syncJournal.mockReturnValue(new Promise(() => undefined));
   const outbox = startOutbox();
   await reconnect();
@@ -231,7 +231,7 @@ test('retries at once when the app returns to the foreground', async () => {
 test('keeps the records of a signed-out user and sends none for the next one', async () => {
   await saveNote(startOutbox(), 'note');
 
-  startOutbox({ userId: 'visitor' });
+  startOutbox({ userId: 'otherUser' });
   await reconnect();
 
   expect(syncJournal).not.toHaveBeenCalled();
@@ -253,6 +253,37 @@ test('does not confirm a photo that the disk cannot hold', async () => {
 
   expect(await savePhoto(outbox).catch(getUserMessage)).toMatch(/storage may be full/);
   expect(listItemIds(outbox)).toEqual([]);
+});
+
+test('deletes the copied file when its record cannot be stored', async () => {
+  storage.isFull = true;
+
+  await expect(savePhoto(startOutbox())).rejects.toThrow('disk is full');
+
+  expect(listPendingFiles()).toEqual([]);
+});
+
+test('does not overwrite the file of a pending record that is saved again', async () => {
+  await savePhoto(startOutbox());
+  const copyToDocuments = jest.spyOn(files, 'copyToDocuments');
+
+  await savePhoto(startOutbox());
+
+  expect(copyToDocuments).not.toHaveBeenCalled();
+});
+
+test('does not cache a photo whose response arrives after sign-out', async () => {
+  const onMediaSynced = jest.fn(() => Promise.resolve());
+  syncJournal.mockImplementation(input => {
+    stopOutbox?.();
+    return acceptUnlessConflicting(input);
+  });
+  await savePhoto(startOutbox({ onMediaSynced }));
+
+  await reconnect();
+
+  expect(syncJournal).toHaveBeenCalledTimes(1);
+  expect(onMediaSynced).not.toHaveBeenCalled();
 });
 
 test('refuses a file above 10 MB', async () => {
