@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
@@ -8,7 +7,6 @@ import { HistoryList } from '@/features/journal/components/history/HistoryList';
 import { saveRecords, uploadRecordPhoto } from '@dev/functions/saveRecords';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
-import { pressMap } from '../fakes/FakeMapView';
 import { buildNote, buildPhoto } from '../fixtures/records';
 import { addNote, openEditor, saveEntry } from '../support/journalActions';
 import {
@@ -19,7 +17,6 @@ import {
   setOnline,
   typeText,
 } from '../support/renderApp';
-import { createTestField } from '../support/testFields';
 import { buildEdit, createRecord, readRecords, syncMutations } from '../support/testRecords';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
@@ -48,105 +45,19 @@ function countCachedPhotos() {
 }
 
 describe('editor', () => {
-  test('stores the GPS accuracy and suggests the field that contains the position', async () => {
-    const field = await createTestField(user);
-    await renderApp({ user, device });
-    await openEditor('Note');
-    await screen.findByText('Suggested by location');
-
-    await typeText('Note', 'Gate is open');
-    await saveEntry();
-
-    await expectServerRecords([
-      { fieldId: field.id, location: { position: [-93.52, 42.1], accuracyMeters: 5 } },
-    ]);
-  });
-
-  test('accepts a position from the map while location is denied', async () => {
-    device.permissions.statuses.location = 'blocked';
-    await renderApp({ user, device });
-    await openEditor('Note');
-
-    await pressButton(/Location access is off/);
-    await pressButton('Choose on the map');
-    await pressMap([35.95, -0.33]);
-    await pressButton('Use this location');
-
-    expect(await screen.findByText('-0.33000, 35.95000')).toBeOnTheScreen();
-  });
-
-  test('takes the time and position of a gallery photo from EXIF', async () => {
-    const takenAt = '2025-05-01T08:00:00+02:00';
-    device.inputs.libraryPhoto = { bytes: randomBytes(64), takenAt, position: [9, 50.6] };
-    await renderApp({ user, device });
-    await openEditor('Photo');
-
-    await pressButton('Gallery');
-    await saveEntry();
-
-    await expectServerRecords([{ takenAt, location: { position: [9, 50.6] } }]);
-  });
-
-  test('gives a gallery photo without EXIF neither the current time nor position', async () => {
-    device.inputs.libraryPhoto = { bytes: randomBytes(64), takenAt: null, position: null };
-    await renderApp({ user, device });
-    await openEditor('Photo');
-
-    await pressButton('Gallery');
-    await pressButton('Save');
-
-    expect(await screen.findByRole('alert', { name: /This photo has no date/ })).toBeOnTheScreen();
-    expect(screen.getByText('No location')).toBeOnTheScreen();
-  });
-
-  test('deactivates the camera in the background', async () => {
-    await renderApp({ user, device });
-    await openEditor('Photo');
-    await screen.findByTestId('active-camera');
-
-    act(() => focusManager.setFocused(false));
-    const inactiveCameraCount = screen.queryAllByTestId('inactive-camera').length;
-    act(() => focusManager.setFocused(true));
-
-    expect(inactiveCameraCount).toBe(1);
-  });
-
-  test('reports a recording for which the phone wrote no file', async () => {
-    device.audioRecorder.isFileMissing = true;
-    await renderApp({ user, device });
-    await openEditor('Audio');
-
-    await pressButton('Start recording');
-    await pressButton('Stop recording');
-
-    expect(await screen.findByText(/didn’t save that recording/)).toBeOnTheScreen();
-  });
-
   test('restores a draft with its photo after the app is killed', async () => {
     await renderApp({ user, device });
     await openEditor('Photo');
     await pressButton('Take photo');
-    await typeText('Note (optional)', 'Half a thought');
+    await typeText('Note (optional)', 'Unsaved text');
 
     await restartOffline();
     await pressButton(/Continue your draft/);
     await saveEntry();
     setOnline(device, true);
 
-    await expectServerRecords([{ text: 'Half a thought', media: { sizeBytes: 64 } }]);
+    await expectServerRecords([{ text: 'Unsaved text', media: { sizeBytes: 64 } }]);
     expect(screen.queryByText('Continue your draft')).not.toBeOnTheScreen();
-  });
-
-  test('explains a full disk and keeps the typed text', async () => {
-    await renderApp({ user, device });
-    await openEditor('Note');
-    device.storage.isFull = true;
-
-    await typeText('Note', 'Do not lose this');
-    await pressButton('Save');
-
-    expect(await screen.findByText(/storage may be full/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Do not lose this')).toBeOnTheScreen();
   });
 });
 

@@ -2,25 +2,22 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useDevice } from '@/hooks/useDependencies';
-import { readValuesByPrefix } from '@/platform/storage';
-import { draftSchema, type Draft } from '@domain/journal/draft';
+import type { Draft } from '@domain/journal/draft';
 import type { RecordMedia } from '@domain/journal/record';
 
 import { getDraftMediaPath, getDraftPrefix } from '../services/localPaths';
+import { readDrafts } from '../services/readDrafts';
 import { throwStorageError } from '../services/storageError';
 
 const DRAFTS_QUERY_KEY = ['journal', 'drafts'];
 
 /** The drafts that are stored on this device. */
 export function useDrafts() {
-  const { storage } = useDevice();
+  const device = useDevice();
   const { userId } = useAccount();
   return useQuery({
     queryKey: DRAFTS_QUERY_KEY,
-    async queryFn() {
-      const values = await readValuesByPrefix(storage, getDraftPrefix(userId));
-      return values.map(value => draftSchema.parse(JSON.parse(value)));
-    },
+    queryFn: () => readDrafts(device, userId),
     networkMode: 'always',
     staleTime: Infinity,
   });
@@ -55,7 +52,7 @@ export function useDraftStore() {
     await files.deleteDocument(getDraftPrefix(userId) + recordId);
   }
 
-  /** Copies a temporary file to where it outlives the process. */
+  /** Copies a temporary file to the documents directory. */
   function storeDraftMedia(recordId: string, media: RecordMedia, uri: string): Promise<void> {
     return files
       .copyToDocuments(uri, getDraftMediaPath(userId, recordId, media))

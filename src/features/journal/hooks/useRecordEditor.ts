@@ -35,16 +35,29 @@ export function useRecordEditor(initialDraft: Draft, isRecording: boolean) {
 
   const persistDraft = useEffectEvent(() => {
     if (isClosedRef.current) return;
+    // A temporary file does not survive a restart.
+    const media = temporaryUri && draft.media ? (draft.original?.media ?? null) : draft.media;
+    const write = hasUnsavedWork
+      ? draftStore.writeDraft({ ...draft, media })
+      : draftStore.removeDraft(recordId);
     // The form keeps the values after a failed write, and Save reports a full disk.
-    (hasUnsavedWork ? draftStore.writeDraft(draft) : draftStore.removeDraft(recordId)).catch(
-      () => undefined,
-    );
+    write.catch(() => undefined);
   });
   useEffect(() => persistDraft(), [draft]);
 
+  function deleteDraft() {
+    draftStore.removeDraftWithMedia(recordId).catch(crashReporter.captureError);
+  }
+
+  // A draft without input can still have the file of a removed photo or recording.
+  const handleUnmount = useEffectEvent(() => {
+    if (!hasUnsavedWork) deleteDraft();
+  });
+  useEffect(() => () => handleUnmount(), []);
+
   function closeDraft() {
     isClosedRef.current = true;
-    draftStore.removeDraftWithMedia(recordId).catch(crashReporter.captureError);
+    deleteDraft();
   }
 
   const { allowLeaving } = useDiscardGuard({
