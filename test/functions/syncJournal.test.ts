@@ -6,7 +6,7 @@ import { saveRecords, uploadRecordPhoto } from '@dev/functions/saveRecords';
 import { getPendingEditBase } from '@domain/journal/revisions';
 import { syncJournalContract } from '@domain/journal/sync';
 import { COMMON_REFUSALS } from '@domain/refusal';
-import { findMedia } from '@functions/media/mediaObjects';
+import { deleteMedia, findMedia } from '@functions/media/mediaObjects';
 
 import { buildNote, buildPhoto } from '../fixtures/records';
 import { expectRefusal } from '../support/refusals';
@@ -95,10 +95,26 @@ test('deleting a record deletes its media', async () => {
   expect(await findMedia(createDevDependencies(), media.id)).toBeNull();
 });
 
+test('deletes a record whose media document is missing', async () => {
+  const media = await uploadRecordPhoto(user, randomBytes(64));
+  const record = await createRecord(user, buildPhoto({ media }));
+  await deleteMedia(createDevDependencies(), media.id);
+
+  await syncMutations(user, buildEdit(record, null));
+
+  expect(await readRecords(user)).toEqual([]);
+});
+
+test('stores an unpaired surrogate as a replacement character', async () => {
+  await createRecord(user, buildNote({ text: 'Seedlings \ud83c' }));
+
+  expect(await readRecords(user)).toMatchObject([{ text: 'Seedlings \ufffd' }]);
+});
+
 test.each([
   ['edit', { text: 'Changed' }],
   ['delete', null],
-])('another user can neither %s a record nor learn its content', async (_action, changes) => {
+])('another user can neither %s a record nor read its content', async (_action, changes) => {
   const record = await createRecord(user, buildNote());
 
   const { results } = await syncMutations(await createTestUser(), buildEdit(record, changes));
@@ -145,6 +161,12 @@ test('refuses a note of more than 10,000 characters', async () => {
   const creation = buildCreation(buildNote({ text: 'a'.repeat(10_001) }));
 
   await expectRefusal(syncMutations(user, creation), COMMON_REFUSALS.invalidInput);
+});
+
+test('refuses a batch of more than 100 mutations', async () => {
+  const creations = Array.from({ length: 101 }, () => buildCreation(buildNote()));
+
+  await expectRefusal(syncMutations(user, ...creations), COMMON_REFUSALS.invalidInput);
 });
 
 test('caps journal points at 10 a day and stores every entry', async () => {

@@ -9,7 +9,7 @@ import type { AccountContext } from '../core/context';
 import { RefusalError } from '../core/RefusalError';
 import { planDexUpdate, writeDexUpdate } from '../dex/dexUpdate';
 import { findMemberField } from '../fields/fieldAccess';
-import { attachMedia, deleteMedia } from '../media/mediaObjects';
+import { attachMedia, deleteMedia, findMedia } from '../media/mediaObjects';
 import { grantReward } from '../points/grantReward';
 import { planRecordChange, type RecordChange, type SyncBatch } from './planRecordChange';
 import { getRecordReference, getTombstoneReference, readStoredStates } from './recordStore';
@@ -54,10 +54,19 @@ async function planChanges(
   return { changes, results };
 }
 
-function listRemovedMediaIds(changes: RecordChange[]): string[] {
-  return changes.flatMap(({ previous, next }) =>
+/** Omits an id without a document, whose update would fail the whole transaction. */
+async function readRemovedMediaIds(
+  transaction: Transaction,
+  context: AccountContext,
+  changes: RecordChange[],
+): Promise<string[]> {
+  const mediaIds = changes.flatMap(({ previous, next }) =>
     previous?.media && previous.media.id !== next?.media?.id ? [previous.media.id] : [],
   );
+  const storedMedia = await Promise.all(
+    mediaIds.map(mediaId => findMedia(context, mediaId, transaction)),
+  );
+  return storedMedia.flatMap(media => media?.id ?? []);
 }
 
 function writeRecordChange(
@@ -82,6 +91,7 @@ async function applyMutations(
   mutations: RecordMutation[],
 ) {
   const { changes, results } = await planChanges(transaction, context, mutations);
+  const removedMediaIds = await readRemovedMediaIds(transaction, context, changes);
   const dexUpdate = await planDexUpdate(transaction, context, changes);
   const reward = await grantReward(transaction, context, {
     awards: changes.flatMap(change => change.awards),
@@ -90,7 +100,6 @@ async function applyMutations(
 
   for (const change of changes) writeRecordChange(transaction, context, change);
   if (dexUpdate) writeDexUpdate(transaction, context, dexUpdate);
-  const removedMediaIds = listRemovedMediaIds(changes);
   for (const mediaId of removedMediaIds) {
     transaction.update(context.firestore.doc(`media/${mediaId}`), { attachment: null });
   }
