@@ -14,17 +14,19 @@ import { COMMON_REFUSALS } from '@domain/refusal';
 import { readMediaBytes, requireUploadedMedia } from '@functions/media/mediaObjects';
 import { deleteExpiredMedia } from '@functions/media/unattachedMedia';
 
+import { buildPhoto } from '../fixtures/records';
 import { expectRefusal } from '../support/refusals';
+import { createRecord } from '../support/testRecords';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
 const CONTENT = 'jpeg-bytes';
 const dependencies = createDevDependencies();
 
 let owner: TestUser;
-let stranger: TestUser;
+let otherUser: TestUser;
 
 beforeAll(async () => {
-  [owner, stranger] = await Promise.all([createTestUser(), createTestUser()]);
+  [owner, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
 });
 
 const uploadPhoto = () => uploadMedia(owner, Buffer.from(CONTENT), 'image/jpeg');
@@ -90,17 +92,24 @@ test('refuses a file above 10 MB', async () => {
   await expectRefusal(createUploader(MAX_MEDIA_BYTES + 1), COMMON_REFUSALS.invalidInput);
 });
 
-test('gives another user no URL', async () => {
+test('refuses a recording above 10 minutes', async () => {
+  await expectRefusal(
+    uploadMedia(owner, Buffer.from(CONTENT), 'audio/mp4', 600_001),
+    COMMON_REFUSALS.invalidInput,
+  );
+});
+
+test('returns no URL to another user', async () => {
   const { id } = await uploadPhoto();
 
-  expect(await getUrl(stranger, id)).toBeUndefined();
+  expect(await getUrl(otherUser, id)).toBeUndefined();
 });
 
 test('refuses deletion by another user', async () => {
   const { id } = await uploadPhoto();
 
   await expectRefusal(
-    invokeCallable(stranger, deleteMediaContract, { mediaId: id }),
+    invokeCallable(otherUser, deleteMediaContract, { mediaId: id }),
     MEDIA_REFUSALS.accessDenied,
   );
 });
@@ -112,4 +121,19 @@ test('deletes an unattached upload once it has expired', async () => {
   await deleteExpiredMedia(dependencies);
 
   expect(await getUrl(owner, id)).toBeUndefined();
+});
+
+test('keeps an expired upload that a record attaches after the expiry query', async () => {
+  const file = await uploadPhoto();
+  await dependencies.firestore.doc(`media/${file.id}`).update({ createdAtMs: 0 });
+
+  await deleteExpiredMedia({
+    ...dependencies,
+    async loadBucket() {
+      await createRecord(owner, buildPhoto({ media: { ...file, waveform: [] } }));
+      return dependencies.loadBucket();
+    },
+  });
+
+  expect(await getUrl(owner, file.id)).toBeDefined();
 });

@@ -3,10 +3,21 @@ import { DAY_MS } from '@domain/time';
 
 import type { AccountContext, FunctionDependencies } from '../core/context';
 import { RefusalError } from '../core/RefusalError';
-import { deleteMedia, findMedia } from './mediaObjects';
+import { findMedia } from './mediaObjects';
 
 const UNATTACHED_MEDIA_LIFETIME_MS = 7 * DAY_MS;
 const DELETION_BATCH_SIZE = 200;
+
+/** Reads the attachment again under a lock, because a concurrent sync can attach the media. */
+async function deleteUnlessAttached(context: FunctionDependencies, mediaId: string): Promise<void> {
+  const bucket = await context.loadBucket();
+  await context.firestore.runTransaction(async transaction => {
+    const media = await findMedia(context, mediaId, transaction);
+    if (!media || media.attachment) return;
+    await bucket.file(media.objectKey).delete({ ignoreNotFound: true });
+    transaction.delete(context.firestore.doc(`media/${mediaId}`));
+  });
+}
 
 export async function deleteUnattachedMedia(
   context: AccountContext,
@@ -20,7 +31,7 @@ export async function deleteUnattachedMedia(
   if (media.attachment) {
     throw new RefusalError(MEDIA_REFUSALS.alreadyAttached, `media/${mediaId} is attached`);
   }
-  await deleteMedia(context, mediaId);
+  await deleteUnlessAttached(context, mediaId);
   return null;
 }
 
@@ -32,5 +43,5 @@ export async function deleteExpiredMedia(context: FunctionDependencies): Promise
     .where('createdAtMs', '<', context.getNowMs() - UNATTACHED_MEDIA_LIFETIME_MS)
     .limit(DELETION_BATCH_SIZE)
     .get();
-  await Promise.all(expiredMedia.docs.map(document => deleteMedia(context, document.id)));
+  await Promise.all(expiredMedia.docs.map(document => deleteUnlessAttached(context, document.id)));
 }
