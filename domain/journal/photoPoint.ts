@@ -8,29 +8,36 @@ import { clamp } from '../math';
 import { DAY_MS } from '../time';
 import type { RecordContent } from './record';
 
-const MIN_SPOT_RADIUS_METERS = 5;
-const MAX_SPOT_RADIUS_METERS = 15;
+const MIN_TARGET_RADIUS_METERS = 5;
+const MAX_TARGET_RADIUS_METERS = 15;
 
 export function getSeriesId(record: RecordContent): string | null {
   return 'seriesId' in record ? (record.seriesId ?? null) : null;
 }
 
-/** A located photo entry, which can be repeated from the same spot. */
+/** A located photo entry, which can be repeated from the same position. */
 export function isPhotoPoint(record: RecordContent): boolean {
   return getSeriesId(record) !== null && record.location !== null;
 }
 
-/** Describes the way from a GPS `fix` to `spot`. Within the fix's accuracy, the user has arrived. */
-export function describeWayToSpot(
+/** Describes the distance and bearing from `fix` to `target`, unless `fix` is within its accuracy. */
+export function describeDirection(
   fix: { position: Position; accuracyMeters: number },
-  spot: Position,
+  target: Position,
   unitSystem: UnitSystem,
-): { isAtSpot: boolean; label: string } {
-  const distanceMeters = computeDistanceMeters(fix.position, spot);
-  const radiusMeters = clamp(fix.accuracyMeters, MIN_SPOT_RADIUS_METERS, MAX_SPOT_RADIUS_METERS);
-  if (distanceMeters <= radiusMeters) return { isAtSpot: true, label: 'You’re at the spot' };
-  const direction = formatCompassDirection(bearing(fix.position, spot));
-  return { isAtSpot: false, label: `Go ${formatLength(distanceMeters, unitSystem)} ${direction}` };
+): { isAtTarget: boolean; label: string } {
+  const distanceMeters = computeDistanceMeters(fix.position, target);
+  const radiusMeters = clamp(
+    fix.accuracyMeters,
+    MIN_TARGET_RADIUS_METERS,
+    MAX_TARGET_RADIUS_METERS,
+  );
+  if (distanceMeters <= radiusMeters) return { isAtTarget: true, label: 'You’re at the spot' };
+  const direction = formatCompassDirection(bearing(fix.position, target));
+  return {
+    isAtTarget: false,
+    label: `Go ${formatLength(distanceMeters, unitSystem)} ${direction}`,
+  };
 }
 
 export function formatPhotoInterval(earlierMs: number, laterMs: number): string {

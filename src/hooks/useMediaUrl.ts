@@ -19,10 +19,20 @@ export function getMediaUrlQueryOptions(mediaStore: MediaStore, mediaId: string 
   });
 }
 
-/** Returns the address of `locator`, or undefined while it is loading or unavailable. */
-export function useMediaUrl(locator: MediaLocator | null): string | undefined {
+/** Resolves `locator` to a URI, which is undefined while it is loading or unavailable. */
+export function useMediaUrlQuery(locator: MediaLocator | null) {
   const { mediaStore } = useDependencies();
   const mediaId = locator && 'mediaId' in locator ? locator.mediaId : null;
-  const { data: signedUrl } = useQuery(getMediaUrlQueryOptions(mediaStore, mediaId));
-  return locator && 'uri' in locator ? locator.uri : signedUrl;
+  const { data, isError, refetch } = useQuery(getMediaUrlQueryOptions(mediaStore, mediaId));
+  return {
+    uri: locator && 'uri' in locator ? locator.uri : data,
+    isError,
+    refetch: () => {
+      if (mediaId !== null) void refetch();
+    },
+  };
+}
+
+export function useMediaUrl(locator: MediaLocator | null): string | undefined {
+  return useMediaUrlQuery(locator).uri;
 }

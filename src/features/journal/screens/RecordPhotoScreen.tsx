@@ -1,49 +1,69 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { CaptureLayout } from '@/components/capture/CaptureLayout';
-import { AppText, Column } from '@/components/ui';
+import { ActionButton, AppText, Column } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMediaUrl } from '@/hooks/useMediaUrl';
+import { useMediaUrlQuery } from '@/hooks/useMediaUrl';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { summarizeRecord } from '@domain/journal/labels';
 
 import { RecordGate } from '../components/RecordGate';
-import { useRecordMediaLocator } from '../hooks/useRecordMediaLocator';
+import { useCachedLocator } from '../hooks/useCachedLocator';
 import type { JournalItem } from '../services/journalItems';
 
-function UncroppedPhoto({ item }: { item: JournalItem }) {
-  const uri = useMediaUrl(useRecordMediaLocator(item));
+function PhotoStatus({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () => void }) {
   const isOnline = useIsOnline();
-  if (uri === undefined) {
-    return (
-      <Column flex={1} align="center" justify="center">
-        <AppText color="textOnDark">
-          {isOnline ? 'Loading the photo…' : 'Reconnect to see this photo.'}
-        </AppText>
-      </Column>
-    );
-  }
+  const onlineMessage = hasFailed ? 'This photo couldn’t be loaded.' : 'Loading the photo…';
   return (
-    <Image
-      source={{ uri }}
-      aria-label={summarizeRecord(item.record).title}
-      resizeMode="contain"
-      style={StyleSheet.absoluteFill}
-    />
+    <Column flex={1} align="center" justify="center" gap="md">
+      <AppText variant="body" color="textOnDark">
+        {isOnline ? onlineMessage : 'Reconnect to see this photo.'}
+      </AppText>
+      {isOnline && hasFailed && (
+        <ActionButton label="Retry" variant="tint" icon={RefreshCw} onPress={onRetry} />
+      )}
+    </Column>
+  );
+}
+
+function PhotoViewer({ item, onClose }: { item: JournalItem; onClose: () => void }) {
+  const { uri, isError, refetch } = useMediaUrlQuery(useCachedLocator(item.mediaLocator));
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const isImageShown = uri !== undefined && uri !== failedUri;
+
+  function handleRetry() {
+    setFailedUri(null);
+    refetch();
+  }
+
+  return (
+    <CaptureLayout
+      background={
+        isImageShown && (
+          <Image
+            source={{ uri }}
+            aria-label={summarizeRecord(item.record).title}
+            resizeMode="contain"
+            onError={() => setFailedUri(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      {!isImageShown && (
+        <PhotoStatus hasFailed={isError || uri === failedUri} onRetry={handleRetry} />
+      )}
+    </CaptureLayout>
   );
 }
 
 export function RecordPhotoScreen({ route, navigation }: RootStackScreenProps<'JournalPhoto'>) {
   return (
     <RecordGate recordId={route.params.recordId}>
-      {item => (
-        <CaptureLayout
-          background={<UncroppedPhoto item={item} />}
-          onClose={() => navigation.goBack()}
-        >
-          {null}
-        </CaptureLayout>
-      )}
+      {item => <PhotoViewer item={item} onClose={() => navigation.goBack()} />}
     </RecordGate>
   );
 }

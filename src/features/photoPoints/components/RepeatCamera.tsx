@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CameraViewfinder } from '@/components/capture/CameraViewfinder';
 import { Column, SegmentedControl, Tag } from '@/components/ui';
 import { RecordPhoto } from '@/features/journal/components/RecordPhoto';
-import { useRecordMediaLocator } from '@/features/journal/hooks/useRecordMediaLocator';
+import { useCachedLocator } from '@/features/journal/hooks/useCachedLocator';
 import type { JournalItem } from '@/features/journal/services/journalItems';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDeviceLocation } from '@/hooks/useDeviceLocation';
@@ -12,7 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatLocalDate } from '@domain/journal/zonedTime';
 
 import { useRepeatDraft } from '../hooks/useRepeatDraft';
-import { SpotGuide } from './SpotGuide';
+import { DirectionTag } from './DirectionTag';
 
 const OVERLAY_OPACITIES = { off: 0, faint: 0.4, strong: 0.7 };
 const OVERLAY_OPTIONS = [
@@ -21,12 +21,12 @@ const OVERLAY_OPTIONS = [
   { value: 'strong', label: 'Strong' },
 ] as const;
 
-/** The camera with the photo of `item` laid over it, and the way to where that was taken. */
+/** The camera, with the photo of `item` as an overlay and the direction to its position. */
 export function RepeatCamera({ item }: { item: JournalItem }) {
   const { record } = item;
   const navigation = useAppNavigation();
   const location = useDeviceLocation();
-  const locator = useRecordMediaLocator(item);
+  const locator = useCachedLocator(item.mediaLocator);
   const openRepeatDraft = useRepeatDraft(record);
   const [overlayLevel, setOverlayLevel] = useState<keyof typeof OVERLAY_OPACITIES>('faint');
   const hasOverlay = useIsOnline() || (locator !== null && 'uri' in locator);
@@ -35,7 +35,9 @@ export function RepeatCamera({ item }: { item: JournalItem }) {
   return (
     <CameraViewfinder
       rationale="Wildacre needs the camera to repeat this photo."
-      header={record.location && <SpotGuide location={location} spot={record.location.position} />}
+      header={
+        record.location && <DirectionTag location={location} target={record.location.position} />
+      }
       overlay={
         hasOverlay && (
           <RecordPhoto

@@ -8,7 +8,7 @@ import type { DeviceLocation } from '@/hooks/useDeviceLocation';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { spacing } from '@/theme';
 import type { Position } from '@domain/geo/position';
-import { describeWayToSpot } from '@domain/journal/photoPoint';
+import { describeDirection } from '@domain/journal/photoPoint';
 
 const LABELS_WITHOUT_FIX = {
   locating: 'Finding your location…',
@@ -16,7 +16,7 @@ const LABELS_WITHOUT_FIX = {
   unavailable: 'No GPS signal here',
 };
 
-export function SpotGuide({ location, spot }: { location: DeviceLocation; spot: Position }) {
+export function DirectionTag({ location, target }: { location: DeviceLocation; target: Position }) {
   const unitSystem = useUnitSystem();
   if (location.status !== 'located') {
     return (
@@ -28,12 +28,12 @@ export function SpotGuide({ location, spot }: { location: DeviceLocation; spot: 
       />
     );
   }
-  const { isAtSpot, label } = describeWayToSpot(location.fix, spot, unitSystem);
+  const { isAtTarget, label } = describeDirection(location.fix, target, unitSystem);
   return (
     <Tag
       label={label}
-      icon={isAtSpot ? CircleCheck : Footprints}
-      tone={isAtSpot ? 'green' : 'light'}
+      icon={isAtTarget ? CircleCheck : Footprints}
+      tone={isAtTarget ? 'green' : 'light'}
       style={styles.tag}
     />
   );
