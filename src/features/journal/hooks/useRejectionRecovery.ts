@@ -9,7 +9,7 @@ import { buildRecoveredEntry } from '@domain/journal/recovery';
 import type { JournalItem } from '../services/journalItems';
 import { useJournalOutbox } from './useJournalOutbox';
 
-/** The two ways out of a rejection. `conflictingItem` is the version from the other device, if any. */
+/** Keeps or discards a rejected change. `conflictingItem` is the server's version in a conflict. */
 export function useRejectionRecovery(
   { record, mediaLocator }: JournalItem,
   conflictingItem: JournalItem | null,
@@ -37,13 +37,19 @@ export function useRejectionRecovery(
     onError: showErrorToast,
   });
 
+  function handleDiscardConfirmed() {
+    // Without another version, the screen has no record left to show.
+    if (!conflictingItem) navigation.goBack();
+    outbox.discardChange(record.id).catch(showErrorToast);
+  }
+
   function discardChange() {
     confirm({
       title: 'Discard this version?',
       message: 'It exists only on this phone, so it can’t be brought back.',
       confirmLabel: 'Discard',
       isDestructive: true,
-      onConfirm: () => void outbox.discardChange(record.id).catch(showErrorToast),
+      onConfirm: handleDiscardConfirmed,
     });
   }
 

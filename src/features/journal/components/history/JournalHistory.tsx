@@ -34,16 +34,19 @@ export function JournalHistory({ field, selection, ...handlers }: JournalHistory
     // The key returns the list to its top when the filter changes.
     return <HistoryList key={JSON.stringify(filter)} history={history} isAuthorShown={isShared} />;
   }
-  if (!data && isOnline) {
-    return error ? <ErrorPanel error={error} onRetry={() => void refetch()} /> : <SkeletonRows />;
-  }
+  const isUnloaded = !data && isOnline;
+  if (isUnloaded && !error) return <SkeletonRows />;
 
   const isFiltered = Object.values(selection).some(value => value !== undefined);
   const loadedReason = isFiltered ? 'filtered' : 'no_entries';
   return (
     <ScreenScroll>
       <HistoryNotices history={history} />
-      <EmptyHistory reason={data ? loadedReason : 'unavailable'} {...handlers} />
+      {isUnloaded ? (
+        <ErrorPanel error={error} onRetry={() => void refetch()} />
+      ) : (
+        <EmptyHistory reason={data ? loadedReason : 'unavailable'} {...handlers} />
+      )}
     </ScreenScroll>
   );
 }
