@@ -3,7 +3,14 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
 import { FieldGate } from '@/components/FieldGate';
-import { ActionButton, ErrorNotice, Notice, ScreenLayout, ScreenScroll } from '@/components/ui';
+import {
+  ActionButton,
+  AppText,
+  ErrorNotice,
+  Notice,
+  ScreenLayout,
+  ScreenScroll,
+} from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootStackScreenProps } from '@/navigation/types';
 import type { Field } from '@domain/fields/field';
@@ -12,6 +19,7 @@ import { toLocalDate, type ReportPeriod } from '@domain/report/reportPeriod';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { ReportContents } from '../components/ReportContents';
 import { ReportIntroduction } from '../components/ReportIntroduction';
+import { UnsyncedNotice } from '../components/UnsyncedNotice';
 import { useShareReport } from '../hooks/useShareReport';
 
 export function FieldReportScreen({ route }: RootStackScreenProps<'FieldReport'>) {
@@ -54,9 +62,13 @@ function FieldReport({ field }: { field: Field }) {
       }
     >
       <ScreenScroll>
+        <UnsyncedNotice fieldId={field.id} />
         <ReportIntroduction field={field} />
         <PeriodPicker period={period} onChange={setPeriod} />
         <ReportContents />
+        <AppText variant="caption" color="textMuted">
+          Reports print Latin, Greek and Cyrillic letters. Emoji and other writing appear as [?].
+        </AppText>
       </ScreenScroll>
     </ScreenLayout>
   );
