@@ -9,11 +9,11 @@ import { SAMPLE_ENTRIES, type SampleEntry } from './sampleEntries';
 import { getSampleTime } from './sampleTime';
 import { SEED_USERS, type SeedUser } from './seedUsers';
 
-function buildCommonContent({ ageDays, time, text, place }: SampleEntry) {
+function buildCommonContent({ ageDays, time, text, offset }: SampleEntry) {
   const takenAt = getSampleTime(ageDays, time);
-  if (!place) return { takenAt, text, fieldId: null, location: null };
+  if (!offset) return { takenAt, text, fieldId: null, location: null };
 
-  const [field, x, y] = place;
+  const [field, x, y] = offset;
   const position = createLocalProjection(field.center).toPosition({ x, y });
   return { takenAt, text, fieldId: field.id, location: { position, accuracyMeters: 4 } };
 }

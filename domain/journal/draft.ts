@@ -21,7 +21,7 @@ import { toZonedTime, zonedTimeSchema } from './zonedTime';
 
 const TARGET_ACCURACY_METERS = 10;
 
-/** After this long the user may have left the place of the entry. */
+/** A later fix may no longer be at the position of the entry. */
 const MAX_LOCATING_DURATION_MS = 2 * MINUTE_MS;
 
 /** The editor's values. Unlike a record, a draft can be incomplete or past a limit. */
@@ -149,7 +149,7 @@ export function hasUnsavedInput(draft: Draft): boolean {
   return serializeEditableValues(draft) !== serializeEditableValues(unchangedDraft);
 }
 
-/** Returns the changes that a GPS `fix` makes: the most accurate one wins, until it is good enough. */
+/** Returns the changes for a GPS fix. The most accurate one is kept, until `TARGET_ACCURACY_METERS`. */
 export function applyLocationFix(
   { location, locatingSinceMs }: Pick<Draft, 'location' | 'locatingSinceMs'>,
   {

@@ -2,7 +2,7 @@ const GROUPED_WITH_COMMAS_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const GROUPED_WITH_PERIODS_PATTERN = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
 
 /**
- * Parses a number as people type it: "1,200", "1 200", "2.5" or "2,5". Returns NaN for other text.
+ * Parses a number in any of the common notations: "1,200", "1 200", "2.5" or "2,5". Returns NaN for other text.
  * "1.200" is 1200 when `isCount`, and 1.2 otherwise.
  */
 export function parseAmount(text: string, isCount: boolean): number {

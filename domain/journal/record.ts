@@ -104,10 +104,10 @@ export const recordContentSchema = z.discriminatedUnion('type', [
 ]);
 export type RecordContent = z.infer<typeof recordContentSchema>;
 
-/** What the server remembers of a record, also after its deletion. */
+/** The version of a record, which its tombstone retains. */
 export const recordVersionSchema = z.object({
   revision: z.number(),
-  /** The latest applied mutations, oldest first. They make a retry recognizable. */
+  /** The latest applied mutations, oldest first. They identify a retried request. */
   mutationIds: z.array(z.string()),
 });
 export type RecordVersion = z.infer<typeof recordVersionSchema>;

@@ -2,7 +2,7 @@ import { getSpeciesName } from './labels';
 import { isPhoto, type EntryContent, type RecordContent, type RecordMedia } from './record';
 
 /**
- * Returns a new entry that keeps what it can of rejected `content`. `media` is null when the file is
+ * Returns a new entry built from the rejected `content`. `media` is null when the file is
  * not on this device. A sighting becomes a plain entry, which can be identified again.
  */
 export function buildRecoveredEntry(

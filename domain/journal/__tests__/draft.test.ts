@@ -44,6 +44,7 @@ describe('completeDraftSchema', () => {
     ['Enter the species or seed mix.', { speciesName: '  ' }],
     ['Enter a whole number of plants.', { speciesName: 'Oak', amountText: '2.5' }],
     ['Enter a number above zero, such as 24 or 2.5.', { speciesName: 'Oak', amountText: 'many' }],
+    ['Enter at most 10,000,000.', { speciesName: 'Oak', amountText: '10000001' }],
     ['Write a few words first.', { type: 'note', text: '\n' }],
     [
       'Use at most 10,000 characters. This note has 10,001.',
@@ -72,15 +73,18 @@ test('buildDraftContent normalizes typed input', () => {
 });
 
 describe('hasUnsavedInput', () => {
+  const editDraft = createEditDraft('record', buildNote(), NEW_RECORD_BASE, 'imperial');
+
   test('ignores the automatic position of a new entry', () => {
     expect(hasUnsavedInput(buildDraft({ location: buildNote().location }))).toBe(false);
   });
 
-  test('detects a changed date of an existing entry', () => {
-    const draft = createEditDraft('record', buildNote(), NEW_RECORD_BASE, 'imperial');
+  test('is false for an unchanged existing entry', () => {
+    expect(hasUnsavedInput(editDraft)).toBe(false);
+  });
 
-    expect(hasUnsavedInput(draft)).toBe(false);
-    expect(hasUnsavedInput({ ...draft, takenAt: '2026-01-01T08:00:00Z' })).toBe(true);
+  test('detects a changed date of an existing entry', () => {
+    expect(hasUnsavedInput({ ...editDraft, takenAt: '2026-01-01T08:00:00Z' })).toBe(true);
   });
 });
 

@@ -30,7 +30,7 @@ test.each([
   ['2026-07-16', 'Yesterday'],
   ['2026-01-05', '5 January'],
   ['2025-07-17', '17 July 2025'],
-])('heads %s with "%s"', (localDate, expectedTitle) => {
+])('formats the heading of %s as "%s"', (localDate, expectedTitle) => {
   expect(formatDayHeading(localDate, new Date(2026, 6, 17, 0, 5).getTime()).title).toBe(
     expectedTitle,
   );

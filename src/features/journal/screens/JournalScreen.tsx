@@ -18,8 +18,8 @@ export function JournalScreen() {
   const [chosenSelection, setSelection] = useState<HistorySelection>({});
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const field = useField(chosenSelection.fieldId);
-  const isFieldGone = Boolean(chosenSelection.fieldId) && !field;
-  const selection = isFieldGone ? { ...chosenSelection, fieldId: undefined } : chosenSelection;
+  const isFieldMissing = Boolean(chosenSelection.fieldId) && !field;
+  const selection = isFieldMissing ? { ...chosenSelection, fieldId: undefined } : chosenSelection;
   const openAddSheet = () => setIsAddSheetOpen(true);
 
   return (

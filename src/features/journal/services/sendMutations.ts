@@ -52,7 +52,7 @@ async function syncBatch(dependencies: SyncDependencies, batch: MutationDelivery
   }
 }
 
-/** Sends text before media, because a weak signal may carry only the former. */
+/** Sends text before media, because uploads can time out on a connection that still carries text. */
 export async function sendMutations(
   dependencies: SyncDependencies,
   deliveries: MutationDelivery[],

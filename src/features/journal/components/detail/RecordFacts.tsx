@@ -34,7 +34,7 @@ function AuthorRow({ userId }: { userId: string }) {
   );
 }
 
-/** Who made a record, when and where. */
+/** The author, time, field and position of `record`. */
 export function RecordFacts({
   record,
   isAuthorShown,
@@ -78,7 +78,7 @@ export function RecordFacts({
             key={location.position.join()}
             field={field}
             position={location.position}
-            // The cover takes the touches, so a drag scrolls the screen instead of the map.
+            // The overlay receives the touches, so a drag scrolls the screen instead of the map.
             renderControls={() => <View collapsable={false} style={StyleSheet.absoluteFill} />}
             style={styles.map}
           />

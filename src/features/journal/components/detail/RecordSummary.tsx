@@ -76,7 +76,7 @@ function TitledNote({ text }: { text: string }) {
   );
 }
 
-/** What a record says: its species, if it has one, and its note. */
+/** The note of `record`, below its species if it has one. */
 export function RecordSummary({ record }: { record: JournalRecord }) {
   if (getSpeciesName(record) === null) return <TitledNote text={record.text} />;
   return (

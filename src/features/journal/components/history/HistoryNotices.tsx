@@ -34,7 +34,7 @@ function PromptCard(props: ComponentProps<typeof ListRow>) {
   );
 }
 
-/** What needs saying above the history: no connection, rejected changes and unsaved drafts. */
+/** The notices above the history: no connection, rejected changes and unsaved drafts. */
 export function HistoryNotices({ history: { query, updatedAtMs } }: { history: JournalItems }) {
   const navigation = useAppNavigation();
   // On a weak signal the device reports a connection while every request fails.
