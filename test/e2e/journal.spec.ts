@@ -5,13 +5,9 @@ import { createTestField } from '../support/testFields';
 import { buildEdit, createRecord, syncMutations } from '../support/testRecords';
 import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
+import { openEditor } from './journalSteps';
 
 const LOADED_MAP_SELECTOR = '.maplibregl-map[aria-busy=false]';
-
-async function openEditor(app: AppDriver, typeLabel: string) {
-  await app.pressButton('Add entry');
-  await app.page.getByRole('dialog').getByText(typeLabel, { exact: true }).click();
-}
 
 async function openNewJournal(app: AppDriver) {
   const user = await createTestUser();
