@@ -13,9 +13,10 @@ import {
 } from '../support/simulatedPhone';
 import { createTestField } from '../support/testFields';
 import { readRecords, syncMutations } from '../support/testRecords';
-import { createTestUser, readUser } from '../support/testUsers';
+import { createTestUser, readUser, type TestUser } from '../support/testUsers';
 
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 12);
+const RUN_TIMEOUT_MS = 10_000;
 
 /** Below the daily cap of five awards, so that the cap cannot hide a second award. */
 const MAX_RECORD_COUNT = 4;
@@ -49,14 +50,14 @@ interface RecordHistory {
   isDeleted: boolean;
 }
 
-async function runSchedule(steps: Step[]) {
-  const [user, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
+async function runSchedule(steps: Step[], otherUser: TestUser) {
+  const user = await createTestUser();
   const { id: fieldId } = await createTestField(user);
   const phones = [createSimulatedPhone(user), createSimulatedPhone(user)] as const;
   const histories = new Map<string, RecordHistory>();
   let fieldDeletion: Promise<unknown> | undefined;
 
-  function recordChange(recordId: string, phone: SimulatedPhone, token: string | null) {
+  function trackChange(recordId: string, phone: SimulatedPhone, token: string | null) {
     const {
       tokens = [],
       phones: earlierPhones = [],
@@ -90,14 +91,14 @@ async function runSchedule(steps: Step[]) {
       const content = (isPhoto ? buildPhoto : buildNote)({ text: token, fieldId });
       const mediaUri = isPhoto ? phone.files.writeTemporaryFile(randomBytes(64)) : undefined;
       await outbox.saveRecord({ recordId, content, mediaUri });
-      recordChange(recordId, phone, token);
+      trackChange(recordId, phone, token);
     } else if (action === 'edit' && item) {
       const content = { ...item.record, text: `${item.record.text} ${token}` };
       await outbox.saveRecord({ recordId: item.record.id, content, base: item.editBase });
-      recordChange(item.record.id, phone, token);
+      trackChange(item.record.id, phone, token);
     } else if (action === 'delete' && item) {
       await outbox.deleteRecord(item.record.id);
-      recordChange(item.record.id, phone, null);
+      trackChange(item.record.id, phone, null);
     } else if (action === 'restart') {
       phone.files.simulateAppUpdate();
       await phone.restartAs(user);
@@ -127,43 +128,62 @@ async function runSchedule(steps: Step[]) {
   phones.forEach(phone => phone.stop());
 
   const remainingItems = phones.flatMap(phone => phone.getOutbox().getItems());
-  return { user, otherUser, histories, remainingItems };
+  const [records, { points }] = await Promise.all([readRecords(user), readUser(user)]);
+  return { histories, remainingItems, records, points };
 }
 
-test(
-  'no fault schedule loses or duplicates a record, or awards it twice',
-  async () => {
-    const schedules = fc.array(stepArbitrary, { minLength: 12, maxLength: 18 });
+describe('after each fault schedule', () => {
+  let otherUser: TestUser;
+  const outcomes: Awaited<ReturnType<typeof runSchedule>>[] = [];
 
-    const property = fc.asyncProperty(schedules, async steps => {
-      const { user, otherUser, histories, remainingItems } = await runSchedule(steps);
+  beforeAll(async () => {
+    const schedules = fc.sample(fc.array(stepArbitrary, { minLength: 12, maxLength: 18 }), {
+      seed: 20270108,
+      numRuns: RUN_COUNT,
+    });
+    otherUser = await createTestUser();
+    // Concurrent schedules are slower, because their transactions wait for the emulator's locks.
+    for (const steps of schedules) outcomes.push(await runSchedule(steps, otherUser));
+  }, RUN_COUNT * RUN_TIMEOUT_MS);
 
-      const records = await readRecords(user);
-      const expectedIds = [...histories]
-        .filter(([, { isDeleted }]) => !isDeleted)
-        .map(([id]) => id);
+  test('the server has exactly the records that were not deleted', () => {
+    for (const { histories, records } of outcomes) {
+      const expectedIds = [...histories].flatMap(([id, { isDeleted }]) => (isDeleted ? [] : [id]));
+
       expect(records.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
+    }
+  });
 
-      // Only a true conflict may stay on a phone, and each saved token is there or on the server.
+  test('each saved token is on the server or in a rejected mutation', () => {
+    for (const { histories, records, remainingItems } of outcomes) {
+      for (const { id, text } of records) {
+        const rejectedTexts = remainingItems
+          .filter(item => item.id === id)
+          .map(({ payload }) => payload.content?.text);
+        const storedTokens = new Set([text, ...rejectedTexts].join(' ').split(' '));
+
+        expect(storedTokens).toEqual(new Set(histories.get(id)?.tokens));
+      }
+    }
+  });
+
+  test('an outbox retains only conflicts between the two phones', () => {
+    for (const { histories, remainingItems } of outcomes) {
       for (const { id, rejection } of remainingItems) {
         expect(rejection?.reason).toMatch(/^record_(conflict|deleted)$/);
         expect(histories.get(id)?.phones.size).toBe(2);
       }
-      for (const { id, text } of records) {
-        const versions = remainingItems
-          .filter(item => item.id === id)
-          .map(({ payload }) => payload.content?.text);
-        const storedTokens = new Set([text, ...versions].join(' ').split(' '));
-        expect(storedTokens).toEqual(new Set(histories.get(id)?.tokens));
-      }
+    }
+  });
 
-      const { points } = await readUser(user);
+  test('each record is awarded once, or at most once if it was deleted', () => {
+    for (const { histories, records, points } of outcomes) {
       expect(points).toBeGreaterThanOrEqual(2 * records.length);
       expect(points).toBeLessThanOrEqual(2 * histories.size);
-      expect(await readRecords(otherUser)).toEqual([]);
-    });
+    }
+  });
 
-    await fc.assert(property, { seed: 20270108, numRuns: RUN_COUNT, endOnFailure: true });
-  },
-  RUN_COUNT * 10_000,
-);
+  test('the other user of the phones owns no record', async () => {
+    expect(await readRecords(otherUser)).toEqual([]);
+  });
+});

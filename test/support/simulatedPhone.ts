@@ -113,6 +113,8 @@ export function createSimulatedPhone(owner: Caller) {
       // An edit by `interrupt` has queued another flush.
       if (interrupt) await outbox.flush();
       connection = null;
+      // The retry timer can have started a flush that is still in flight.
+      await outbox.flush();
     },
   };
 }
