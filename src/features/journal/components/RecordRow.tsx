@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   time: { marginTop: spacing.xxs },
   player: {
     marginLeft: THUMBNAIL_SIZE + spacing.sm,
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
     marginBottom: spacing.sm,
   },
 });

@@ -1,9 +1,11 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageIcon from 'lucide-react-native/icons/image';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { CaptureLayout } from '@/components/capture/CaptureLayout';
-import { ActionButton, AppText, Column } from '@/components/ui';
+import { ActionButton, AppText, Column, IconTile } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaUrlQuery } from '@/hooks/useMediaUrl';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -18,6 +20,7 @@ function PhotoStatus({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () =
   const onlineMessage = hasFailed ? 'This photo couldn’t be loaded.' : 'Loading the photo…';
   return (
     <Column flex={1} align="center" justify="center" gap="md">
+      <IconTile icon={isOnline ? ImageIcon : CloudOff} size={64} shape="circle" />
       <AppText variant="body" color="textOnDark">
         {isOnline ? onlineMessage : 'Reconnect to see this photo.'}
       </AppText>

@@ -12,6 +12,7 @@ import type { JournalRecord, Sighting } from '@domain/journal/record';
 import { RECORD_TYPE_APPEARANCES } from '../recordTypeAppearances';
 
 const MAX_TITLE_LENGTH = 60;
+const MAX_LARGE_NAME_LENGTH = 30;
 
 interface SpeciesLinkProps {
   record: JournalRecord;
@@ -22,6 +23,7 @@ interface SpeciesLinkProps {
 function SpeciesLink({ record, scientificName, children }: SpeciesLinkProps) {
   const navigation = useAppNavigation();
   const position = record.location?.position;
+  const name = getSpeciesName(record) ?? scientificName;
   return (
     <Touchable
       onPress={() => navigation.push('SpeciesProfile', { scientificName, position })}
@@ -29,7 +31,9 @@ function SpeciesLink({ record, scientificName, children }: SpeciesLinkProps) {
     >
       {!record.media && <IconTile {...RECORD_TYPE_APPEARANCES[record.type]} size={52} />}
       <Column flex={1}>
-        <AppText variant="title">{getSpeciesName(record)}</AppText>
+        <AppText variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}>
+          {name}
+        </AppText>
         {children}
       </Column>
       <ChevronRight size={20} color={colors.textMuted} />

@@ -35,10 +35,16 @@ function PromptCard(props: ComponentProps<typeof ListRow>) {
 }
 
 /** The notices above the history: no connection, rejected changes and unsaved drafts. */
-export function HistoryNotices({ history: { query, updatedAtMs } }: { history: JournalItems }) {
+export function HistoryNotices({
+  history: { items, query, updatedAtMs },
+}: {
+  history: JournalItems;
+}) {
   const navigation = useAppNavigation();
   // On a weak signal the device reports a connection while every request fails.
   const isOffline = !useIsOnline() || classifyError(query.error) === 'connection';
+  // Without any history, a panel below already reports the connection.
+  const hasHistory = query.data !== undefined || items.length > 0;
   const nowMs = useNowMs();
   const drafts = useDrafts().data ?? [];
   const rejectedItems = [...useUnsyncedItems().values()].filter(
@@ -48,7 +54,7 @@ export function HistoryNotices({ history: { query, updatedAtMs } }: { history: J
 
   return (
     <View>
-      {isOffline && (
+      {isOffline && hasHistory && (
         <View style={styles.notice}>
           <Notice
             tone="amber"
