@@ -1,6 +1,7 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
+import { fetchTopUsers } from '@/features/community/services/leaderboard';
 import { fetchUsers, searchUsers } from '@/features/community/services/users';
 import { fetchStoryPage } from '@/features/stories/services/storyPages';
 import { readDevAddresses } from '@dev/addresses';
@@ -10,7 +11,7 @@ import { buildSearchTerms, toSearchTerm } from '@domain/accounts/searchTerms';
 import { buildStory, buildUser } from '../fixtures/community';
 
 const VIEWER_ID = 'viewer';
-const GROWERS = Array.from({ length: 31 }, (_, index) =>
+const GROWERS = Array.from({ length: 51 }, (_, index) =>
   buildUser({ id: `grower${index}`, lifetimePoints: index }),
 );
 const USERS = [
@@ -51,7 +52,7 @@ describe('searchUsers', () => {
   test('orders the exact handle first, and the other matches by points', async () => {
     const userIds = getIds(await searchUsers(firestore, 'grower'));
 
-    expect(userIds.slice(0, 3)).toEqual(['grower', 'grower30', 'grower29']);
+    expect(userIds.slice(0, 3)).toEqual(['grower', 'grower50', 'grower49']);
   });
 
   test('returns at most 20 prefix matches', async () => {
@@ -60,7 +61,13 @@ describe('searchUsers', () => {
 });
 
 test('fetchUsers returns more users than one "in" filter accepts', async () => {
-  expect(await fetchUsers(firestore, getIds(GROWERS))).toHaveLength(31);
+  expect(await fetchUsers(firestore, getIds(GROWERS))).toHaveLength(51);
+});
+
+test('fetchTopUsers returns the 50 users with the most points', async () => {
+  const expectedIds = getIds(GROWERS.slice(-50).reverse());
+
+  expect(getIds(await fetchTopUsers(firestore))).toEqual(expectedIds);
 });
 
 describe('fetchStoryPage', () => {
