@@ -70,7 +70,7 @@ test('records, publishes and deletes a story', async ({ app }) => {
   await app.pressButton('Back');
   await app.expectText('Stop the recording first to keep it.');
   await app.saveScreenshot('community/recording-discard');
-  await app.pressButton('Keep editing');
+  await app.pressButton('Keep recording');
   await app.pressButton('Stop recording');
 
   await app.pressButton('Publish');

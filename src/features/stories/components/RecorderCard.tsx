@@ -29,6 +29,7 @@ export function RecorderCard({ onComplete }: { onComplete: (recording: Recording
     hasUnsavedWork: isRecording,
     title: 'Discard this recording?',
     message: 'Stop the recording first to keep it.',
+    cancelLabel: 'Keep recording',
   });
 
   return (
