@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '../format/text';
 import { normalizeSearchText, singleLineTextSchema } from '../text';
 import type { SpeciesSummary } from './species';
 
@@ -9,10 +10,6 @@ export function getDisplayName(
   species: Pick<SpeciesSummary, 'commonName' | 'scientificName'>,
 ): string {
   return species.commonName ?? species.scientificName;
-}
-
-function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Returns a key that is equal for "Black-eyed Susans" and "black eyed susan". */
