@@ -24,6 +24,7 @@ export function IdentifyCaptureScreen({
     hasUnsavedWork: true,
     title: isPhoto(capture.media) ? 'Discard this photo?' : 'Discard this recording?',
     message: 'It hasn’t been saved to your journal.',
+    cancelLabel: 'Keep it',
     onDiscard: () => deleteUpload.mutate(),
   });
 
