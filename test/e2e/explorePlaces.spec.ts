@@ -47,6 +47,7 @@ test('drags the panel between its snap points', async ({ app }) => {
 
   await dragPanel(app, 700);
   await expect(app.getButton(/^Old Quarry Trailhead/)).not.toBeInViewport();
+  await expect(app.getButton(/^Three Oaks Orchard/)).toBeInViewport({ ratio: 0.9 });
   await saveLoadedScreenshot(app, 'explore/places-collapsed', { includeSmall: true });
 });
 

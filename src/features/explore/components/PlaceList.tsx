@@ -19,6 +19,15 @@ interface PlaceListProps {
   onRefresh: () => Promise<unknown>;
 }
 
+/** Scrolls the row at `index` to the top of `list`. */
+export function scrollToRow(list: FlashListRef<PlaceWithDistance>, index: number): void {
+  const offset = list.getLayout(index)?.y ?? 0;
+  // `scrollToIndex` ignores `bottomInset` and stops here, which leaves the last rows out of view.
+  const maxIndexOffset = list.getChildContainerDimensions().height - list.getWindowSize().height;
+  if (offset > maxIndexOffset) list.scrollToOffset({ offset, animated: true });
+  else void list.scrollToIndex({ index, animated: true });
+}
+
 function EmptyListMessage() {
   return (
     <Column style={styles.note}>

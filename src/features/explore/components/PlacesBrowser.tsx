@@ -21,7 +21,7 @@ import { usePlaceSelection } from '../hooks/usePlaceSelection';
 import { OfflineNotice } from './OfflineNotice';
 import { PinLabel } from './PinLabel';
 import { PLACE_APPEARANCES } from './placeAppearances';
-import { PlaceList } from './PlaceList';
+import { PlaceList, scrollToRow } from './PlaceList';
 import { computePanelHeight, PlacesPanel, SNAP_INDEXES } from './PlacesPanel';
 
 /** Keeps the pins and their labels clear of the chips and buttons over the map. */
@@ -62,18 +62,14 @@ export function PlacesBrowser({
     return { ...selection.camera, padding: { ...CAMERA_PADDING, bottom } };
   }, [selection.camera, height]);
 
-  async function scrollToPlace(placeId: string | null) {
+  function scrollToPlace(placeId: string | null) {
     const index = places.findIndex(place => place.id === placeId);
-    if (index < 0) return;
-    await listRef.current?.scrollToIndex({ index, animated: true });
-    // `scrollToIndex` ignores the bottom padding, so it leaves the last rows in the clipped area.
-    const rowLayout = listRef.current?.getLayout(index);
-    if (rowLayout) listRef.current?.scrollToOffset({ offset: rowLayout.y, animated: true });
+    if (index >= 0 && listRef.current) scrollToRow(listRef.current, index);
   }
 
   function handleSelectPin(placeId: string | null) {
     selection.setSelectedPlaceId(placeId);
-    void scrollToPlace(placeId);
+    scrollToPlace(placeId);
   }
 
   function handleSelectRow(place: Place) {
@@ -82,7 +78,7 @@ export function PlacesBrowser({
   }
 
   // Keeps the selected row in view when the panel is lowered.
-  const scrollToSelection = useEffectEvent(() => void scrollToPlace(selectedPlaceId));
+  const scrollToSelection = useEffectEvent(() => scrollToPlace(selectedPlaceId));
   useEffect(() => {
     if (snapIndex !== SNAP_INDEXES.expanded) scrollToSelection();
   }, [snapIndex]);
