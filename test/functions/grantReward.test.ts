@@ -37,6 +37,15 @@ test('caps journal awards at 10 points a day', async () => {
   expect((await runGrant({ awards: buildAwards('journal', 6) })).points).toBe(4);
 });
 
+test('keeps the journal cap under concurrent awards', async () => {
+  const rewards = await Promise.all([
+    runGrant({ awards: buildAwards('journal', 3) }),
+    runGrant({ awards: buildAwards('journal', 3) }),
+  ]);
+
+  expect(rewards[0].points + rewards[1].points).toBe(10);
+});
+
 test('resets the journal cap on the next UTC day', async () => {
   await runGrant({ awards: buildAwards('journal', 5) });
 

@@ -43,15 +43,18 @@ function buildPointEvent(award: Award, nowMs: number): PointEvent {
   };
 }
 
+/**
+ * Reads outside the transaction, which avoids a lock on the query's range. The count is exact,
+ * because every award writes the user document that the transaction has already read.
+ */
 async function countRemainingAwards(
-  transaction: Transaction,
   ledger: CollectionReference,
   { reason, utcDay }: PointEvent,
 ): Promise<number> {
   const limit = DAILY_AWARD_LIMITS[reason];
   if (limit === undefined) return Infinity;
   const query = ledger.where('reason', '==', reason).where('utcDay', '==', utcDay);
-  return limit - (await transaction.get(query)).size;
+  return limit - (await query.get()).size;
 }
 
 /** Returns the events of the `awards` that are not yet in `ledger` and fit the daily limits. */
@@ -67,7 +70,7 @@ async function selectNewEvents(
   async function addEventIfNew(award: Award): Promise<void> {
     const event = buildPointEvent(award, nowMs);
     const remainingCount =
-      remainingCounts.get(event.reason) ?? (await countRemainingAwards(transaction, ledger, event));
+      remainingCounts.get(event.reason) ?? (await countRemainingAwards(ledger, event));
     remainingCounts.set(event.reason, remainingCount);
     if (remainingCount <= 0 || newEvents.has(event.id)) return;
     if ((await transaction.get(ledger.doc(event.id))).exists) return;
