@@ -1,6 +1,7 @@
 import { SEED_USERS } from '@dev/seed/seedUsers';
 
 import { createTestField } from '../support/testFields';
+import { ingestTestField } from '../support/testSnapshots';
 import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
 import { LONGEST_FIELD_NAME } from './mapEditorSteps';
@@ -67,12 +68,18 @@ test('omits the owner’s actions from an editor’s menu', async ({ app }) => {
   await app.saveScreenshot('fields/share');
 });
 
-test('renames a field after a failed request', async ({ app }) => {
+/** The field is ingested first, so that no later request queues behind the requests of its cards. */
+async function openFieldActions(app: AppDriver, fieldName: string) {
   const user = await createTestUser();
-  await createTestField(user, { name: 'North Meadow' });
+  const field = await createTestField(user, { name: fieldName });
+  await ingestTestField(user, field.id);
   await app.signIn(user);
-  await app.pressButton(/North Meadow/);
+  await app.pressButton(new RegExp(fieldName));
   await app.pressButton('Field actions');
+}
+
+test('renames a field after a failed request', async ({ app }) => {
+  await openFieldActions(app, 'North Meadow');
   await app.pressButton('Rename');
   await app.typeText('Field name', LONGEST_FIELD_NAME);
   await app.network.failCallable('updateField');
@@ -90,11 +97,7 @@ test('renames a field after a failed request', async ({ app }) => {
 });
 
 test('deletes a field after a failed request', async ({ app }) => {
-  const user = await createTestUser();
-  await createTestField(user, { name: LONGEST_FIELD_NAME });
-  await app.signIn(user);
-  await app.pressButton(/Mill Pond/);
-  await app.pressButton('Field actions');
+  await openFieldActions(app, LONGEST_FIELD_NAME);
   await app.expectText('Edit boundary');
   await app.saveScreenshot('fields/actions', { includeSmall: true });
   await app.pressButton('Delete field');
