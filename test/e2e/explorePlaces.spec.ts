@@ -11,7 +11,11 @@ async function openPlaces(app: AppDriver) {
 }
 
 async function dragPanel(app: AppDriver, targetY: number) {
-  await app.page.getByTestId('places-panel-header').hover({ position: { x: 195, y: 8 } });
+  const header = app.page.getByTestId('places-panel-header');
+  await expect(header).toBeInViewport({ ratio: 0.9 });
+  // `hover` can scroll the sheet's clipping container, which displaces the panel.
+  const headerY = await header.evaluate(element => element.getBoundingClientRect().y);
+  await app.page.mouse.move(195, headerY + 8);
   await app.page.mouse.down();
   await app.page.mouse.move(195, targetY, { steps: 10 });
   await app.page.mouse.up();
@@ -49,6 +53,17 @@ test('drags the panel between its snap points', async ({ app }) => {
   await expect(app.getButton(/^Old Quarry Trailhead/)).not.toBeInViewport();
   await expect(app.getButton(/^Three Oaks Orchard/)).toBeInViewport({ ratio: 0.9 });
   await saveLoadedScreenshot(app, 'explore/places-collapsed', { includeSmall: true });
+  await expect(app.page.getByTestId('pin-label')).toHaveText('Three Oaks Orchard');
+});
+
+test('expands and lowers the panel without a drag', async ({ app }) => {
+  await openPlaces(app);
+
+  await app.pressButton('Show the whole list');
+  await expect(app.getButton(/^Three Oaks Orchard/)).toBeInViewport();
+
+  await app.pressButton('Show the map');
+  await expect(app.getButton(/^Three Oaks Orchard/)).not.toBeInViewport();
 });
 
 test('scrolls to the end of the list at half height', async ({ app }) => {
