@@ -9,6 +9,7 @@ import { getSwitches, setSwitches, subscribeToSwitches, type Switches } from './
 const SWITCH_LABELS: [keyof Switches, string][] = [
   ['online', 'Connected'],
   ['gps', 'GPS signal'],
+  ['recorder', 'Recorder works'],
   ['camera', 'Camera allowed'],
   ['microphone', 'Microphone allowed'],
   ['location', 'Location allowed'],

@@ -1,13 +1,14 @@
 const DEFAULT_SWITCHES = {
   online: true,
   gps: true,
+  recorder: true,
   camera: true,
   microphone: true,
   location: true,
 };
 const STORAGE_KEY = 'previewSwitches';
 
-/** The simulated signals and permissions. They survive a reload, as a phone's do. */
+/** The simulated signals, hardware and permissions. They survive a reload, as a phone's do. */
 export type Switches = typeof DEFAULT_SWITCHES;
 
 const listeners = new Set<() => void>();

@@ -35,15 +35,34 @@ test('plays the story stream to its end', async ({ app, page }) => {
   await app.saveScreenshot('community/stories-end', { includeSmall: true });
 });
 
-test('shows a failed playback and reverts a failed vote', async ({ app }) => {
+test('marks the play button as busy while a story downloads', async ({ app, page }) => {
+  await app.signIn(SEED_USERS.maya);
+  await app.network.stallCallable('getMediaUrls');
+  await app.pressTab('Community');
+
+  await app.pressButton('Play story');
+
+  await expect(page.getByRole('button', { name: 'Pause story' })).toHaveAttribute(
+    'aria-busy',
+    'true',
+  );
+  await app.saveScreenshot('community/story-playback-loading');
+});
+
+test('shows a failed playback', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
   await app.network.failCallable('getMediaUrls');
-  await app.network.failCallable('updateStory');
   await app.pressTab('Community');
 
   await app.pressButton('Play story');
   await app.expectText('Couldn’t play this.');
   await app.saveScreenshot('community/story-playback-failed', { includeSmall: true });
+});
+
+test('reverts a failed vote', async ({ app }) => {
+  await app.signIn(SEED_USERS.maya);
+  await app.network.failCallable('updateStory');
+  await app.pressTab('Community');
 
   await app.pressButton('Thumbs up, 9');
   await app.expectText(CONNECTION_ERROR_TEXT);
@@ -130,6 +149,10 @@ test('records offline, and keeps a recording whose first save fails', async ({ a
   await app.pressButton('Stop recording');
   await app.expectText('Not saved yet');
   await app.saveScreenshot('community/record-save-failed');
+  await app.pressButton('Back');
+  await app.expectText('It isn’t saved on your phone yet.');
+  await app.saveScreenshot('community/record-save-failed-discard');
+  await app.pressButton('Keep editing');
   await page.evaluate(() => Reflect.deleteProperty(caches, 'open'));
   await app.pressButton('Try again');
   await expect(app.getButton('Publish')).toBeDisabled();

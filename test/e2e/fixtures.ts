@@ -65,6 +65,10 @@ export class AppDriver {
     await expect(this.getText(text)).toBeVisible();
   }
 
+  async expectSkeleton(): Promise<void> {
+    await expect(this.root.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  }
+
   async setSwitches(changes: Partial<Switches>): Promise<void> {
     await this.page.evaluate(values => window.previewApi.setSwitches(values), changes);
   }

@@ -104,6 +104,11 @@ test('adds entries offline and syncs them', async ({ app }) => {
   await app.saveScreenshot('journal/editor-recording');
   await app.pressButton('Stop recording');
   await expect(app.getButton('Play recording')).toBeVisible();
+  await app.saveScreenshot('journal/editor-recorded');
+  await app.pressButton('Record again');
+  await app.expectText('This recording will be discarded.');
+  await app.saveScreenshot('journal/editor-record-again');
+  await app.pressButton('Cancel');
   await app.pressButton('Save');
 
   await app.expectText('1,200 plants');

@@ -28,6 +28,8 @@ test('offers a draft while the history fails to load', async ({ app, page }) => 
   await app.typeText('Note', 'Gully by the culvert');
   await app.expectText('Finding your location…');
   await app.saveScreenshot('journal/editor-locating');
+  await app.expectText('No GPS signal here');
+  await app.saveScreenshot('journal/editor-no-gps');
   await app.pressButton('Back');
   await app.expectText('Discard this entry?');
   await app.saveScreenshot('journal/discard');

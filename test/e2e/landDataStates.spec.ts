@@ -90,6 +90,9 @@ test('a failed card loads after Retry', async ({ app }) => {
   await app.pressButton(/North Meadow/);
   await app.expectText('Couldn’t load vegetation data');
   await app.saveScreenshot('landData/card-failed');
+  await app.pressButton('Refresh');
+  await app.expectText('1 card couldn’t be updated.');
+  await app.saveScreenshot('landData/refresh-failed');
   await app.network.clear();
 
   await app.pressButton('Retry vegetation data');
@@ -219,4 +222,38 @@ test('the fire detail distinguishes every category of event', async ({ app }) =>
   await scrollToText(app, 'Fires and hot spots');
   await app.expectText('Likely industrial');
   await app.saveScreenshot('landData/fire-categories-list');
+});
+
+test('a row of the fire detail selects its pin', async ({ app }) => {
+  await signInWithField(app, buildSnapshots(LARGEST_PAYLOADS));
+  await app.pressButton(/North Meadow/);
+  await openCardDetail(app, 'Fire');
+
+  await app.pressButton(/^Refuge Unit 4/);
+
+  await expect(app.getButton(/^Refuge Unit 4/)).toHaveAttribute('aria-selected', 'true');
+  await app.saveScreenshot('landData/fire-selected');
+});
+
+test('the land cover card explains grassland that is scored as pasture', async ({ app }) => {
+  await signInWithField(app, buildSnapshots(LARGEST_PAYLOADS));
+  await app.pressButton(/North Meadow/);
+
+  await scrollToText(app, /^Land cover$/);
+
+  await app.expectText('count it as pasture');
+  await app.saveScreenshot('landData/pasture-caveat');
+});
+
+test('the cards follow the imperial unit setting', async ({ app }) => {
+  await signInWithField(app, buildSnapshots(PRAIRIE));
+  await app.pressTab('Profile');
+  await app.pressButton(/^Units/);
+  await app.pressButton(/^Imperial/);
+
+  await app.pressTab('Fields');
+  await app.pressButton(/North Meadow/);
+
+  await app.expectText('lb/ac');
+  await app.saveScreenshot('landData/field-detail-imperial');
 });

@@ -5,7 +5,8 @@ import { setQuotaUsage } from '../support/dailyQuotas';
 import { createTestField } from '../support/testFields';
 import { ingestTestField } from '../support/testSnapshots';
 import { createTestUser, type TestUser } from '../support/testUsers';
-import { CONNECTION_ERROR_TEXT, createLongNamedUser, expectSkeleton } from './communitySteps';
+import { captureQueryStates } from './captureQueryStates';
+import { CONNECTION_ERROR_TEXT, createLongNamedUser } from './communitySteps';
 import { expect, test } from './fixtures';
 
 let owner: TestUser;
@@ -63,26 +64,30 @@ test('shows the member list loading, offline, failed and recovered', async ({ ap
   await app.signIn(owner);
   await app.pressButton(/Heron Marsh/);
 
-  await app.network.stallReads();
-  await app.pressButton('Members');
-  await expectSkeleton(app);
-  await app.saveScreenshot('members/loading');
-  await app.setSwitches({ online: false });
-  await app.expectText(/^You’re offline$/);
-  await app.saveScreenshot('members/offline');
-
-  await app.network.failReads();
-  await app.setSwitches({ online: true });
-  await expect(app.getButton('Retry')).toBeVisible();
-  await app.saveScreenshot('members/error');
-  await app.network.clear();
-  await app.pressButton('Retry');
-  await app.expectText('1 member');
+  await captureQueryStates(app, {
+    screenshotPrefix: 'members/list',
+    openScreen: () => app.pressButton('Members'),
+    loadedText: '1 member',
+  });
   await app.saveScreenshot('members/owner-only');
 
   await app.pressButton('Invite an editor');
   await app.expectText('Who works this land with you?');
   await app.saveScreenshot('members/invite-no-friends');
+});
+
+test('retries a friend list that failed to load for an invitation', async ({ app }) => {
+  await createFriendship(owner, await createTestUser({ displayName: 'Priya Raman' }));
+  await app.signIn(owner);
+  await app.pressButton(/Heron Marsh/);
+  await app.pressButton('Members');
+  await app.expectText('1 member');
+
+  await captureQueryStates(app, {
+    screenshotPrefix: 'members/invite-friends',
+    openScreen: () => app.pressButton('Invite an editor'),
+    loadedText: 'Priya Raman',
+  });
 });
 
 test('an invitee declines one field, joins another and leaves it', async ({ app }) => {

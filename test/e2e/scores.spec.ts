@@ -36,6 +36,19 @@ test('the scoring method is available while the scores load', async ({ app }) =>
   await app.saveScreenshot('scores/method');
 });
 
+test('Retry loads scores whose read failed', async ({ app }) => {
+  await signInWithField(app, buildSnapshots(PARCELS.creekRowCrops));
+  await app.network.failReads();
+  await openScores(app, /North Meadow/);
+  await app.expectText('Couldn’t load this');
+  await app.saveScreenshot('scores/error');
+  await app.network.clear();
+
+  await app.pressButton('Retry');
+
+  await app.expectText('Renewable energy');
+});
+
 test('scores are marked as provisional while a snapshot loads', async ({ app }) => {
   await signInWithField(app, buildSnapshots(DATA_WITHOUT_ECOREGION), LONG_FIELD_NAME);
   await app.network.stallCallable('refreshEcoregion');

@@ -2,6 +2,7 @@ import type { AudioPlayer, AudioRecorder, RecordingProfile } from '@/platform/au
 import { SECOND_MS } from '@domain/time';
 
 import { buildSampleWav, getSampleLevel } from '../../samples/sampleAudio';
+import { getSwitches } from '../switches';
 import { readBlob } from './browserFiles';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -24,6 +25,7 @@ export const sampleAudioRecorder: AudioRecorder = {
     const { profile, startedAtMs, timer } = session;
     window.clearInterval(timer);
     session = null;
+    if (!getSwitches().recorder) return Promise.reject(new Error('The recorder switch is off'));
     const bytes = buildSampleWav(profile, startedAtMs, Date.now() - startedAtMs);
     const uri = URL.createObjectURL(new Blob([bytes], { type: 'audio/wav' }));
     return Promise.resolve({ uri, mimeType: 'audio/wav', sizeBytes: bytes.length });
