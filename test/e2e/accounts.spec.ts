@@ -1,4 +1,6 @@
 import { createDevDependencies } from '@dev/functions/createDevDependencies';
+import { invokeCallable } from '@dev/functions/invokeCallable';
+import { requestSignInCodeContract } from '@domain/accounts/signIn';
 import { getSignInStateReference } from '@functions/accounts/signInCodeStore';
 
 import { readSignInCode } from '../support/fakeServices';
@@ -118,6 +120,22 @@ test('explains that the service is unreachable', async ({ app }) => {
 
   await app.expectText('We couldn’t reach Wildacre.');
   await app.saveScreenshot('accounts/welcome-offline');
+});
+
+test('reports the daily limit of sign-in codes', async ({ app }) => {
+  const email = `${createUniqueName()}@wildacre.example`;
+  await invokeCallable(null, requestSignInCodeContract, { email });
+  await getSignInStateReference(createDevDependencies(), email).update({ sendCount: 10 });
+  await app.open();
+  await app.network.stallCallable('requestSignInCode');
+  await app.typeText('E-mail', email);
+  await app.pressButton('Send me a code');
+  await expect(app.getButton('Send me a code')).toBeDisabled();
+  await app.saveScreenshot('accounts/welcome-sending');
+
+  await app.network.clear();
+  await app.expectText('Too many tries for this address today.');
+  await app.saveScreenshot('accounts/welcome-limit', { includeSmall: true });
 });
 
 test('asks before signing out', async ({ app }) => {

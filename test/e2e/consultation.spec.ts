@@ -76,15 +76,12 @@ test('asks before discarding a request that cannot be sent offline', async ({ ap
 test('offers a retry when the field summary fails to load', async ({ app }) => {
   await app.pressButton('Redeem consultation');
   await app.pressButton(/^Attach a field/);
-  await app.network.failReads();
-  await app.pressButton(/^Low Meadow/);
 
-  await expect(app.getButton('Retry')).toBeVisible();
-  await app.saveScreenshot('consultation/summary-error');
-
-  await app.network.clear();
-  await app.pressButton('Retry');
-  await app.expectText('What the ecologist will see');
+  await captureQueryStates(app, {
+    screenshotPrefix: 'consultation/summary',
+    openScreen: () => app.pressButton(/^Low Meadow/),
+    loadedText: 'What the ecologist will see',
+  });
 });
 
 test('loads the status of an open request', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { test as base, expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import type { Switches } from '@dev/preview/switches';
 import { SEED_PASSWORD } from '@dev/seed/seedUsers';
@@ -59,6 +59,13 @@ export class AppDriver {
 
   async typeText(label: string, text: string): Promise<void> {
     await this.root.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+  }
+
+  /** Presses the button that opens a file picker, and picks `file`. */
+  async chooseFile(buttonName: string | RegExp, file: Parameters<FileChooser['setFiles']>[0]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await fileChooser).setFiles(file);
   }
 
   async expectText(text: string | RegExp): Promise<void> {
