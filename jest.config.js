@@ -33,11 +33,15 @@ const REACT_NATIVE_PACKAGES = [
 
 const buildIgnorePatterns = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
-// A global lookup is slow in Jest's sandbox, and geometry code calls Math in tight loops.
-const sandboxInjectedGlobals = ['Math'];
+const sharedOptions = {
+  // A global lookup is slow in Jest's sandbox, and geometry code calls Math in tight loops.
+  sandboxInjectedGlobals: ['Math'],
+  // Each stack in .dev/ has a copy of functions/package.json.
+  modulePathIgnorePatterns: ['<rootDir>/.dev/'],
+};
 
 const nodeProject = {
-  sandboxInjectedGlobals,
+  ...sharedOptions,
   testEnvironment: 'node',
   transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: buildIgnorePatterns([...ESM_PACKAGES, ...PDFKIT_PACKAGES]),
@@ -50,8 +54,8 @@ const nodeProject = {
 };
 
 const appProject = {
+  ...sharedOptions,
   displayName: 'app',
-  sandboxInjectedGlobals,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },

@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { cert, getApps, initializeApp } from 'firebase-admin/app';
 import { z } from 'zod';
 
@@ -20,6 +22,8 @@ export function createDevDependencies(): FunctionDependencies {
       {
         projectId: DEV_PROJECT_ID,
         storageBucket: DEV_BUCKET_NAME,
+        // The Auth emulator closes idle sockets, and a request on one fails with EPIPE.
+        httpAgent: new Agent({ keepAlive: false }),
         credential: cert({
           projectId: DEV_PROJECT_ID,
           clientEmail: 'functions@wildacre.example',
