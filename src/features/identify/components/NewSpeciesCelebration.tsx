@@ -9,7 +9,6 @@ import { AppText, Column, FocusedStatusBar, Row, Tag } from '@/components/ui';
 import { suppressRewardToasts } from '@/components/ui/toast';
 import { BadgeProgressCard } from '@/features/fieldDex/components/BadgeProgressCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useOfflineDex } from '@/hooks/useDexEntries';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { colors, radii, SCREEN_MARGIN, spacing } from '@/theme';
@@ -43,7 +42,6 @@ export function NewSpeciesCelebration({ subject, discovery }: NewSpeciesCelebrat
   const { height, handleLayout } = useLayoutSize();
   const { species, points, previousSpeciesCount } = discovery;
 
-  useOfflineDex();
   // This screen already shows the points and the badge.
   useEffect(() => suppressRewardToasts(), []);
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Row } from '@/components/ui';
 import { RecordPhoto } from '@/features/journal/components/RecordPhoto';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNewestDexEntries, useOfflineDex } from '@/hooks/useDexEntries';
+import { useNewestDexEntries } from '@/hooks/useDexEntries';
 import { useCurrentUser } from '@/hooks/useUser';
 import { colors, radii, spacing } from '@/theme';
 import { formatNumber } from '@domain/format/numbers';
@@ -17,7 +17,6 @@ export function FieldDexCard() {
   const navigation = useAppNavigation();
   const { speciesCount } = useCurrentUser();
   const { data: entries = [] } = useNewestDexEntries(PREVIEW_ENTRY_COUNT);
-  useOfflineDex();
   const mediaIds = entries.flatMap(entry => entry.photoMediaId ?? []).slice(0, PREVIEW_PHOTO_COUNT);
   const countText =
     speciesCount === 0 ? 'Start your species collection' : `${formatNumber(speciesCount)} species`;
