@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator, doc, getDocFromServer } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createBackend, type Backend } from '@/api/backend';
@@ -19,6 +19,14 @@ export function createEmulatorBackend(
   connectFirestoreEmulator(backend.firestore, host, ports.firestore);
   connectFunctionsEmulator(backend.functions, host, ports.functions);
   return backend;
+}
+
+/**
+ * Resolves once the emulator has received the removal of each released listener. If the connection
+ * closes first, the emulator reruns their queries after every later write.
+ */
+export async function flushListenerRemovals({ firestore }: Backend): Promise<void> {
+  await Promise.allSettled([getDocFromServer(doc(firestore, 'species/none'))]);
 }
 
 export function createSampleImagery({ servicesUrl }: DevAddresses): SatelliteImagery {

@@ -1,5 +1,4 @@
 import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth';
-import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { createBucketMediaStore } from '@/api/mediaStore';
@@ -7,7 +6,11 @@ import { App } from '@/app/App';
 import { createMapboxImagery } from '@/config/satelliteImagery';
 import type { AppDependencies } from '@/hooks/useDependencies';
 
-import { createEmulatorBackend, createSampleImagery } from '../createEmulatorBackend';
+import {
+  createEmulatorBackend,
+  createSampleImagery,
+  flushListenerRemovals,
+} from '../createEmulatorBackend';
 import { ControlPanel } from './ControlPanel';
 import { browserDevice } from './device/browserDevice';
 import { restoreDocuments } from './device/browserFiles';
@@ -28,6 +31,14 @@ const dependencies: AppDependencies = {
     : createSampleImagery(addresses),
 };
 
+function createRootById(elementId: string) {
+  const element = document.getElementById(elementId);
+  if (!element) throw new Error(`index.html has no element with id ${elementId}`);
+  return createRoot(element);
+}
+
+const appRoot = createRootById('app');
+
 window.previewApi = {
   setLocation,
   setSwitches,
@@ -35,12 +46,11 @@ window.previewApi = {
   async signIn(email, password) {
     await signInWithEmailAndPassword(backend.auth, email, password);
   },
+  async closeApp() {
+    appRoot.unmount();
+    await flushListenerRemovals(backend);
+  },
 };
 
-function renderInto(elementId: string, content: ReactNode) {
-  const element = document.getElementById(elementId);
-  if (element) createRoot(element).render(content);
-}
-
-renderInto('controls', <ControlPanel />);
-void restoreDocuments().then(() => renderInto('app', <App dependencies={dependencies} />));
+createRootById('controls').render(<ControlPanel />);
+void restoreDocuments().then(() => appRoot.render(<App dependencies={dependencies} />));

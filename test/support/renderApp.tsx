@@ -6,7 +6,11 @@ import { createBucketMediaStore } from '@/api/mediaStore';
 import { App } from '@/app/App';
 import type { TabRootName } from '@/navigation/types';
 import { readDevAddresses } from '@dev/addresses';
-import { createEmulatorBackend, createSampleImagery } from '@dev/createEmulatorBackend';
+import {
+  createEmulatorBackend,
+  createSampleImagery,
+  flushListenerRemovals,
+} from '@dev/createEmulatorBackend';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
 import type { TestUser } from './testUsers';
@@ -44,9 +48,10 @@ export async function renderApp({
   const { unmount } = render(
     <App dependencies={{ backend, device, mediaStore, satelliteImagery }} />,
   );
-  closeRunningApp = () => {
+  closeRunningApp = async () => {
     unmount();
-    return deleteApp(backend.auth.app);
+    await flushListenerRemovals(backend);
+    await deleteApp(backend.auth.app);
   };
   if (user) await screen.findByRole('tab', { name: /^Fields/ });
   return { backend, device };
