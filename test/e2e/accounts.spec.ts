@@ -5,7 +5,7 @@ import { getSignInStateReference } from '@functions/accounts/signInCodeStore';
 
 import { readSignInCode } from '../support/fakeServices';
 import { createTestUser, createUniqueName } from '../support/testUsers';
-import { expect, test } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test } from './fixtures';
 
 test('signs up with a mailed code', async ({ app }) => {
   const handle = createUniqueName();
@@ -69,7 +69,7 @@ test('signs in with a password after an abandoned password reset', async ({ app 
   await app.pressButton('Forgot password?');
   await app.network.failCallable('verifySignInCode');
   await app.typeText('Six-digit code', '204816');
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('accounts/code-unreachable');
 
   await app.network.clear();
@@ -118,7 +118,7 @@ test('explains that the service is unreachable', async ({ app }) => {
   await app.typeText('E-mail', 'robin@wildacre.example');
   await app.pressButton('Send me a code');
 
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('accounts/welcome-offline');
 });
 

@@ -6,7 +6,7 @@ import { deleteAccountContract } from '@domain/accounts/user';
 import { setQuotaUsage } from '../support/dailyQuotas';
 import { blockUser } from '../support/testBlocks';
 import { createTestUser } from '../support/testUsers';
-import { createLongNamedUser, expectSkeleton } from './communitySteps';
+import { createLongNamedUser } from './communitySteps';
 import { expect, test, type AppDriver } from './fixtures';
 
 /** Saves a screenshot of each Community tab, the search and the block list in one `state`. */
@@ -86,7 +86,7 @@ test('shows each list loading and then offline', async ({ app }) => {
   await signInWithRelations(app);
 
   await app.network.stallReads();
-  await saveListScreenshots(app, 'loading', () => expectSkeleton(app));
+  await saveListScreenshots(app, 'loading', () => app.expectSkeleton());
 
   await app.setSwitches({ online: false });
   await saveListScreenshots(app, 'offline', () => app.expectText(/^You’re offline$/));
@@ -109,7 +109,7 @@ test('shows a profile that is loading, offline, failed or deleted', async ({ app
 
   await app.network.stallReads();
   await app.pressButton(new RegExp(`@${otherUser.handle}`));
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('community/profile-loading');
   await app.setSwitches({ online: false });
   await app.expectText(/^You’re offline$/);

@@ -1,7 +1,4 @@
 import { createTestUser, createUniqueName, type TestUser } from '../support/testUsers';
-import { expect, type AppDriver } from './fixtures';
-
-export const CONNECTION_ERROR_TEXT = 'We couldn’t reach Wildacre.';
 
 /** Creates a user whose name, handle and region all have the maximum length. */
 export function createLongNamedUser(firstName = 'Maximiliana'): Promise<TestUser> {
@@ -10,8 +7,4 @@ export function createLongNamedUser(firstName = 'Maximiliana'): Promise<TestUser
     handle: `meadow_${createUniqueName()}`,
     region: 'Unincorporated Upper Matanuska-Susitna Borough, Alaska, U.S.',
   });
-}
-
-export async function expectSkeleton(app: AppDriver): Promise<void> {
-  await expect(app.page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
 }

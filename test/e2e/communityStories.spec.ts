@@ -5,8 +5,7 @@ import { DAY_MS } from '@domain/time';
 
 import { setQuotaUsage } from '../support/dailyQuotas';
 import { createTestUser } from '../support/testUsers';
-import { CONNECTION_ERROR_TEXT } from './communitySteps';
-import { expect, test, type AppDriver } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test, type AppDriver } from './fixtures';
 
 async function recordMinimumDuration(app: AppDriver): Promise<void> {
   await app.pressButton('Start recording');

@@ -6,7 +6,7 @@ import { storeSnapshots } from '../support/storeFieldData';
 import { createTestField } from '../support/testFields';
 import { createTestUser, setPoints, type TestUser } from '../support/testUsers';
 import { captureQueryStates } from './captureQueryStates';
-import { expect, test } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test } from './fixtures';
 
 const MESSAGE_LABEL = 'What would you like help with?';
 
@@ -41,7 +41,7 @@ test('redeems a consultation with a field summary', async ({ app }) => {
 
   await app.network.failCallable('requestConsultation');
   await app.pressButton('Send request');
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('consultation/send-failed');
 
   await app.network.stallCallable('requestConsultation');

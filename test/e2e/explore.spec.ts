@@ -4,7 +4,7 @@ import { runWithFault } from '../support/fakeServices';
 import { createTestField } from '../support/testFields';
 import { createTestUser } from '../support/testUsers';
 import { expect, test } from './fixtures';
-import { expectSkeleton, LONG_NAME, overrideResult, saveLoadedScreenshot } from './speciesSteps';
+import { LONG_NAME, overrideResult, saveLoadedScreenshot } from './speciesSteps';
 
 test('browses nearby species and opens a profile', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
@@ -67,7 +67,7 @@ test('shows the loading, error and empty states of a field’s species', async (
 
   await app.network.stallCallable('listNearbySpecies');
   await app.pressButton('Retry');
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('explore/field-species-loading');
 
   await app.network.clear();
@@ -127,7 +127,7 @@ test('shows the offline, loading, error and empty states of nearby species', asy
 
   await app.network.stallCallable('listNearbySpecies');
   await app.setSwitches({ online: true });
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('explore/species-loading');
 
   await runWithFault({ ...rule, response: { status: 500 } }, async () => {

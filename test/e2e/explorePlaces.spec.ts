@@ -2,7 +2,7 @@ import type { Place } from '@domain/explore/places';
 
 import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
-import { expectSkeleton, LONG_NAME, overrideResult, saveLoadedScreenshot } from './speciesSteps';
+import { LONG_NAME, overrideResult, saveLoadedScreenshot } from './speciesSteps';
 
 async function openPlaces(app: AppDriver) {
   await app.signIn(await createTestUser());
@@ -87,7 +87,7 @@ test('shows the error, loading, offline and empty states of nearby places', asyn
 
   await app.network.stallCallable('listNearbyPlaces');
   await app.pressButton('Retry');
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('explore/places-loading');
 
   await app.network.clear();

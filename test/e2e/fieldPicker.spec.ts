@@ -36,9 +36,7 @@ test('assigns a gallery photo to a field that has no chip', async ({ app }) => {
   await app.signIn(user);
   await app.pressButton('Identify a species');
   const buffer = await renderSpeciesPicture('Echinacea purpurea');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Gallery');
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await app.chooseFile('Gallery', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 
   await app.pressButton('More fields');
   await app.pressButton('Peñasco Draw');

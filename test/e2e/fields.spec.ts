@@ -1,50 +1,37 @@
+import { invokeCallable } from '@dev/functions/invokeCallable';
 import { SEED_USERS } from '@dev/seed/seedUsers';
+import { deleteFieldContract } from '@domain/fields/fieldContracts';
 
 import { createTestField } from '../support/testFields';
 import { ingestTestField } from '../support/testSnapshots';
 import { createTestUser } from '../support/testUsers';
-import { expect, test, type AppDriver } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test, type AppDriver } from './fixtures';
 import { LONGEST_FIELD_NAME } from './mapEditorSteps';
-
-const CONNECTION_ERROR_TEXT = 'We couldn’t reach Wildacre.';
-
-async function waitForImages(app: AppDriver) {
-  await app.page.waitForFunction(() => [...document.images].every(image => image.complete));
-}
 
 test('lists own and shared fields', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
   await app.expectText('Shared by Tom Becker');
-  await waitForImages(app);
+  await app.waitForImages();
   await app.saveScreenshot('fields/list', { includeSmall: true });
 });
 
-/** Signs in, and leaves the profile in the query cache but not the field list. */
-async function signInWithoutCachedFields(app: AppDriver) {
-  const user = await createTestUser();
-  await app.signIn(user);
-  await app.expectText('Map your first field');
-  await app.setSwitches({ online: false });
-  const storageKey = `queryCache/v1/${user.userId}/["fields"]`;
-  await app.page.evaluate(key => window.previewApi.storage.removeItem(key), storageKey);
-  await app.open();
-}
-
 test('loads an uncached list when the connection returns', async ({ app }) => {
-  await signInWithoutCachedFields(app);
+  await app.signIn(await createTestUser());
+  await app.restartOfflineWithoutCache('fields');
   await app.expectText('It will load when you reconnect.');
   await app.saveScreenshot('fields/list-offline');
 
   await app.network.stallReads();
   await app.setSwitches({ online: true });
-  await expect(app.page.getByLabel('Loading').last()).toBeVisible();
+  await app.expectSkeleton();
   await app.saveScreenshot('fields/list-loading');
   await app.network.clear();
   await app.expectText('Map your first field');
 });
 
 test('retries a list that failed to load', async ({ app }) => {
-  await signInWithoutCachedFields(app);
+  await app.signIn(await createTestUser());
+  await app.restartOfflineWithoutCache('fields');
   await app.network.failReads();
   await app.setSwitches({ online: true });
   await app.expectText('Couldn’t load this');
@@ -78,6 +65,20 @@ async function openFieldActions(app: AppDriver, fieldName: string) {
   await app.pressButton('Field actions');
 }
 
+test('explains that an open field was deleted on another device', async ({ app }) => {
+  const user = await createTestUser();
+  const field = await createTestField(user);
+  await app.network.stallCallable('refresh*');
+  await app.signIn(user);
+  await app.pressButton(/North Meadow/);
+  await expect(app.getButton('Field actions')).toBeVisible();
+
+  await invokeCallable(user, deleteFieldContract, { fieldId: field.id });
+
+  await app.expectText('This field is gone');
+  await app.saveScreenshot('fields/deleted');
+});
+
 test('renames a field after a failed request', async ({ app }) => {
   await openFieldActions(app, 'North Meadow');
   await app.pressButton('Rename');
@@ -92,7 +93,7 @@ test('renames a field after a failed request', async ({ app }) => {
   await app.expectText(LONGEST_FIELD_NAME);
   await app.pressButton('Back');
   await expect(app.getButton(/Mill Pond/)).toBeVisible();
-  await waitForImages(app);
+  await app.waitForImages();
   await app.saveScreenshot('fields/list-long-name', { includeSmall: true });
 });
 

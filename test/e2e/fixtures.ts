@@ -5,6 +5,8 @@ import { SEED_PASSWORD } from '@dev/seed/seedUsers';
 
 import { NetworkFaults } from './NetworkFaults';
 
+export const CONNECTION_ERROR_TEXT = 'We couldn’t reach Wildacre.';
+
 const SCREENSHOT_DIRECTORY = 'build/screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const ANIMATION_DURATION_MS = 600;
@@ -26,6 +28,11 @@ export class AppDriver {
 
   async open(): Promise<void> {
     await this.page.goto('/');
+  }
+
+  async close(): Promise<void> {
+    await this.network.clear();
+    await this.page.evaluate(() => window.previewApi.closeApp());
   }
 
   async signIn({ email, password = SEED_PASSWORD }: { email: string; password?: string }) {
@@ -80,6 +87,25 @@ export class AppDriver {
     await this.page.evaluate(values => window.previewApi.setSwitches(values), changes);
   }
 
+  /** Restarts the app offline, without the persisted queries whose key contains `keyPart`. */
+  async restartOfflineWithoutCache(keyPart = ''): Promise<void> {
+    await this.setSwitches({ online: false });
+    // The first restart ends the pending reads, which would write their keys again.
+    await this.open();
+    await this.page.evaluate(async part => {
+      const { storage } = window.previewApi;
+      const cacheKeys = (await storage.getAllKeys()).filter(key => key.startsWith('queryCache/'));
+      await storage.removeMany(cacheKeys.filter(key => key.includes(part)));
+    }, keyPart);
+    await this.open();
+  }
+
+  /** Waits for the pictures and map tiles that are loading. */
+  async waitForImages(): Promise<void> {
+    await this.page.waitForFunction(() => [...document.images].every(image => image.complete));
+    await expect(this.page.locator('.maplibregl-map[aria-busy=true]')).toHaveCount(0);
+  }
+
   /** Writes `name`.png and, with `includeSmall`, `name`.small.png at 320 x 568. */
   async saveScreenshot(name: string, { includeSmall = false } = {}): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -107,6 +133,7 @@ export const test = base.extend<{ app: AppDriver }>({
     const isExpected = (error: string) =>
       app.expectedErrorPatterns.some(pattern => pattern.test(error));
     expect(errors.filter(error => !isExpected(error))).toEqual([]);
+    await app.close();
   },
 });
 

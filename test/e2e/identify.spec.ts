@@ -91,7 +91,12 @@ test('shows no match when no species name resolves', async ({ app }) => {
 
 test('saves a photo to the journal after a model failure and a disconnection', async ({ app }) => {
   await openIdentify(app);
-  const slowFailure = { pathPrefix: '/model', delayMs: 700, response: { status: 429 } };
+  const slowFailure = {
+    pathPrefix: '/model',
+    match: 'image_url',
+    delayMs: 700,
+    response: { status: 429 },
+  };
   await runWithFault(slowFailure, async () => {
     await app.pressButton('Take photo');
     await app.expectText('Looking closely…');
@@ -177,9 +182,11 @@ test('identifies a gallery photo when every permission is denied', async ({ app 
   await app.saveScreenshot('identify/camera-denied', { includeSmall: true });
 
   const buffer = await renderSpeciesPicture('Echinacea purpurea');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose from gallery');
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await app.chooseFile('Choose from gallery', {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await app.pressButton('Willow Slough');
   await app.saveScreenshot('identify/gallery-origin');
 

@@ -1,7 +1,5 @@
-import { createDevDependencies } from '@dev/functions/createDevDependencies';
-import { getUtcDay } from '@domain/time';
-
-import { expect, test } from './fixtures';
+import { setQuotaUsage } from '../support/dailyQuotas';
+import { CONNECTION_ERROR_TEXT, expect, test } from './fixtures';
 import { LONG_NAME, openIdentify } from './speciesSteps';
 
 const SAMPLE_PICTURE_URL_PATTERN = '**/pictures/species/*';
@@ -34,9 +32,8 @@ test('reports a capture that fails', async ({ app }) => {
 });
 
 test('offers no retry at the daily limit', async ({ app }) => {
-  const { userId } = await openIdentify(app);
-  const counterPath = `rateLimits/identifications_${getUtcDay(Date.now())}_${userId}`;
-  await createDevDependencies().firestore.doc(counterPath).set({ count: 100 });
+  const user = await openIdentify(app);
+  await setQuotaUsage(user, 'identifications', 100);
 
   await app.pressButton('Take photo');
 
@@ -56,7 +53,7 @@ test('keeps the Wrong ID sheet open when its input or its request fails', async 
   await app.network.failCallable('identifyPhoto');
   await app.typeText('Common or scientific name', 'Virginia spiderwort');
   await app.pressButton('Identify again');
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('identify/wrong-id-failed', { includeSmall: true });
 
   await app.network.stallCallable('identifyPhoto');

@@ -6,7 +6,7 @@ import { HOUR_MS } from '@domain/time';
 import { buildNote } from '../fixtures/records';
 import { createTestUser } from '../support/testUsers';
 import { captureQueryStates } from './captureQueryStates';
-import { expect, test, type AppDriver } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test, type AppDriver } from './fixtures';
 
 const PAGE_SIZE = 25;
 
@@ -38,7 +38,7 @@ test.beforeEach(async ({ app }) => {
 test('the list footer reports a page that is unavailable', async ({ app }) => {
   await app.network.failReads();
   await scrollToLastRowOfPage(app);
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.getButton('Load older entries').scrollIntoViewIfNeeded();
   await app.saveScreenshot('journal/next-page-error');
 

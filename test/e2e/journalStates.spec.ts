@@ -1,10 +1,9 @@
-import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { uploadRecordPhoto } from '@dev/functions/saveRecords';
 import { renderScenePicture } from '@dev/samples/pictures';
 import { SEED_USERS } from '@dev/seed/seedUsers';
-import { getUtcDay } from '@domain/time';
 
 import { buildNote, buildPhoto } from '../fixtures/records';
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { createTestField } from '../support/testFields';
 import { buildEdit, createRecord, syncMutations } from '../support/testRecords';
 import { createTestUser, type TestUser } from '../support/testUsers';
@@ -41,7 +40,7 @@ test('offers a draft while the history fails to load', async ({ app, page }) => 
   await app.saveScreenshot('journal/type-filter');
   await app.network.stallReads();
   await app.pressButton('Planting');
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await app.expectSkeleton();
   await app.saveScreenshot('journal/loading');
 
   await app.network.clear();
@@ -137,7 +136,7 @@ test('retries a photo that failed to load', async ({ app, page }) => {
   await expect(page.getByRole('img', { name: 'Creek bank' })).toBeAttached();
 });
 
-test('asks for the date of a gallery photo while the camera is denied', async ({ app, page }) => {
+test('asks for the date of a gallery photo while the camera is denied', async ({ app }) => {
   await app.signIn(user);
   await app.setSwitches({ camera: false });
   await app.pressTab('Journal');
@@ -146,9 +145,7 @@ test('asks for the date of a gallery photo while the camera is denied', async ({
   await app.saveScreenshot('journal/camera-denied');
 
   const buffer = await renderScenePicture('meadow');
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.pressButton(/gallery/i);
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await app.chooseFile(/gallery/i, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   await app.pressButton('Save');
 
   await app.expectText('This photo has no date');
@@ -207,8 +204,7 @@ test('shows a recording and the entry of a collaborator', async ({ app }) => {
 
 test('shows the progress, failure and daily limit of a report', async ({ app }) => {
   await createTestField(user);
-  const counterPath = `rateLimits/reports_${getUtcDay(Date.now())}_${user.userId}`;
-  await createDevDependencies().firestore.doc(counterPath).set({ count: 30 });
+  await setQuotaUsage(user, 'reports', 30);
   await app.network.failCallable('syncJournal');
   await app.signIn(user);
   await app.pressTab('Journal');

@@ -8,7 +8,7 @@ test('every data card opens its detail', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
   await app.pressButton(/Willow Slough/);
   await app.expectText('plant cover');
-  await app.page.waitForFunction(() => [...document.images].every(image => image.complete));
+  await app.waitForImages();
   await app.saveScreenshot('landData/field-detail', { includeSmall: true });
 
   for (const kind of SNAPSHOT_KINDS) {

@@ -6,7 +6,7 @@ import { recomputeScores } from '@functions/scores/recomputeScores';
 import { storeSnapshots } from '../support/storeFieldData';
 import { createTestField } from '../support/testFields';
 import { createTestUser } from '../support/testUsers';
-import { expect, type AppDriver } from './fixtures';
+import type { AppDriver } from './fixtures';
 
 /** 60 characters, the maximum. */
 export const LONG_FIELD_NAME = 'Grandmother Eleanor’s lower hay meadows by the old mill race';
@@ -38,5 +38,5 @@ export async function scrollToText(app: AppDriver, text: string | RegExp): Promi
 export async function openCardDetail(app: AppDriver, cardTitle: string): Promise<void> {
   await app.pressButton(`${cardTitle} details`);
   await app.expectText('Where it comes from');
-  await expect(app.page.locator('.maplibregl-map[aria-busy=true]')).toHaveCount(0);
+  await app.waitForImages();
 }

@@ -1,7 +1,5 @@
-import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { buildPolygon, buildShorelineOffsets } from '@dev/samples/samplePolygons';
 import { SEED_FIELDS } from '@dev/seed/sampleFields';
-import { getUtcDay } from '@domain/time';
 
 import {
   buildSquare,
@@ -10,17 +8,16 @@ import {
   POINT_PLACEMARK,
   TEST_CENTER,
 } from '../support/boundaryFiles';
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { createTestUser } from '../support/testUsers';
-import { expect, test, type AppDriver } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test, type AppDriver } from './fixtures';
 import { LONGEST_FIELD_NAME, openEditor, saveMapScreenshot, waitForMap } from './mapEditorSteps';
 
 const SEARCH_LABEL = 'Search for a place or coordinates';
 
 async function chooseKmlFile(app: AppDriver, placemarks: string[], name = 'Hansen farm.kml') {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose a file');
   const buffer = Buffer.from(formatKmlDocument(placemarks));
-  await (await fileChooser).setFiles({ name, mimeType: 'text/xml', buffer });
+  await app.chooseFile('Choose a file', { name, mimeType: 'text/xml', buffer });
 }
 
 async function submitSearch(app: AppDriver, query: string) {
@@ -86,7 +83,7 @@ test('searches for a place and drops a pin with location denied', async ({ app }
 
   await app.network.failCallable('searchPlaces');
   await submitSearch(app, 'nowhere at all');
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('fields/search-failed', { includeSmall: true });
   await app.network.clear();
   await app.network.stallCallable('searchPlaces');
@@ -125,9 +122,8 @@ test('removes a draft that is discarded when the editor closes', async ({ app })
 });
 
 test('keeps a draft that exceeds the daily field limit', async ({ app }) => {
-  const { userId } = await openEditor(app, 'Drop a pin');
-  const counterPath = `rateLimits/fields_${getUtcDay(Date.now())}_${userId}`;
-  await createDevDependencies().firestore.doc(counterPath).set({ count: 50 });
+  const user = await openEditor(app, 'Drop a pin');
+  await setQuotaUsage(user, 'fields', 50);
   await dropPin(app);
   await app.pressButton('Continue');
   await app.expectText('Name this field');
@@ -151,6 +147,9 @@ test('keeps a draft that exceeds the daily field limit', async ({ app }) => {
   await app.setSwitches({ online: true });
   await app.expectText('Not saved');
   await app.saveScreenshot('fields/not-saved', { includeSmall: true });
+  await app.pressButton(/^Discard The Lower Meadow/);
+  await app.expectText('Discard this boundary?');
+  await app.saveScreenshot('fields/draft-discard');
 });
 
 test('explains why a file or one of its polygons is refused', async ({ app }) => {

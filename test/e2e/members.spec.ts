@@ -6,8 +6,8 @@ import { createTestField } from '../support/testFields';
 import { ingestTestField } from '../support/testSnapshots';
 import { createTestUser, type TestUser } from '../support/testUsers';
 import { captureQueryStates } from './captureQueryStates';
-import { CONNECTION_ERROR_TEXT, createLongNamedUser } from './communitySteps';
-import { expect, test } from './fixtures';
+import { createLongNamedUser } from './communitySteps';
+import { CONNECTION_ERROR_TEXT, expect, test } from './fixtures';
 
 let owner: TestUser;
 let fieldId: string;

@@ -3,8 +3,8 @@ import { DAY_MS } from '@domain/time';
 
 import { setQuotaUsage } from '../support/dailyQuotas';
 import { createTestUser } from '../support/testUsers';
-import { CONNECTION_ERROR_TEXT, createLongNamedUser } from './communitySteps';
-import { expect, test } from './fixtures';
+import { createLongNamedUser } from './communitySteps';
+import { CONNECTION_ERROR_TEXT, expect, test } from './fixtures';
 
 test('reports a story', async ({ app }) => {
   const user = await createTestUser();

@@ -6,7 +6,7 @@ import { grantReward, type Award } from '@functions/points/grantReward';
 import { readSignInCode } from '../support/fakeServices';
 import { createTestUser } from '../support/testUsers';
 import { captureQueryStates } from './captureQueryStates';
-import { expect, test, type AppDriver } from './fixtures';
+import { CONNECTION_ERROR_TEXT, expect, test, type AppDriver } from './fixtures';
 
 test('shows points, badges, history and credits', async ({ app }) => {
   await app.signIn(SEED_USERS.maya);
@@ -50,7 +50,7 @@ test('reports a failed avatar upload', async ({ app }) => {
 
   await chooseAvatar(app);
 
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('profile/editor-upload-failed');
 });
 
@@ -75,7 +75,7 @@ test('edits the name and the avatar', async ({ app }) => {
 
   await app.network.failCallable('saveProfile');
   await app.pressButton('Save profile');
-  await app.expectText('We couldn’t reach Wildacre.');
+  await app.expectText(CONNECTION_ERROR_TEXT);
   await app.saveScreenshot('profile/editor-failed');
 
   await app.network.clear();

@@ -2,7 +2,7 @@ import { saveRecords } from '@dev/functions/saveRecords';
 
 import { createTestUser } from '../support/testUsers';
 import { expect, test, type AppDriver } from './fixtures';
-import { expectSkeleton, LONG_NAME, saveLoadedScreenshot } from './speciesSteps';
+import { LONG_NAME, saveLoadedScreenshot } from './speciesSteps';
 
 async function openSearch(app: AppDriver) {
   await app.signIn(await createTestUser());
@@ -87,7 +87,7 @@ test('shows the offline, error and loading states of a search', async ({ app }) 
 
   await app.network.stallCallable('getSpeciesProfile');
   await app.pressButton('Retry');
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('explore/search-loading');
 });
 
@@ -105,7 +105,7 @@ test('shows the offline, error and loading states of a profile', async ({ app })
 
   await app.network.stallCallable('getSpeciesProfile');
   await app.pressButton('Retry');
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('explore/profile-loading');
 });
 
@@ -118,7 +118,7 @@ test('retries a description that failed to load', async ({ app }) => {
 
   await app.network.stallCallable('getSpeciesDescription');
   await app.pressButton('Retry description');
-  await expectSkeleton(app);
+  await app.expectSkeleton();
   await app.saveScreenshot('explore/profile-description-loading');
 
   await app.network.clear();

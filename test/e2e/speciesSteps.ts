@@ -14,13 +14,8 @@ export async function saveLoadedScreenshot(
   name: string,
   { includeSmall = false } = {},
 ) {
-  await app.page.waitForFunction(() => [...document.images].every(image => image.complete));
-  await expect(app.page.locator('.maplibregl-map[aria-busy=true]')).toHaveCount(0);
+  await app.waitForImages();
   await app.saveScreenshot(name, { includeSmall });
-}
-
-export async function expectSkeleton(app: AppDriver): Promise<void> {
-  await expect(app.page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
 }
 
 /** Merges `overrides` into each result of the callable, for data that no fake service produces. */

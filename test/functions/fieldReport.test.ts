@@ -1,4 +1,3 @@
-import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { uploadRecordPhoto } from '@dev/functions/saveRecords';
 import { renderScenePicture } from '@dev/samples/pictures';
@@ -8,7 +7,6 @@ import { generatePlanContract } from '@domain/plan/contracts';
 import { COMMON_REFUSALS } from '@domain/refusal';
 import { createFieldReportContract, REPORT_REFUSALS } from '@domain/report/reportContract';
 import type { ReportPeriod } from '@domain/report/reportPeriod';
-import { getUtcDay } from '@domain/time';
 
 import { buildSnapshots, PARCELS } from '../fixtures/parcels';
 import {
@@ -19,6 +17,7 @@ import {
   buildSighting,
   RUSTY_PATCHED_BUMBLE_BEE,
 } from '../fixtures/reportRecords';
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { extractPdfText } from '../support/extractPdfText';
 import { expectRefusal } from '../support/refusals';
 import { storeFieldRecords, storeSnapshots } from '../support/storeFieldData';
@@ -70,8 +69,7 @@ test('refuses a period that ends before it starts', async () => {
 
 test('refuses the 31st report of a UTC day', async () => {
   const user = await createTestUser();
-  const counterPath = `rateLimits/reports_${getUtcDay(Date.now())}_${user.userId}`;
-  await createDevDependencies().firestore.doc(counterPath).set({ count: 30 });
+  await setQuotaUsage(user, 'reports', 30);
 
   await expectRefusal(
     createPdf(await createTestField(user), ALL_TIME, user),

@@ -12,10 +12,10 @@ import { countVertices } from '@domain/geo/polygon';
 import { encodePolygon } from '@domain/geo/polygonEncoding';
 import { updateMembershipContract } from '@domain/members/member';
 import { COMMON_REFUSALS } from '@domain/refusal';
-import { getUtcDay } from '@domain/time';
 import { readFieldBoundary } from '@functions/fields/readFieldBoundary';
 
 import { TEST_CENTER } from '../support/boundaryFiles';
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { expectRefusal } from '../support/refusals';
 import { createTestField, encodeSquare, listOwnedFields } from '../support/testFields';
 import { createTestUser, createUniqueName } from '../support/testUsers';
@@ -115,8 +115,7 @@ describe('createField', () => {
 
   test('refuses the 51st field of a day', async () => {
     const user = await createTestUser();
-    const counterPath = `rateLimits/fields_${getUtcDay(Date.now())}_${user.userId}`;
-    await firestore.doc(counterPath).set({ count: 49 });
+    await setQuotaUsage(user, 'fields', 49);
     await createField(user);
 
     await expectRefusal(createField(user), FIELD_REFUSALS.dailyLimit);

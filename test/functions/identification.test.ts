@@ -18,12 +18,12 @@ import { MEDIA_REFUSALS } from '@domain/media/media';
 import { MODEL_REFUSALS } from '@domain/model/model';
 import { COMMON_REFUSALS, type Refusal } from '@domain/refusal';
 import { SPECIES_REFUSALS } from '@domain/species/speciesProfile';
-import { getUtcDay } from '@domain/time';
 import { readRemainingQuota } from '@functions/core/dailyQuota';
 import type { Environment } from '@functions/core/settings';
 import { IDENTIFICATION_QUOTA } from '@functions/identification/runIdentification';
 
 import { createFixedModels } from '../fakes/fixedModels';
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { overrideSettings } from '../support/fakeServices';
 import { collectSpecies, IOWA_CAPTURE, uploadTestPhoto } from '../support/identifications';
 import { runWithLocalServer } from '../support/localServer';
@@ -171,8 +171,7 @@ describe('identifyPhoto', () => {
     const { identifyPhoto } = await uploadTestPhoto(user);
     const nowMs = Date.now();
     const clock = { getNowMs: () => nowMs };
-    const counterPath = `rateLimits/identifications_${getUtcDay(nowMs)}_${user.userId}`;
-    await createDevDependencies().firestore.doc(counterPath).set({ count: 99 });
+    await setQuotaUsage(user, 'identifications', 99);
 
     await identifyPhoto({}, clock);
 

@@ -1,9 +1,9 @@
 import { createDevDependencies } from '@dev/functions/createDevDependencies';
 import { invokeCallable } from '@dev/functions/invokeCallable';
 import { PLACE_SEARCH_REFUSALS, searchPlacesContract } from '@domain/fields/placeSearch';
-import { getUtcDay } from '@domain/time';
 import { reserveRequestSlot } from '@functions/providers/nominatim/requestSlot';
 
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { overrideSettings } from '../support/fakeServices';
 import { runWithLocalServer } from '../support/localServer';
 import { expectRefusal } from '../support/refusals';
@@ -60,8 +60,7 @@ test('reports a provider failure instead of an empty result', async () => {
 
 test('refuses the 201st search of a day', async () => {
   const user = await createTestUser();
-  const counterPath = `rateLimits/placeSearches_${getUtcDay(Date.now())}_${user.userId}`;
-  await FIXED_TIME_CONTEXT.firestore.doc(counterPath).set({ count: 200 });
+  await setQuotaUsage(user, 'placeSearches', 200);
 
   const call = invokeCallable(user, searchPlacesContract, { query: 'Ames' });
 

@@ -11,9 +11,9 @@ import {
   getSpeciesProfileContract,
   SPECIES_REFUSALS,
 } from '@domain/species/speciesProfile';
-import { getUtcDay } from '@domain/time';
 import { findTaxon } from '@functions/species/resolveSpecies';
 
+import { setQuotaUsage } from '../support/dailyQuotas';
 import { runWithLocalGbif, serveTaxa } from '../support/localGbif';
 import { expectRefusal } from '../support/refusals';
 import { createTestField } from '../support/testFields';
@@ -160,10 +160,9 @@ describe('getSpeciesDescription', () => {
     const caller = await createTestUser();
     const taxon = { key: createUniqueName(), scientificName: 'Exemplum primum', lineage: {} };
     const nowMs = Date.now();
-    const counterPath = `rateLimits/speciesDescriptions_${getUtcDay(nowMs)}_${caller.userId}`;
 
     const call = runWithLocalGbif(serveTaxa([taxon]), async ({ context }) => {
-      await context.firestore.doc(counterPath).set({ count: 200 });
+      await setQuotaUsage(caller, 'speciesDescriptions', 200);
       const input = { scientificName: taxon.scientificName };
       const overrides = { ...context, getNowMs: () => nowMs };
       return invokeCallable(caller, getSpeciesDescriptionContract, input, overrides);
