@@ -18,6 +18,7 @@ export function getDevAddresses(host: string, portOffset: number) {
     logging: 8098 + portOffset,
     eventarc: 8099 + portOffset,
     tasks: 8100 + portOffset,
+    inspector: 8101 + portOffset,
   };
   return {
     host,

@@ -3,7 +3,7 @@ import { mkdirSync, rmSync } from 'node:fs';
 
 import type { Environment } from '@functions/core/settings';
 
-import { readDevAddresses, type DevAddresses } from '../addresses';
+import { LOOPBACK_HOST, readDevAddresses, type DevAddresses } from '../addresses';
 import { getFakeServiceSettings, startFakeServices } from '../services/server';
 import { buildDevFunctions, startEmulators } from './emulators';
 import { getStateDirectory } from './paths';
@@ -47,6 +47,8 @@ export async function startBackend(
   exportStackEnvironment(addresses, getSettings(addresses));
   await startFakeServices(addresses, stateDirectory);
   await buildDevFunctions(stateDirectory, isInteractive);
-  await startEmulators(stateDirectory, addresses, ['auth', 'firestore', 'functions']);
+  // A single process opens an inspector port, which must not be reachable from the network.
+  const isSingleProcess = stackName === 'test' && addresses.host === LOOPBACK_HOST;
+  await startEmulators(stateDirectory, addresses, { isSingleProcess });
   return { addresses, stateDirectory };
 }

@@ -83,11 +83,11 @@ function createOfflineEnvironment(stateDirectory: string): NodeJS.ProcessEnv {
   };
 }
 
-/** Starts the emulators in `names`, with the data that the previous run exported, if any. */
+/** Starts the emulators with the data that the previous run exported, if any. */
 export async function startEmulators(
   stateDirectory: string,
   addresses: DevAddresses,
-  names: ('auth' | 'firestore' | 'functions')[],
+  { isSingleProcess }: { isSingleProcess: boolean },
 ): Promise<void> {
   const { host, ports } = addresses;
   writeFirebaseConfig(stateDirectory, addresses);
@@ -95,7 +95,9 @@ export async function startEmulators(
   const temporaryDirectory = path.join(tmpdir(), `wildacre-${ports.hub}`);
   mkdirSync(temporaryDirectory, { recursive: true });
 
-  const args = ['emulators:start', `--project=${DEV_PROJECT_ID}`, `--only=${names.join()}`];
+  const args = ['emulators:start', `--project=${DEV_PROJECT_ID}`, '--only=auth,firestore,functions'];
+  // Only in debug mode do the functions share a process, which saves a cold start for each.
+  if (isSingleProcess) args.push(`--inspect-functions=${ports.inspector}`);
   if (existsSync(path.join(stateDirectory, 'data'))) args.push('--import=data');
   startBackgroundProcess('firebase', [...args, '--export-on-exit=data'], {
     cwd: stateDirectory,
@@ -108,13 +110,12 @@ export async function startEmulators(
     },
   });
 
-  const readinessUrls = {
-    auth: `http-get://${host}:${ports.auth}`,
-    firestore: `http-get://${host}:${ports.firestore}`,
-    functions: `${addresses.functionsUrl.replace('http', 'http-get')}/requestSignInCode`,
-  };
   await waitOn({
-    resources: names.map(name => readinessUrls[name]),
+    resources: [
+      `http-get://${host}:${ports.auth}`,
+      `http-get://${host}:${ports.firestore}`,
+      `${addresses.functionsUrl.replace('http', 'http-get')}/requestSignInCode`,
+    ],
     // A loaded callable answers a GET request with 400.
     validateStatus: status => status === 200 || status === 400,
     simultaneous: 1,
