@@ -13,6 +13,8 @@ import { createBirdNetClassifier } from '../support/unsandboxedModules';
 
 /** Six seconds of 48 kHz AAC, silent but for a 3 kHz tone of amplitude 0.8 in the last segment. */
 const WHISTLE_BYTES = readFileSync('test/fixtures/syntheticWhistle.m4a');
+/** One ADTS frame: 1,024 silent samples at 48 kHz. */
+const SILENT_FRAME_HEX = 'fff14c40017ffc01182007';
 
 function classifyRecording(request: Partial<BirdCallRequest> = {}, settings: Environment = {}) {
   const classifier = createBirdNetClassifier(
@@ -63,6 +65,13 @@ test('refuses a truncated file', async () => {
   await expectRefusal(
     classifyRecording({ audioBytes: WHISTLE_BYTES.subarray(0, 500) }),
     IDENTIFICATION_REFUSALS.unreadableRecording,
+  );
+});
+
+test('refuses a recording of two seconds', async () => {
+  await expectRefusal(
+    classifyRecording({ audioBytes: Buffer.from(SILENT_FRAME_HEX.repeat(94), 'hex') }),
+    IDENTIFICATION_REFUSALS.recordingTooShort,
   );
 });
 
