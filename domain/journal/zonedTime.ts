@@ -16,6 +16,11 @@ export function toZonedTime(time: Date | number): string {
   return formatISO(time);
 }
 
+/** Returns the date of `time` on this device, as YYYY-MM-DD. */
+export function toLocalDate(time: Date | number): string {
+  return getLocalDate(toZonedTime(time));
+}
+
 /** Returns the date at the place of capture, as YYYY-MM-DD. */
 export function getLocalDate(zonedTime: string): string {
   return zonedTime.slice(0, 10);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatLocalDate, getLocalDate, toZonedTime } from '../journal/zonedTime';
+import { formatLocalDate } from '../journal/zonedTime';
 
 /** Inclusive dates at the place of capture, as YYYY-MM-DD. A null `fromDate` means no lower limit. */
 export const reportPeriodSchema = z
@@ -10,11 +10,6 @@ export const reportPeriodSchema = z
     'fromDate must not be after toDate',
   );
 export type ReportPeriod = z.infer<typeof reportPeriodSchema>;
-
-/** Returns the date of `time` on this device, as YYYY-MM-DD. */
-export function toLocalDate(time: Date | number): string {
-  return getLocalDate(toZonedTime(time));
-}
 
 export function formatReportPeriod({ fromDate, toDate }: ReportPeriod): string {
   return `${fromDate === null ? 'Up' : formatLocalDate(fromDate)} to ${formatLocalDate(toDate)}`;

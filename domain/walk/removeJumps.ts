@@ -1,9 +1,10 @@
+import { median } from 'd3-array';
+
 import { createLocalProjection, type PlanePoint } from '../geo/localProjection';
 import { mapEdges } from '../geo/polygon';
 import type { Position } from '../geo/position';
 import { sumValues } from '../math';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { computeMedian } from './computeMedian';
 import {
   AVERAGING_INTERVAL_MS,
   NOISE_ALLOWANCE_METERS,
@@ -51,7 +52,7 @@ function listSteps(track: Track): Step[] {
 /** Uses the median speed when it exceeds walking speed, so that a drive is not a series of jumps. */
 function estimateSpeedMetersPerSecond(steps: Step[]): number {
   const speeds = steps.map(({ x, y, durationSeconds }) => Math.hypot(x, y) / durationSeconds);
-  return Math.max(WALKING_SPEED_METERS_PER_SECOND, computeMedian(speeds));
+  return Math.max(WALKING_SPEED_METERS_PER_SECOND, median(speeds) ?? 0);
 }
 
 /** Returns true when noise and movement at the given speed explain the sum of `steps`. */

@@ -1,3 +1,4 @@
+import { median } from 'd3-array';
 import simplify from 'simplify-js';
 
 import { validateBoundary } from '../boundary/validateBoundary';
@@ -5,7 +6,6 @@ import { createLocalProjection, type PlanePoint } from '../geo/localProjection';
 import { computePathLengthMeters, createPolygon, wrapPosition } from '../geo/polygon';
 import type { Position } from '../geo/position';
 import { projectOntoSegment } from '../geo/segment';
-import { computeMedian } from './computeMedian';
 
 const MIN_TOLERANCE_METERS = 3;
 const TOLERANCE_PER_METER_OF_NOISE = 5;
@@ -25,7 +25,7 @@ function estimateNoiseMeters(points: PlanePoint[]): number {
     );
     return Math.hypot(offset.x, offset.y);
   });
-  return computeMedian(distancesMeters);
+  return median(distancesMeters) ?? 0;
 }
 
 /** Moves each corner one step toward the least-squares fit of its two edges to their points. */

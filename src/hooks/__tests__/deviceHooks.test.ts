@@ -6,7 +6,7 @@ import { useAudioPlayback } from '../useAudioPlayback';
 import { useAudioRecording } from '../useAudioRecording';
 import { useDeviceLocation } from '../useDeviceLocation';
 import { usePermission } from '../usePermission';
-import { useSettledLocation } from '../useSettledLocation';
+import { useSingleLocationFix } from '../useSingleLocationFix';
 
 let device: FakeDevice;
 
@@ -208,7 +208,7 @@ describe('useDeviceLocation', () => {
   });
 });
 
-describe('useSettledLocation', () => {
+describe('useSingleLocationFix', () => {
   test.each([
     { distanceMeters: 89, latitude: 0.0008, expectedLatitude: 0 },
     { distanceMeters: 111, latitude: 0.001, expectedLatitude: 0.001 },
@@ -216,7 +216,7 @@ describe('useSettledLocation', () => {
     'returns latitude $expectedLatitude after a move of $distanceMeters m',
     async ({ latitude, expectedLatitude }) => {
       device.location.setFix({ position: [10, 0] });
-      const { result } = await renderDeviceHook(device, () => useSettledLocation(true));
+      const { result } = await renderDeviceHook(device, () => useSingleLocationFix(true));
 
       await setAppState('background');
       device.location.setFix({ position: [10, latitude] });

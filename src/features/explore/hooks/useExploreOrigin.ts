@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useField } from '@/hooks/useFields';
-import { useSettledLocation } from '@/hooks/useSettledLocation';
+import { useSingleLocationFix } from '@/hooks/useSingleLocationFix';
 import type { Field } from '@domain/fields/field';
 import type { Position } from '@domain/geo/position';
 
@@ -14,7 +14,7 @@ export interface ExploreOrigin {
 export function useExploreOrigin() {
   const [fieldId, setFieldId] = useState<string | null>(null);
   const field = useField(fieldId);
-  const location = useSettledLocation(field === null);
+  const location = useSingleLocationFix(field === null);
   const position = field?.centroid ?? location.position;
   const origin = useMemo(() => position && { field, position }, [field, position]);
   return { origin, locationStatus: location.status, setFieldId };

@@ -7,13 +7,8 @@ import { AppText, ChoiceChip, Column, Row, SectionHeader, Touchable } from '@/co
 import { useDevice } from '@/hooks/useDependencies';
 import { useNowMs } from '@/hooks/useNowMs';
 import { colors, radii, spacing } from '@/theme';
-import { formatLocalDate } from '@domain/journal/zonedTime';
-import {
-  listPeriodPresets,
-  setPeriodDate,
-  toLocalDate,
-  type ReportPeriod,
-} from '@domain/report/reportPeriod';
+import { formatLocalDate, toLocalDate } from '@domain/journal/zonedTime';
+import { listPeriodPresets, setPeriodDate, type ReportPeriod } from '@domain/report/reportPeriod';
 
 function DateButton({
   label,

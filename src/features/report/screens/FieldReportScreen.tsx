@@ -14,7 +14,8 @@ import {
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootStackScreenProps } from '@/navigation/types';
 import type { Field } from '@domain/fields/field';
-import { toLocalDate, type ReportPeriod } from '@domain/report/reportPeriod';
+import { toLocalDate } from '@domain/journal/zonedTime';
+import type { ReportPeriod } from '@domain/report/reportPeriod';
 
 import { PeriodPicker } from '../components/PeriodPicker';
 import { ReportContents } from '../components/ReportContents';

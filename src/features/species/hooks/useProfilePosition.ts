@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useDevice } from '@/hooks/useDependencies';
 import { useFields } from '@/hooks/useFields';
-import { useSettledLocation } from '@/hooks/useSettledLocation';
+import { useSingleLocationFix } from '@/hooks/useSingleLocationFix';
 import type { Position } from '@domain/geo/position';
 import { roundPosition } from '@domain/geo/roundPosition';
 
@@ -18,7 +18,7 @@ export function useProfilePosition(routePosition: Position | undefined): Positio
     queryFn: () => permissions.check('location'),
     gcTime: 0,
   });
-  const location = useSettledLocation(!routePosition && permission === 'granted');
+  const location = useSingleLocationFix(!routePosition && permission === 'granted');
   const isLocating = !permission || (permission === 'granted' && location.status === 'locating');
   const fallbackPosition = isLocating ? null : newestField?.centroid;
 

@@ -10,7 +10,7 @@ import { useIsForeground } from './useIsForeground';
 const MIN_MOVE_METERS = 100;
 
 /** Takes one fix each time the screen comes into view, instead of keeping the GPS on. */
-export function useSettledLocation(isEnabled: boolean) {
+export function useSingleLocationFix(isEnabled: boolean) {
   const isFocused = useIsFocused();
   const isActive = useIsForeground() && isFocused && isEnabled;
   const [position, setPosition] = useState<Position | null>(null);

@@ -1,4 +1,0 @@
-/** Returns the upper median of `values`, or 0 when it is empty. */
-export function computeMedian(values: readonly number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
-}
