@@ -95,7 +95,11 @@ export async function startEmulators(
   const temporaryDirectory = path.join(tmpdir(), `wildacre-${ports.hub}`);
   mkdirSync(temporaryDirectory, { recursive: true });
 
-  const args = ['emulators:start', `--project=${DEV_PROJECT_ID}`, '--only=auth,firestore,functions'];
+  const args = [
+    'emulators:start',
+    `--project=${DEV_PROJECT_ID}`,
+    '--only=auth,firestore,functions',
+  ];
   // Only in debug mode do the functions share a process, which saves a cold start for each.
   if (isSingleProcess) args.push(`--inspect-functions=${ports.inspector}`);
   if (existsSync(path.join(stateDirectory, 'data'))) args.push('--import=data');
