@@ -77,11 +77,12 @@ function matchJumps(track: Track) {
   const unmatchedJumps: Step[] = [];
   for (const jump of jumps) {
     unmatchedJumps.push(jump);
-    const firstJump = unmatchedJumps.findLast(
+    const cancelledJumps = unmatchedJumps.filter(
       (candidate, index) =>
         jump.start.endMs - candidate.end.startMs <= MAX_EXCURSION_MS &&
         isDisplacementPlausible(unmatchedJumps.slice(index), speedMetersPerSecond),
     );
+    const firstJump = cancelledJumps.at(-1);
     if (!firstJump) continue;
     excursions.push(track.slice(firstJump.endIndex, jump.endIndex));
     unmatchedJumps.splice(unmatchedJumps.indexOf(firstJump));
