@@ -15,7 +15,7 @@ export async function captureQueryStates(
   await app.saveScreenshot(`${screenshotPrefix}-loading`);
 
   await app.setSwitches({ online: false });
-  await app.expectText('will load when you reconnect.');
+  await app.expectText(/^You’re offline$/);
   await app.saveScreenshot(`${screenshotPrefix}-offline`);
 
   await app.network.failReads();

@@ -109,8 +109,7 @@ export class AppDriver {
   /** Writes `name`.png and, with `includeSmall`, `name`.small.png at 320 x 568. */
   async saveScreenshot(name: string, { includeSmall = false } = {}): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
-    const path = `${SCREENSHOT_DIRECTORY}/${name}.png`;
-    await this.page.screenshot({ path, style: '#controls { visibility: hidden }' });
+    await this.page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.png` });
 
     const viewport = this.page.viewportSize();
     if (!includeSmall || !viewport) return;
@@ -118,6 +117,13 @@ export class AppDriver {
     await this.saveScreenshot(`${name}.small`);
     await this.page.setViewportSize(viewport);
   }
+}
+
+/** The mail notifications of other tests would cover the app's header. */
+function hidePreviewControls(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('#controls { display: none }');
+  document.adoptedStyleSheets = [styleSheet];
 }
 
 /** Adds the `app` fixture, which fails its test on a console error. */
@@ -128,6 +134,7 @@ export const test = base.extend<{ app: AppDriver }>({
     page.on('console', message => {
       if (message.type() === 'error') errors.push(message.text());
     });
+    await page.addInitScript(hidePreviewControls);
     const app = new AppDriver(page);
     await runTest(app);
     const isExpected = (error: string) =>

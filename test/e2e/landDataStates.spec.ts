@@ -224,14 +224,14 @@ test('the fire detail distinguishes every category of event', async ({ app }) =>
   await app.saveScreenshot('landData/fire-categories-list');
 });
 
-test('a row of the fire detail selects its pin', async ({ app }) => {
+test('the fire map describes a pressed pin', async ({ app }) => {
   await signInWithField(app, buildSnapshots(LARGEST_PAYLOADS));
   await app.pressButton(/North Meadow/);
   await openCardDetail(app, 'Fire');
 
-  await app.pressButton(/^Refuge Unit 4/);
+  await app.page.mouse.click(144, 360);
 
-  await expect(app.getButton(/^Refuge Unit 4/)).toHaveAttribute('aria-selected', 'true');
+  await expect(app.page.getByText('Refuge Unit 4').filter({ visible: true })).toHaveCount(2);
   await app.saveScreenshot('landData/fire-selected');
 });
 
@@ -239,9 +239,8 @@ test('the land cover card explains grassland that is scored as pasture', async (
   await signInWithField(app, buildSnapshots(LARGEST_PAYLOADS));
   await app.pressButton(/North Meadow/);
 
-  await scrollToText(app, /^Land cover$/);
-
   await app.expectText('count it as pasture');
+  await scrollToText(app, /^Land cover$/);
   await app.saveScreenshot('landData/pasture-caveat');
 });
 

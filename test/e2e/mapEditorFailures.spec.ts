@@ -7,7 +7,7 @@ test('refuses a drawing below the minimum area', async ({ app, page }) => {
 
   await page.mouse.click(140, 380);
   await page.mouse.click(195, 381);
-  await page.mouse.click(250, 380);
+  await page.mouse.click(249, 382);
 
   await app.expectText('This area is too small.');
   await expect(app.getButton('Continue')).toBeDisabled();

@@ -41,7 +41,7 @@ test('Retry loads scores whose read failed', async ({ app }) => {
   await app.network.failReads();
   await openScores(app, /North Meadow/);
   await app.expectText('Couldn’t load this');
-  await app.saveScreenshot('scores/error');
+  await app.saveScreenshot('scores/read-error');
   await app.network.clear();
 
   await app.pressButton('Retry');
