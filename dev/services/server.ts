@@ -52,5 +52,8 @@ export async function startFakeServices(addresses: DevAddresses, stateDirectory:
     express.raw({ limit: BODY_LIMIT, type: '*/*' }),
     router,
   );
-  await once(server.listen(addresses.ports.services, addresses.host), 'listening');
+  const listener = server.listen(addresses.ports.services, addresses.host);
+  // Closing an idle socket can fail the request that a busy client has just written to it.
+  listener.keepAliveTimeout = 0;
+  await once(listener, 'listening');
 }
