@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { DIRECTORY_BY_ALIAS } = require('./scripts/pathAliases');
 
 /** Packages that ship only ES modules, which Jest must transform. */
@@ -73,10 +75,13 @@ const appProject = {
 const serverProject = {
   ...nodeProject,
   displayName: 'server',
-  testMatch: [
-    '<rootDir>/{dev,domain,functions/src,scripts}/**/*.test.ts',
-    '<rootDir>/test/{functions,rules}/**/*.test.ts',
-  ],
+  testMatch: ['<rootDir>/test/{functions,rules}/**/*.test.ts'],
+};
+
+const unitProject = {
+  ...nodeProject,
+  displayName: 'unit',
+  testMatch: ['<rootDir>/{dev,domain,functions/src,scripts}/**/*.test.ts'],
 };
 
 const conformanceProject = {
@@ -88,7 +93,9 @@ const conformanceProject = {
 module.exports = {
   testTimeout: 120_000,
   // Most tests wait for the emulators, so the default of one worker on two cores would idle.
-  maxWorkers: 3,
-  workerIdleMemoryLimit: '1500MB',
-  projects: process.env.REFERENCE_DIRECTORY ? [conformanceProject] : [serverProject, appProject],
+  maxWorkers: Math.min(availableParallelism(), 3),
+  workerIdleMemoryLimit: '2500MB',
+  projects: process.env.REFERENCE_DIRECTORY
+    ? [conformanceProject]
+    : [serverProject, appProject, unitProject],
 };

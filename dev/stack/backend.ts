@@ -49,6 +49,6 @@ export async function startBackend(
   await buildDevFunctions(stateDirectory, isInteractive);
   // A single process opens an inspector port, which must not be reachable from the network.
   const isSingleProcess = stackName === 'test' && addresses.host === LOOPBACK_HOST;
-  await startEmulators(stateDirectory, addresses, { isSingleProcess });
+  await startEmulators(stateDirectory, addresses, { isPersistent: isInteractive, isSingleProcess });
   return { addresses, stateDirectory };
 }

@@ -87,7 +87,7 @@ function createOfflineEnvironment(stateDirectory: string): NodeJS.ProcessEnv {
 export async function startEmulators(
   stateDirectory: string,
   addresses: DevAddresses,
-  { isSingleProcess }: { isSingleProcess: boolean },
+  { isPersistent, isSingleProcess }: { isPersistent: boolean; isSingleProcess: boolean },
 ): Promise<void> {
   const { host, ports } = addresses;
   writeFirebaseConfig(stateDirectory, addresses);
@@ -103,7 +103,8 @@ export async function startEmulators(
   // Only in debug mode do the functions share a process, which saves a cold start for each.
   if (isSingleProcess) args.push(`--inspect-functions=${ports.inspector}`);
   if (existsSync(path.join(stateDirectory, 'data'))) args.push('--import=data');
-  startBackgroundProcess('firebase', [...args, '--export-on-exit=data'], {
+  if (isPersistent) args.push('--export-on-exit=data');
+  startBackgroundProcess('firebase', args, {
     cwd: stateDirectory,
     logPath: path.join(stateDirectory, 'emulators.log'),
     env: {
