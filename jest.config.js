@@ -36,8 +36,8 @@ const REACT_NATIVE_PACKAGES = [
 const buildIgnorePatterns = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
 const sharedOptions = {
-  // A global lookup is slow in Jest's sandbox, and geometry code calls Math in tight loops.
-  sandboxInjectedGlobals: ['Math'],
+  // A global lookup is slow in Jest's sandbox, and React, zod and geometry code make many.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Reflect', 'String'],
   // Each stack in .dev/ has a copy of functions/package.json.
   modulePathIgnorePatterns: ['<rootDir>/.dev/'],
 };
@@ -63,7 +63,7 @@ const appProject = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: buildIgnorePatterns([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
   moduleNameMapper: {
-    '\\.svg$': '<rootDir>/test/support/SvgAsset.tsx',
+    '\\.svg$|^lucide-react-native/icons/': '<rootDir>/test/support/SvgAsset.tsx',
     '/(createDevDependencies|invokeCallable)$': '<rootDir>/test/support/serverBridge.js',
   },
   testEnvironment: '<rootDir>/test/support/appEnvironment.js',

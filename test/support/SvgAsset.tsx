@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-/** Stands for an imported .svg file, which Metro compiles and Jest does not. */
+/** Replaces an imported .svg file, which only Metro compiles, and each icon, which is slow to render. */
 export default function SvgAsset() {
   return <View />;
 }
